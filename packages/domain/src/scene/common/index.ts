@@ -1,0 +1,14 @@
+export { ensureContrast, mixColors, shadeColor } from "./color"
+export { getDisciplineColor } from "./get-discipline-color"
+export { memoizeByKey } from "./memoize-by-key"
+export { mergePaths } from "./merge-paths"
+export {
+  formatEllipse,
+  formatPoint,
+  formatPolygon,
+  formatPolyline,
+  formatRectangle,
+  roundCoordinate,
+} from "./path-data"
+export { SCENE_PALETTES } from "./scene-palettes"
+export { isItemDimmed, isItemVisible } from "./visibility"
