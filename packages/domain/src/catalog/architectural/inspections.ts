@@ -1,0 +1,43 @@
+import { defineGroup } from "../define-group"
+import { finalInspectionText, roughInInspectionText } from "./inspections-text"
+
+export const architecturalInspectionsItems = defineGroup("architectural", "Inspections", [
+  {
+    id: "rough-in-inspection",
+    name: "Framing and rough-in inspection",
+    tutorialStep: 13,
+    prerequisites: [
+      ["roof-underlayment"],
+      ["plumbing-leak-test"],
+      ["supply-branch-duct"],
+      ["branch-circuit"],
+      ["penetration-seal"],
+    ],
+    placementKind: "point",
+    verticalZone: "room",
+    hosts: ["building-stakeout"],
+    shape: "inspection",
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    ...roughInInspectionText,
+  },
+  {
+    id: "final-inspection",
+    name: "Final inspection and occupancy",
+    tutorialStep: 14,
+    prerequisites: [
+      ["electrical-test"],
+      ["air-balance-test"],
+      ["alarm-test"],
+      ["blower-door-test"],
+      ["toilet"],
+      ["kitchen-sink"],
+      ["final-grading"],
+    ],
+    placementKind: "point",
+    verticalZone: "room",
+    hosts: ["building-stakeout"],
+    shape: "inspection",
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    ...finalInspectionText,
+  },
+])

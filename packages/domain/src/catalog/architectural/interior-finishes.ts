@@ -1,0 +1,63 @@
+import { defineGroup } from "../define-group"
+import {
+  cabinetText,
+  finishFlooringText,
+  gypsumBoardText,
+  interiorPaintText,
+} from "./interior-finishes-text"
+
+export const architecturalInteriorFinishesItems = defineGroup(
+  "architectural",
+  "Interior finishes",
+  [
+    {
+      id: "gypsum-board",
+      name: "Gypsum board (walls and ceilings)",
+      tutorialStep: 13,
+      prerequisites: [["wall-insulation"]],
+      placementKind: "area",
+      verticalZone: "room",
+      hosts: ["exterior-stud-wall", "bearing-wall", "partition-wall"],
+      traits: ["gypsumBoard"],
+      shape: "lining",
+      body: { width: 4, depth: 4, height: 2.45, offsetM: 0 },
+      ...gypsumBoardText,
+    },
+    {
+      id: "interior-paint",
+      name: "Primer and paint",
+      tutorialStep: 13,
+      prerequisites: [["gypsum-board"]],
+      placementKind: "area",
+      verticalZone: "room",
+      hosts: ["gypsum-board"],
+      shape: "lining",
+      body: { width: 4, depth: 4, height: 2.45, offsetM: 0 },
+      ...interiorPaintText,
+    },
+    {
+      id: "cabinet",
+      name: "Cabinets and countertop",
+      tutorialStep: 13,
+      prerequisites: [["gypsum-board"]],
+      placementKind: "line",
+      verticalZone: "room",
+      hosts: ["exterior-stud-wall", "bearing-wall", "partition-wall"],
+      shape: "cabinet",
+      body: { width: 0.6, depth: 2.5, height: 0.9, offsetM: 0 },
+      ...cabinetText,
+    },
+    {
+      id: "finish-flooring",
+      name: "Finish flooring",
+      tutorialStep: 13,
+      prerequisites: [["gypsum-board"]],
+      placementKind: "area",
+      verticalZone: "room",
+      hosts: ["subfloor", "slab-on-grade"],
+      shape: "deck",
+      body: { width: 4, depth: 4, height: 0.015, offsetM: 0 },
+      ...finishFlooringText,
+    },
+  ],
+)

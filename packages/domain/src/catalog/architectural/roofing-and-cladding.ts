@@ -1,0 +1,62 @@
+import { defineGroup } from "../define-group"
+import {
+  asphaltShingleText,
+  gutterText,
+  lapSidingText,
+  roofUnderlaymentText,
+} from "./roofing-and-cladding-text"
+
+export const architecturalRoofingAndCladdingItems = defineGroup(
+  "architectural",
+  "Roofing and cladding",
+  [
+    {
+      id: "roof-underlayment",
+      name: "Underlayment and flashing",
+      tutorialStep: 7,
+      prerequisites: [["roof-sheathing"]],
+      placementKind: "area",
+      verticalZone: "roof",
+      hosts: ["roof-sheathing"],
+      shape: "roofPlane",
+      body: { width: 6, depth: 6, height: 0.005, offsetM: 0.015 },
+      ...roofUnderlaymentText,
+    },
+    {
+      id: "asphalt-shingle",
+      name: "Asphalt shingles",
+      tutorialStep: 7,
+      prerequisites: [["roof-underlayment"]],
+      placementKind: "area",
+      verticalZone: "roof",
+      hosts: ["roof-underlayment"],
+      shape: "shingles",
+      body: { width: 6, depth: 6, height: 0.02, offsetM: 0.02 },
+      ...asphaltShingleText,
+    },
+    {
+      id: "gutter",
+      name: "Gutters and downspouts",
+      tutorialStep: 7,
+      prerequisites: [["asphalt-shingle"]],
+      placementKind: "line",
+      verticalZone: "roof",
+      hosts: ["roof-sheathing"],
+      shape: "gutter",
+      body: { width: 0.125, depth: 4, height: 0.1, offsetM: 0, isHung: true },
+      ...gutterText,
+    },
+    {
+      id: "lap-siding",
+      name: "Lap siding",
+      tutorialStep: 6,
+      prerequisites: [["water-resistive-barrier"], ["window", "egress-window"], ["exterior-door"]],
+      placementKind: "line",
+      verticalZone: "wallCavity",
+      hosts: ["exterior-stud-wall"],
+      shape: "siding",
+      body: { width: 0.24, depth: 4, height: 2.75, offsetM: -0.3 },
+      ...lapSidingText,
+    },
+  ],
+)

@@ -1,0 +1,50 @@
+import { defineGroup } from "../define-group"
+import { facingOption, servicePanelInputs } from "../inputs"
+import { groundingElectrodeText, meterBaseText, servicePanelText } from "./service-text"
+
+export const electricalServiceItems = defineGroup("electrical", "Service", [
+  {
+    id: "meter-base",
+    name: "Meter and service disconnect",
+    tutorialStep: 10,
+    prerequisites: [["wall-sheathing"]],
+    placementKind: "point",
+    verticalZone: "wallCavity",
+    hosts: ["exterior-stud-wall"],
+    conflictClass: "equipment",
+    optionSchema: [facingOption],
+    shape: "meter",
+    body: { width: 0.3, depth: 0.15, height: 0.5, offsetM: 0.5 },
+    ...meterBaseText,
+  },
+  {
+    id: "service-panel",
+    name: "Service panel",
+    tutorialStep: 10,
+    prerequisites: [["meter-base"], ["roof-underlayment"]],
+    placementKind: "point",
+    verticalZone: "wallCavity",
+    hosts: ["exterior-stud-wall", "bearing-wall", "partition-wall"],
+    connections: [{ kind: "power", targets: ["meter-base"] }],
+    conflictClass: "equipment",
+    traits: ["panel"],
+    checkType: "serviceLoad",
+    inputSchema: servicePanelInputs,
+    optionSchema: [facingOption],
+    shape: "enclosure",
+    body: { width: 0.37, depth: 0.1, height: 0.8, offsetM: 1 },
+    ...servicePanelText,
+  },
+  {
+    id: "grounding-electrode",
+    name: "Ground rods and bonding",
+    tutorialStep: 10,
+    prerequisites: [["meter-base"]],
+    placementKind: "point",
+    verticalZone: "underground",
+    connections: [{ kind: "ground", targets: ["meter-base"] }],
+    shape: "rod",
+    body: { width: 0.05, depth: 0.05, height: 2.44, offsetM: 0.6, isHung: true },
+    ...groundingElectrodeText,
+  },
+])

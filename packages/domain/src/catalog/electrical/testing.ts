@@ -1,0 +1,22 @@
+import { defineGroup } from "../define-group"
+import { electricalTestText } from "./testing-text"
+
+export const electricalTestingItems = defineGroup("electrical", "Testing", [
+  {
+    id: "electrical-test",
+    name: "Polarity, GFCI and AFCI test",
+    tutorialStep: 14,
+    prerequisites: [
+      ["grounding-electrode"],
+      ["receptacle"],
+      ["gfci-receptacle"],
+      ["light-fixture"],
+    ],
+    placementKind: "point",
+    verticalZone: "room",
+    hosts: ["service-panel"],
+    shape: "gauge",
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    ...electricalTestText,
+  },
+])

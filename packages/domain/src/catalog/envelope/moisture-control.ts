@@ -1,0 +1,60 @@
+import { defineGroup } from "../define-group"
+import { facingOption } from "../inputs"
+import {
+  atticVentText,
+  crawlspaceVentText,
+  groundVaporRetarderText,
+  waterResistiveBarrierText,
+} from "./moisture-control-text"
+
+export const envelopeMoistureControlItems = defineGroup("envelope", "Moisture control", [
+  {
+    id: "ground-vapor-retarder",
+    name: "Ground vapour retarder",
+    tutorialStep: 4,
+    prerequisites: [["foundation-wall", "slab-base"]],
+    placementKind: "area",
+    verticalZone: "foundation",
+    hosts: ["foundation-excavation", "slab-base"],
+    shape: "membrane",
+    body: { width: 4, depth: 4, height: 0.005, offsetM: -0.5 },
+    ...groundVaporRetarderText,
+  },
+  {
+    id: "crawlspace-vent",
+    name: "Crawlspace vents and access",
+    tutorialStep: 4,
+    prerequisites: [["foundation-wall"]],
+    placementKind: "point",
+    verticalZone: "foundation",
+    hosts: ["foundation-wall"],
+    optionSchema: [facingOption],
+    shape: "grille",
+    body: { width: 0.4, depth: 0.22, height: 0.2, offsetM: 0.2 },
+    ...crawlspaceVentText,
+  },
+  {
+    id: "water-resistive-barrier",
+    name: "House wrap",
+    tutorialStep: 6,
+    prerequisites: [["wall-sheathing"]],
+    placementKind: "line",
+    verticalZone: "wallCavity",
+    hosts: ["wall-sheathing"],
+    shape: "wallSkin",
+    body: { width: 0.17, depth: 4, height: 2.75, offsetM: -0.3 },
+    ...waterResistiveBarrierText,
+  },
+  {
+    id: "attic-vent",
+    name: "Ridge and soffit vents",
+    tutorialStep: 7,
+    prerequisites: [["asphalt-shingle"]],
+    placementKind: "line",
+    verticalZone: "roof",
+    hosts: ["roof-sheathing"],
+    shape: "ridgeVent",
+    body: { width: 0.3, depth: 4, height: 0.04, offsetM: 0.04 },
+    ...atticVentText,
+  },
+])

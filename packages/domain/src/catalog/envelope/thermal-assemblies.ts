@@ -1,0 +1,48 @@
+import { defineGroup } from "../define-group"
+import { floorAssemblyText, roofAssemblyText, wallAssemblyText } from "./thermal-assemblies-text"
+
+export const envelopeThermalAssembliesItems = defineGroup("envelope", "Thermal assemblies", [
+  {
+    id: "wall-assembly",
+    name: "Exterior wall assembly",
+    tutorialStep: 6,
+    prerequisites: [["wall-sheathing"]],
+    placementKind: "line",
+    verticalZone: "wallCavity",
+    hosts: ["exterior-stud-wall"],
+    traits: ["exteriorWall"],
+    assembly: "wall",
+    checkType: "rValue",
+    shape: "assembly",
+    body: { width: 0.2, depth: 4, height: 2.45, offsetM: 0 },
+    ...wallAssemblyText,
+  },
+  {
+    id: "floor-assembly",
+    name: "Floor assembly over crawlspace",
+    tutorialStep: 6,
+    prerequisites: [["subfloor"]],
+    placementKind: "area",
+    verticalZone: "floorCavity",
+    hosts: ["floor-joist"],
+    assembly: "floor",
+    checkType: "rValue",
+    shape: "assembly",
+    body: { width: 4, depth: 4, height: 0.28, offsetM: -0.02, isHung: true },
+    ...floorAssemblyText,
+  },
+  {
+    id: "roof-assembly",
+    name: "Insulated roof and ceiling assembly",
+    tutorialStep: 7,
+    prerequisites: [["roof-sheathing"]],
+    placementKind: "area",
+    verticalZone: "ceilingCavity",
+    hosts: ["roof-truss", "ceiling-joist"],
+    assembly: "roof",
+    checkType: "rValue",
+    shape: "assembly",
+    body: { width: 6, depth: 6, height: 0.4, offsetM: 0 },
+    ...roofAssemblyText,
+  },
+])

@@ -1,0 +1,51 @@
+import { defineGroup } from "../define-group"
+import { defineDeviceLoad, facingOption } from "../inputs"
+import { bathExhaustFanText, dryerVentText, rangeHoodText } from "./ventilation-text"
+
+export const hvacVentilationItems = defineGroup("hvac", "Ventilation", [
+  {
+    id: "bath-exhaust-fan",
+    name: "Bath and whole-house exhaust fan",
+    tutorialStep: 9,
+    prerequisites: [["roof-underlayment"]],
+    placementKind: "point",
+    verticalZone: "ceilingCavity",
+    hosts: ["roof-truss", "ceiling-joist", "floor-joist"],
+    connections: [{ kind: "power", targets: ["branch-circuit", "dedicated-circuit"] }],
+    conflictClass: "equipment",
+    traits: ["electricalLoad"],
+    inputSchema: [defineDeviceLoad("Motor load", 50, 600)],
+    shape: "fan",
+    body: { width: 0.28, depth: 0.28, height: 0.16, offsetM: 0 },
+    ...bathExhaustFanText,
+  },
+  {
+    id: "dryer-vent",
+    name: "Dryer vent",
+    tutorialStep: 9,
+    prerequisites: [["wall-sheathing"]],
+    placementKind: "point",
+    verticalZone: "wallCavity",
+    hosts: ["exterior-stud-wall"],
+    optionSchema: [facingOption],
+    shape: "grille",
+    body: { width: 0.16, depth: 0.3, height: 0.16, offsetM: 0.25 },
+    ...dryerVentText,
+  },
+  {
+    id: "range-hood",
+    name: "Vented range hood",
+    tutorialStep: 9,
+    prerequisites: [["wall-sheathing"]],
+    placementKind: "point",
+    verticalZone: "room",
+    hosts: ["exterior-stud-wall"],
+    connections: [{ kind: "power", targets: ["branch-circuit"] }],
+    traits: ["electricalLoad"],
+    inputSchema: [defineDeviceLoad("Motor load", 200, 1200)],
+    optionSchema: [facingOption],
+    shape: "hood",
+    body: { width: 0.76, depth: 0.5, height: 0.4, offsetM: 1.6 },
+    ...rangeHoodText,
+  },
+])

@@ -1,0 +1,8 @@
+export { catalogItems } from "./catalog-items"
+export * from "./disciplines"
+export * from "./get-catalog-item"
+export { type ItemId, itemIds } from "./item-ids"
+export type * from "./item-shape"
+export type * from "./item-trait"
+export * from "./stages"
+export type * from "./types"

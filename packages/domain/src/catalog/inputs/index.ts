@@ -1,0 +1,5 @@
+export * from "./architectural-inputs"
+export * from "./common-inputs"
+export * from "./electrical-inputs"
+export * from "./mechanical-inputs"
+export * from "./structural-inputs"

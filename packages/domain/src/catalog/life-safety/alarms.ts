@@ -1,0 +1,63 @@
+import { defineGroup } from "../define-group"
+import { facingOption } from "../inputs"
+import {
+  alarmCableText,
+  carbonMonoxideAlarmText,
+  smokeAlarmText,
+  waterflowAlarmText,
+} from "./alarms-text"
+
+export const lifeSafetyAlarmsItems = defineGroup("lifeSafety", "Alarms", [
+  {
+    id: "alarm-cable",
+    name: "Alarm interconnect cable",
+    tutorialStep: 11,
+    prerequisites: [["branch-circuit"]],
+    placementKind: "line",
+    verticalZone: "ceilingCavity",
+    connections: [{ kind: "power", targets: ["branch-circuit", "alarm-cable"] }],
+    traits: ["alarmCable"],
+    shape: "cable",
+    body: { width: 0.012, depth: 4, height: 0.012, offsetM: 0.02 },
+    ...alarmCableText,
+  },
+  {
+    id: "smoke-alarm",
+    name: "Smoke alarm",
+    tutorialStep: 11,
+    prerequisites: [["alarm-cable"]],
+    placementKind: "point",
+    verticalZone: "room",
+    connections: [{ kind: "power", targets: ["alarm-cable"] }],
+    traits: ["smokeAlarm"],
+    shape: "detector",
+    body: { width: 0.16, depth: 0.16, height: 0.05, offsetM: 2.45, isHung: true },
+    ...smokeAlarmText,
+  },
+  {
+    id: "carbon-monoxide-alarm",
+    name: "Carbon monoxide alarm",
+    tutorialStep: 11,
+    prerequisites: [["alarm-cable"]],
+    placementKind: "point",
+    verticalZone: "room",
+    connections: [{ kind: "power", targets: ["alarm-cable"] }],
+    shape: "detector",
+    body: { width: 0.14, depth: 0.14, height: 0.05, offsetM: 2.45, isHung: true },
+    ...carbonMonoxideAlarmText,
+  },
+  {
+    id: "waterflow-alarm",
+    name: "Sprinkler waterflow alarm",
+    tutorialStep: 11,
+    prerequisites: [["sprinkler-riser"], ["alarm-cable"]],
+    placementKind: "point",
+    verticalZone: "wallCavity",
+    hosts: ["sprinkler-riser"],
+    connections: [{ kind: "power", targets: ["alarm-cable"] }],
+    optionSchema: [facingOption],
+    shape: "bell",
+    body: { width: 0.18, depth: 0.08, height: 0.18, offsetM: 2 },
+    ...waterflowAlarmText,
+  },
+])

@@ -1,0 +1,68 @@
+import { defineGroup } from "../define-group"
+import { defineDeviceLoad } from "../inputs"
+import {
+  coldWaterPipeText,
+  hotWaterPipeText,
+  mainShutoffValveText,
+  waterHeaterText,
+} from "./water-supply-text"
+
+export const plumbingWaterSupplyItems = defineGroup("plumbing", "Water supply", [
+  {
+    id: "main-shutoff-valve",
+    name: "Main shutoff valve",
+    tutorialStep: 8,
+    prerequisites: [["water-service"], ["subfloor", "slab-on-grade"]],
+    placementKind: "point",
+    verticalZone: "room",
+    connections: [{ kind: "coldWater", targets: ["water-service"] }],
+    traits: ["waterSupply"],
+    shape: "valve",
+    body: { width: 0.15, depth: 0.15, height: 0.5, offsetM: 0 },
+    ...mainShutoffValveText,
+  },
+  {
+    id: "cold-water-pipe",
+    name: "Cold water pipe",
+    tutorialStep: 8,
+    prerequisites: [["main-shutoff-valve"]],
+    placementKind: "line",
+    verticalZone: "floorCavity",
+    connections: [{ kind: "coldWater", targets: ["main-shutoff-valve", "cold-water-pipe"] }],
+    traits: ["waterSupply"],
+    shape: "pipe",
+    body: { width: 0.02, depth: 4, height: 0.02, offsetM: -0.12, isHung: true },
+    ...coldWaterPipeText,
+  },
+  {
+    id: "hot-water-pipe",
+    name: "Hot water pipe",
+    tutorialStep: 8,
+    prerequisites: [["cold-water-pipe"]],
+    placementKind: "line",
+    verticalZone: "floorCavity",
+    connections: [{ kind: "hotWater", targets: ["water-heater", "hot-water-pipe"] }],
+    traits: ["waterSupply"],
+    shape: "pipe",
+    body: { width: 0.02, depth: 4, height: 0.02, offsetM: -0.18, isHung: true },
+    ...hotWaterPipeText,
+  },
+  {
+    id: "water-heater",
+    name: "Water heater with relief valve",
+    tutorialStep: 8,
+    prerequisites: [["cold-water-pipe"], ["hot-water-pipe"]],
+    placementKind: "point",
+    verticalZone: "room",
+    connections: [
+      { kind: "coldWater", targets: ["cold-water-pipe"] },
+      { kind: "power", targets: ["appliance-circuit-240v"] },
+    ],
+    conflictClass: "equipment",
+    traits: ["waterSupply", "electricalLoad", "fixedAppliance"],
+    inputSchema: [defineDeviceLoad("Nameplate load", 4500, 20_000)],
+    shape: "tank",
+    body: { width: 0.56, depth: 0.56, height: 1.4, offsetM: 0 },
+    ...waterHeaterText,
+  },
+])

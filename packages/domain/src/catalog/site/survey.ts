@@ -1,0 +1,57 @@
+import { defineGroup } from "../define-group"
+import {
+  buildingStakeoutText,
+  lotBoundaryText,
+  soilTestPitText,
+  utilityLocateText,
+} from "./survey-text"
+
+export const siteSurveyItems = defineGroup("site", "Survey", [
+  {
+    id: "lot-boundary",
+    name: "Lot boundary and setbacks",
+    tutorialStep: 1,
+    placementKind: "area",
+    verticalZone: "foundation",
+    traits: ["lot"],
+    shape: "boundary",
+    body: { width: 16, depth: 18, height: 0.02, offsetM: 0 },
+    ...lotBoundaryText,
+  },
+  {
+    id: "utility-locate",
+    name: "Buried-utility markings",
+    tutorialStep: 2,
+    prerequisites: [["lot-boundary"]],
+    placementKind: "area",
+    verticalZone: "underground",
+    hosts: ["lot-boundary"],
+    shape: "marking",
+    body: { width: 6, depth: 4, height: 0.02, offsetM: 0.5 },
+    ...utilityLocateText,
+  },
+  {
+    id: "soil-test-pit",
+    name: "Soil test pit",
+    tutorialStep: 2,
+    prerequisites: [["utility-locate"]],
+    placementKind: "point",
+    verticalZone: "underground",
+    hosts: ["lot-boundary"],
+    shape: "pit",
+    body: { width: 0.9, depth: 0.9, height: 1, offsetM: -0.5 },
+    ...soilTestPitText,
+  },
+  {
+    id: "building-stakeout",
+    name: "Stakeout and batter boards",
+    tutorialStep: 2,
+    prerequisites: [["rough-grading"]],
+    placementKind: "area",
+    verticalZone: "foundation",
+    hosts: ["lot-boundary"],
+    shape: "stakeout",
+    body: { width: 10, depth: 12, height: 0.6, offsetM: 0 },
+    ...buildingStakeoutText,
+  },
+])

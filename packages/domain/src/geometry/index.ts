@@ -1,0 +1,6 @@
+export * from "./boxes"
+export * from "./elevations"
+export * from "./paths"
+export * from "./points"
+export * from "./rectangles"
+export * from "./types"

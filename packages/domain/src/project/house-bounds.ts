@@ -1,0 +1,13 @@
+import { expandRectangle, type Rectangle } from "../geometry"
+import type { HouseSettings } from "./types"
+
+const CANVAS_MARGIN_M = 6
+
+export function getFootprint({ widthM, depthM }: HouseSettings): Rectangle {
+  return { x: 0, y: 0, w: widthM, h: depthM }
+}
+
+/** The region in which components can be placed. */
+export function getCanvasBounds(settings: HouseSettings): Rectangle {
+  return expandRectangle(getFootprint(settings), CANVAS_MARGIN_M)
+}
