@@ -1,0 +1,11 @@
+const RELATIVE_TOLERANCE = 1e-9
+
+/** `value <= limit`, tolerating floating-point error: 9.88 / 7.6 is at most 1.3. */
+export function isAtMost(value: number, limit: number): boolean {
+  return value <= limit + Math.abs(limit) * RELATIVE_TOLERANCE
+}
+
+/** `value >= limit`, with the tolerance of `isAtMost`. */
+export function isAtLeast(value: number, limit: number): boolean {
+  return value >= limit - Math.abs(limit) * RELATIVE_TOLERANCE
+}

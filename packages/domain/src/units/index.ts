@@ -1,0 +1,16 @@
+export { isAtLeast, isAtMost } from "./compare"
+export * from "./conversions"
+export { createQuantity } from "./create-quantity"
+export { getUnitSymbol } from "./display-units"
+export { formatFraction, formatNumber } from "./format-number"
+export {
+  formatFootprint,
+  formatInputText,
+  formatMessage,
+  formatQuantity,
+  formatRange,
+} from "./format-quantity"
+export { type ParsedQuantity, parseQuantity } from "./parse-quantity"
+export { roundDownToMultiple, roundUpToMultiple } from "./round-to-multiple"
+export { stepQuantity } from "./step-quantity"
+export type * from "./types"
