@@ -12,6 +12,7 @@ export const roomUseOption = defineOption(
     bathroom: "Bathroom",
     study: "Study",
     utility: "Utility",
+    storage: "Storage",
     hall: "Hall",
   },
   "living",

@@ -1,0 +1,43 @@
+import { type ReactElement, useEffect } from "react"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+
+import { Toast } from "@/components/ui/toast"
+import { useToast } from "@/hooks/use-stores"
+
+const TOAST_DURATION_MS = 4500
+const TOP_GAP_PT = 4
+
+/** Shows the current toast over the header's title, clear of the back button and the action. */
+export function ToastHost(): ReactElement | null {
+  const toast = useToast((state) => state.toast)
+  const dismissToast = useToast((state) => state.dismissToast)
+  const insets = useSafeAreaInsets()
+
+  useEffect(() => {
+    if (!toast) return undefined
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [toast, dismissToast])
+
+  if (!toast) return null
+  const { id, message, action } = toast
+
+  function handleActionPress(): void {
+    dismissToast()
+    action?.onPress()
+  }
+
+  return (
+    <View className="absolute inset-x-14" style={[styles.host, { top: insets.top + TOP_GAP_PT }]}>
+      <Toast
+        key={id}
+        message={message}
+        action={action && { label: action.label, onPress: handleActionPress }}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ host: { pointerEvents: "box-none" } })

@@ -1,0 +1,31 @@
+import { useFonts } from "expo-font"
+import { hide as hideSplashScreen } from "expo-splash-screen"
+import { useEffect, useLayoutEffect, useState } from "react"
+
+import { applyAppearance } from "@/lib/appearance"
+import { fontSourcesByFamily } from "@/lib/fonts"
+
+import { useProjects, useSettings } from "./use-stores"
+
+/** Loads the fonts, settings and project list behind the splash screen. True once they are ready. */
+export function useStartup(): boolean {
+  const [areFontsLoaded, fontError] = useFonts(fontSourcesByFamily)
+  const [isDataLoaded, setDataLoaded] = useState(false)
+  const loadSettings = useSettings((state) => state.loadSettings)
+  const loadList = useProjects((state) => state.loadList)
+  const theme = useSettings((state) => state.settings.theme)
+  const textSize = useSettings((state) => state.settings.textSize)
+  const isReady = isDataLoaded && (areFontsLoaded || fontError !== null)
+
+  useEffect(() => {
+    void Promise.all([loadSettings(), loadList()]).then(() => setDataLoaded(true))
+  }, [loadSettings, loadList])
+
+  useLayoutEffect(() => applyAppearance({ theme, textSize }), [theme, textSize])
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen()
+  }, [isReady])
+
+  return isReady
+}

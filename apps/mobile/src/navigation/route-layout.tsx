@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native"
+import type { ReactElement, ReactNode } from "react"
+
+import { ToastHost } from "@/components/toast/toast-host"
+
+/** iOS presents a modal route above the root view, so the focused route hosts the toast. */
+function FocusedToastHost(): ReactElement | null {
+  return useIsFocused() ? <ToastHost /> : null
+}
+
+export function renderRouteLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <FocusedToastHost />
+    </>
+  )
+}
