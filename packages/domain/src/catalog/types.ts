@@ -3,6 +3,7 @@ import type { VerticalZone } from "../geometry"
 import type { AssemblyKind } from "../reference"
 import type { QuantityKind, UnitSystem } from "../units"
 import type { DisciplineId } from "./disciplines"
+import type { ItemAppearance } from "./item-appearance"
 import type { ItemId } from "./item-ids"
 import type { ItemShape } from "./item-shape"
 import type { ItemTrait } from "./item-trait"
@@ -134,4 +135,5 @@ export interface CatalogItem extends ItemText {
   readonly assembly: AssemblyKind | null
   readonly body: ItemBody
   readonly shape: ItemShape
+  readonly appearance: ItemAppearance
 }

@@ -17,7 +17,8 @@ export const architecturalInspectionsItems = defineGroup("architectural", "Inspe
     verticalZone: "room",
     hosts: ["building-stakeout"],
     shape: "inspection",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "clipboard" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...roughInInspectionText,
   },
   {
@@ -37,7 +38,8 @@ export const architecturalInspectionsItems = defineGroup("architectural", "Inspe
     verticalZone: "room",
     hosts: ["building-stakeout"],
     shape: "inspection",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "certificate" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...finalInspectionText,
   },
 ])

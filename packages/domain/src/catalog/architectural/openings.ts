@@ -16,6 +16,7 @@ export const architecturalOpeningsItems = defineGroup("architectural", "Openings
     inputSchema: defineWindowSize(0.4, 0.4),
     optionSchema: [facingOption],
     shape: "window",
+    appearance: { kind: "window" },
     body: {
       width: { inputName: "widthM" },
       depth: 0.16,
@@ -38,6 +39,7 @@ export const architecturalOpeningsItems = defineGroup("architectural", "Openings
     inputSchema: [defineDoorWidth(0.95, 0.85)],
     optionSchema: [facingOption],
     shape: "door",
+    appearance: { kind: "door", material: "stainedWood" },
     body: { width: { inputName: "widthM" }, depth: 0.16, height: 2.1, offsetM: 0 },
     ...exteriorDoorText,
   },
@@ -54,6 +56,7 @@ export const architecturalOpeningsItems = defineGroup("architectural", "Openings
     inputSchema: [defineDoorWidth(0.8, 0.6)],
     optionSchema: [facingOption],
     shape: "door",
+    appearance: { kind: "door", material: "paleLumber" },
     body: { width: { inputName: "widthM" }, depth: 0.12, height: 2.05, offsetM: 0 },
     ...interiorDoorText,
   },

@@ -16,7 +16,8 @@ export const electricalTestingItems = defineGroup("electrical", "Testing", [
     verticalZone: "room",
     hosts: ["service-panel"],
     shape: "gauge",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "multimeter" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...electricalTestText,
   },
 ])

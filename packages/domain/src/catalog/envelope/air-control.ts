@@ -11,6 +11,7 @@ export const envelopeAirControlItems = defineGroup("envelope", "Air control", [
     verticalZone: "wallCavity",
     hosts: ["exterior-stud-wall"],
     shape: "bead",
+    appearance: { kind: "bead", model: "caulkingGun" },
     body: { width: 0.02, depth: 4, height: 0.02, offsetM: 0 },
     ...airSealingText,
   },
@@ -23,7 +24,8 @@ export const envelopeAirControlItems = defineGroup("envelope", "Air control", [
     verticalZone: "room",
     hosts: ["exterior-door"],
     shape: "gauge",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "blowerDoor" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...blowerDoorTestText,
   },
 ])

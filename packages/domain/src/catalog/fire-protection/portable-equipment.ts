@@ -14,6 +14,7 @@ export const fireProtectionPortableEquipmentItems = defineGroup(
       verticalZone: "room",
       hosts: ["partition-wall", "bearing-wall"],
       shape: "tank",
+      appearance: { kind: "model", model: "extinguisher" },
       body: { width: 0.14, depth: 0.14, height: 0.42, offsetM: 0.9 },
       ...fireExtinguisherText,
     },

@@ -17,7 +17,8 @@ export const hvacTestingItems = defineGroup("hvac", "Testing", [
     verticalZone: "room",
     hosts: ["air-handler"],
     shape: "gauge",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "flowHood" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...airBalanceTestText,
   },
 ])

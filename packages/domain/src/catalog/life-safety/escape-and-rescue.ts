@@ -16,6 +16,7 @@ export const lifeSafetyEscapeAndRescueItems = defineGroup("lifeSafety", "Escape 
     inputSchema: defineWindowSize(0.75, 1),
     optionSchema: [facingOption],
     shape: "window",
+    appearance: { kind: "window" },
     body: {
       width: { inputName: "widthM" },
       depth: 0.16,
@@ -35,6 +36,7 @@ export const lifeSafetyEscapeAndRescueItems = defineGroup("lifeSafety", "Escape 
     hosts: ["lap-siding"],
     optionSchema: [facingOption],
     shape: "sign",
+    appearance: { kind: "model", model: "addressSign" },
     body: { width: 0.4, depth: 0.04, height: 0.16, offsetM: 1.6 },
     ...addressSignText,
   },

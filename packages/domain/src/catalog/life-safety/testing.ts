@@ -11,7 +11,8 @@ export const lifeSafetyTestingItems = defineGroup("lifeSafety", "Testing", [
     verticalZone: "room",
     hosts: ["smoke-alarm"],
     shape: "gauge",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "clipboard" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...alarmTestText,
   },
 ])

@@ -11,7 +11,8 @@ export const plumbingTestingItems = defineGroup("plumbing", "Testing", [
     verticalZone: "room",
     hosts: ["drain-stack"],
     shape: "gauge",
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 1 },
+    appearance: { kind: "model", model: "gauge" },
+    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...plumbingLeakTestText,
   },
 ])

@@ -14,6 +14,7 @@ export const renewableStorageItems = defineGroup("renewable", "Storage", [
     conflictClass: "equipment",
     optionSchema: [facingOption],
     shape: "enclosure",
+    appearance: { kind: "model", model: "battery" },
     body: { width: 0.65, depth: 0.22, height: 1.1, offsetM: 0.1 },
     ...batteryStorageText,
   },
