@@ -1,0 +1,56 @@
+import { getCatalogItem, type ItemId, type ItemShape, type ItemTrait } from "../catalog"
+import { expandRectangle, getCorners, getSegments, type Rectangle } from "../geometry"
+import {
+  type ComponentDraft,
+  getFootprint,
+  type HouseSettings,
+  withPath,
+  withRectangle,
+} from "../project"
+
+/** How far outside the walls the work that surrounds a house lies. */
+const FOOTPRINT_OFFSETS_M: Readonly<Partial<Record<ItemShape, number>>> = {
+  boundary: 3,
+  lawn: 2.5,
+  fence: 2.5,
+  ground: 2,
+  pipe: 0.5,
+}
+
+const NON_PERIMETER_TRAITS: readonly ItemTrait[] = ["beam", "header", "sewer", "waterService"]
+const NON_PERIMETER_SHAPES: readonly ItemShape[] = ["cabinet", "ridgeVent"]
+
+/** True for a line that can run around the whole house. */
+export function canFollowPerimeter(itemId: ItemId): boolean {
+  const { placementKind, connections, traits, shape } = getCatalogItem(itemId)
+  if (traits.includes("wall")) return traits.includes("exteriorWall")
+  return (
+    placementKind === "line" &&
+    connections.length === 0 &&
+    !traits.some((trait) => NON_PERIMETER_TRAITS.includes(trait)) &&
+    !NON_PERIMETER_SHAPES.includes(shape)
+  )
+}
+
+function getOutline(draft: ComponentDraft, settings: HouseSettings): Rectangle {
+  const offsetM = FOOTPRINT_OFFSETS_M[getCatalogItem(draft.itemId).shape] ?? 0
+  return expandRectangle(getFootprint(settings), offsetM)
+}
+
+/** One copy of a line for each side of the footprint, clockwise from the north side. */
+export function createPerimeterDrafts(
+  draft: ComponentDraft,
+  settings: HouseSettings,
+): ComponentDraft[] {
+  const corners = getCorners(getOutline(draft, settings))
+  return getSegments([...corners, corners[0]]).map(({ start, end }) =>
+    withPath(draft, [start, end]),
+  )
+}
+
+export function createFootprintDraft(
+  draft: ComponentDraft,
+  settings: HouseSettings,
+): ComponentDraft {
+  return withRectangle(draft, getOutline(draft, settings))
+}

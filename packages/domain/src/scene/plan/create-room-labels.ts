@@ -1,0 +1,85 @@
+import { getCatalogItem, hasTrait } from "../../catalog"
+import {
+  containsRectangle,
+  createCenteredRectangle,
+  expandRectangle,
+  getArea,
+  getCenter,
+  intersectRectangles,
+  type Rectangle,
+} from "../../geometry"
+import { type ComponentDraft, getSelectedOption, type PlacedComponent } from "../../project"
+import type { SceneLabel } from "../types"
+import type { PlanEntry } from "./list-plan-entries"
+
+const CHARACTER_WIDTH_PT = 6.5
+const LABEL_HEIGHT_PT = 13
+const SYMBOL_CLEARANCE_PT = 5
+/** Candidate label centres as shares of a room's size, best first. */
+const LABEL_POSITION_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74]
+
+export function getRoomName(room: ComponentDraft): string {
+  const { name, optionSchema } = getCatalogItem(room.itemId)
+  const useId = getSelectedOption(room, "use")
+  const choices = optionSchema.flatMap((option) => option.choices)
+  return choices.find(({ id }) => id === useId)?.label.metric ?? name
+}
+
+/** The position inside `room` at which a label of `w` by `h` overlaps `obstacles` least. */
+function findLabelBounds(
+  room: Rectangle,
+  w: number,
+  h: number,
+  obstacles: readonly Rectangle[],
+): Rectangle | null {
+  let bestBounds: Rectangle | null = null
+  let leastOverlapM2 = Infinity
+  for (const ratioX of LABEL_POSITION_RATIOS) {
+    for (const ratioY of LABEL_POSITION_RATIOS) {
+      const center = { x: room.x + room.w * ratioX, y: room.y + room.h * ratioY }
+      const bounds = createCenteredRectangle(center, w, h)
+      if (!containsRectangle(room, bounds)) continue
+      const overlapM2 = obstacles.reduce((sum, obstacle) => {
+        const overlap = intersectRectangles(bounds, obstacle)
+        return overlap ? sum + getArea(overlap) : sum
+      }, 0)
+      if (overlapM2 === 0) return bounds
+      if (overlapM2 >= leastOverlapM2) continue
+      bestBounds = bounds
+      leastOverlapM2 = overlapM2
+    }
+  }
+  return bestBounds
+}
+
+function createRoomLabel(
+  room: PlacedComponent,
+  obstacles: readonly Rectangle[],
+  labelPointM: number,
+): SceneLabel[] {
+  const name = getRoomName(room)
+  const lengthM = name.length * CHARACTER_WIDTH_PT * labelPointM
+  const heightM = LABEL_HEIGHT_PT * labelPointM
+  const isVertical = lengthM > room.w
+  const [w, h] = isVertical ? [heightM, lengthM] : [lengthM, heightM]
+  const roomObstacles = obstacles.filter((obstacle) => intersectRectangles(room, obstacle))
+  const bounds = findLabelBounds(room, w, h, roomObstacles)
+  return bounds ? [{ key: room.id, ...getCenter(bounds), text: [name], isVertical }] : []
+}
+
+/** Names each room that is large enough on screen, clear of the symbols in it. */
+export function createRoomLabels(
+  entries: readonly PlanEntry[],
+  scale: number,
+  textScale: number,
+): SceneLabel[] {
+  const obstacles = entries
+    .filter(({ component, prominence }) => {
+      const { placementKind, shape } = getCatalogItem(component.itemId)
+      return prominence !== "covered" && (placementKind === "point" || shape === "stair")
+    })
+    .map(({ component }) => expandRectangle(component, SYMBOL_CLEARANCE_PT / scale))
+  return entries
+    .filter(({ component }) => hasTrait(component.itemId, "room"))
+    .flatMap(({ component }) => createRoomLabel(component, obstacles, textScale / scale))
+}

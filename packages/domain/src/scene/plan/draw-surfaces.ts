@@ -1,0 +1,127 @@
+import {
+  type Axis,
+  createCenteredRectangle,
+  getCorners,
+  getCrossAxis,
+  type Rectangle,
+  UNIT_VECTORS,
+} from "../../geometry"
+import { type ComponentDraft, getFacing, getSpanAxis, getStoredInput } from "../../project"
+import { formatPolyline, formatRectangle } from "../common"
+import type { ScenePath } from "../types"
+import { orientPoint } from "./draw-symbol"
+import { DASHED, type DashPattern, DOTTED, type PlanStyle, strokePath } from "./plan-style"
+
+const MIN_LINE_SPACING_PT = 5
+const PROPERTY_LINE_DASHES: DashPattern = [14, 5, 1, 5]
+const PROPERTY_LINE_PT = 1.5
+const STAKE_SIZE_PT = 6
+const TREAD_DEPTH_M = 0.25
+const PAVING_JOINT_SPACING_M = 1.5
+const SOLAR_MODULE_SIZE_M = { width: 1.1, height: 1.75 }
+const SURFACE_FILL_OPACITY = 0.07
+
+/** Lines that run along `axis` and divide `rectangle` into equal strips of about `spacingM`. */
+function formatParallelLines(
+  rectangle: Rectangle,
+  axis: Axis,
+  spacingM: number,
+  style: PlanStyle,
+): string {
+  const { x, y, w, h } = rectangle
+  const extentM = axis === "x" ? h : w
+  const stripCount = Math.round(extentM / Math.max(spacingM, MIN_LINE_SPACING_PT * style.pointM))
+  let d = ""
+  for (let index = 1; index < stripCount; index++) {
+    const offsetM = (extentM * index) / stripCount
+    const start = axis === "x" ? { x, y: y + offsetM } : { x: x + offsetM, y }
+    d += formatPolyline([start, axis === "x" ? { ...start, x: x + w } : { ...start, y: y + h }])
+  }
+  return d
+}
+
+function drawPatternedArea(draft: ComponentDraft, pattern: string, style: PlanStyle): ScenePath[] {
+  return [
+    strokePath(pattern, style, { color: style.midColor }),
+    strokePath(formatRectangle(draft), style),
+  ]
+}
+
+/** An outline with a translucent wash, which hides nothing under it. */
+export function drawSurface(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const outline = strokePath(formatRectangle(draft), style, { fill: style.lineColor })
+  return [{ ...outline, fillOpacity: SURFACE_FILL_OPACITY }]
+}
+
+export function drawFaintOutline(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  return [strokePath(formatRectangle(draft), style, { color: style.midColor })]
+}
+
+export function drawDottedOutline(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  return [strokePath(formatRectangle(draft), style, { dashPattern: DOTTED })]
+}
+
+export function drawBoundary(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const options = { widthPt: PROPERTY_LINE_PT, dashPattern: PROPERTY_LINE_DASHES }
+  return [strokePath(formatRectangle(draft), style, options)]
+}
+
+export function drawStakeout(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const sizeM = STAKE_SIZE_PT * style.pointM
+  const stakes = getCorners(draft).map((corner) =>
+    formatRectangle(createCenteredRectangle(corner, sizeM, sizeM)),
+  )
+  return [strokePath(formatRectangle(draft), style), { d: stakes.join(""), fill: style.lineColor }]
+}
+
+function formatMembers(draft: ComponentDraft, style: PlanStyle): string {
+  return formatParallelLines(draft, getSpanAxis(draft), getStoredInput(draft, "spacingM"), style)
+}
+
+export function drawJoists(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  return drawPatternedArea(draft, formatMembers(draft, style), style)
+}
+
+/** Dashed, as a drawing shows members above the cut. */
+export function drawRoofFraming(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const d = formatRectangle(draft) + formatMembers(draft, style)
+  return [strokePath(d, style, { color: style.midColor, dashPattern: DASHED })]
+}
+
+export function drawPaving(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const joints = formatParallelLines(
+    draft,
+    draft.w > draft.h ? "y" : "x",
+    PAVING_JOINT_SPACING_M,
+    style,
+  )
+  return [strokePath(formatRectangle(draft) + joints, style, { color: style.midColor })]
+}
+
+export function drawRails(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const rails = formatParallelLines(draft, "x", SOLAR_MODULE_SIZE_M.height / 2, style)
+  return drawPatternedArea(draft, rails, style)
+}
+
+export function drawSolarArray(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const modules =
+    formatParallelLines(draft, "x", SOLAR_MODULE_SIZE_M.height, style) +
+    formatParallelLines(draft, "y", SOLAR_MODULE_SIZE_M.width, style)
+  return drawPatternedArea(draft, modules, style)
+}
+
+/** Treads, and an arrow that points up the flight. */
+export function drawStair(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  const facing = getFacing(draft)
+  const runAxis = UNIT_VECTORS[facing].x === 0 ? "y" : "x"
+  const treads = formatParallelLines(draft, getCrossAxis(runAxis), TREAD_DEPTH_M, style)
+  const tip = orientPoint([0, -0.4], draft, facing)
+  const arrow =
+    formatPolyline([orientPoint([0, 0.42], draft, facing), tip]) +
+    formatPolyline([
+      orientPoint([-0.16, -0.33], draft, facing),
+      tip,
+      orientPoint([0.16, -0.33], draft, facing),
+    ])
+  return [...drawPatternedArea(draft, treads, style), strokePath(arrow, style)]
+}

@@ -1,0 +1,6 @@
+export { buildPlanHighlight } from "./build-plan-highlight"
+export { buildPlanScene } from "./build-plan-scene"
+export { getRoomName } from "./create-room-labels"
+export { getPlanBounds } from "./draw-footprint"
+export { findPlanComponentsAt, TAP_REACH_PT } from "./find-plan-components-at"
+export { listVisibleComponents } from "./list-plan-entries"
