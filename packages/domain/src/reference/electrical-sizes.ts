@@ -1,4 +1,5 @@
 export const SERVICE_VOLTAGE_V = 240
+export const BRANCH_VOLTAGE_V = 120
 export const BREAKER_RATINGS_A: readonly number[] = [15, 20, 30, 40, 50, 60, 70]
 export const PANEL_RATINGS_A: readonly number[] = [100, 150, 200]
 export const EV_CHARGER_LOADS_VA: readonly number[] = [16, 24, 32, 40, 48].map(

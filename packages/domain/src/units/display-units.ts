@@ -12,6 +12,8 @@ import {
 } from "./conversions"
 import type { QuantityKind, UnitSystem } from "./types"
 
+export const UNIT_SYSTEMS: readonly UnitSystem[] = ["metric", "imperial"]
+
 export interface Unit {
   readonly symbol: string
   /** Size of one unit in the kind's stored unit. */

@@ -6,6 +6,7 @@ import type { Message, QuantityKind, QuantityRange, UnitSystem } from "./types"
 const SIGNIFICANT_DIGITS = 3
 const MAX_DECIMALS = 4
 const LENGTH_DIGITS = { significant: 4, maxDecimals: 3, paddedDecimals: 2 } as const
+const MIN_WHOLE_THICKNESS = 100
 const TEMPERATURE_DECIMALS = 0
 
 function isFeetAndInches(kind: QuantityKind, unitSystem: UnitSystem): boolean {
@@ -20,6 +21,13 @@ function formatLengthAmount(amount: number, unitSystem: UnitSystem, extraDigits:
   return formatNumber(amount, decimals, unitSystem === "metric" ? minDecimals : 0)
 }
 
+/** One more digit is shown when that makes the number exact, so a typed 30.25 stays 30.25. */
+function countDigits(amount: number, kind: QuantityKind): number {
+  const isExact = Number(amount.toPrecision(SIGNIFICANT_DIGITS + 1)) === amount
+  const isWholeMillimetres = kind === "thickness" && amount >= MIN_WHOLE_THICKNESS
+  return isExact && !isWholeMillimetres ? SIGNIFICANT_DIGITS + 1 : SIGNIFICANT_DIGITS
+}
+
 function formatAmount(
   value: number,
   kind: QuantityKind,
@@ -32,7 +40,7 @@ function formatAmount(
   }
   if (kind === "pipeSize") return formatFraction(Math.round(amount * 2) / 2)
   if (kind === "temperature") return formatNumber(amount, TEMPERATURE_DECIMALS)
-  const decimals = Math.min(MAX_DECIMALS, countDecimals(amount, SIGNIFICANT_DIGITS))
+  const decimals = Math.min(MAX_DECIMALS, countDecimals(amount, countDigits(amount, kind)))
   return formatNumber(amount, decimals + extraDigits)
 }
 

@@ -1,7 +1,8 @@
 export { isAtLeast, isAtMost } from "./compare"
 export * from "./conversions"
+export { createMessage } from "./create-message"
 export { createQuantity } from "./create-quantity"
-export { getUnitSymbol } from "./display-units"
+export { getUnitSymbol, UNIT_SYSTEMS } from "./display-units"
 export { formatFraction, formatNumber } from "./format-number"
 export {
   formatFootprint,

@@ -1,0 +1,65 @@
+import {
+  type BranchCircuitEvaluation,
+  type BranchCircuitInputs,
+  checkBranchCircuit,
+} from "../../checks"
+import { type ComponentDraft, withInputs, withoutInput } from "../../project"
+import { BRANCH_VOLTAGE_V, BREAKER_RATINGS_A, getWireGaugeForBreaker } from "../../reference"
+import { createMessage, createQuantity, isAtMost, roundUpToMultiple } from "../../units"
+import type { Hint } from "./types"
+
+/** Household outlets and lights may not be on a larger breaker, whatever the wire. */
+const MAX_OUTLET_BREAKER_A = 20
+
+/** Keeps a wire that is already thick enough. A lower gauge number is a thicker wire. */
+function selectWireGauge(inputs: BranchCircuitInputs, breakerRatingA: number): number {
+  return Math.min(inputs.wireGaugeAwg, getWireGaugeForBreaker(breakerRatingA))
+}
+
+function findLargerBreaker(inputs: BranchCircuitInputs): number | undefined {
+  const maxRatingA = inputs.voltageV === BRANCH_VOLTAGE_V ? MAX_OUTLET_BREAKER_A : Infinity
+  return BREAKER_RATINGS_A.find((breakerRatingA) => {
+    const wireGaugeAwg = selectWireGauge(inputs, breakerRatingA)
+    const { outcome } = checkBranchCircuit({ ...inputs, breakerRatingA, wireGaugeAwg })
+    return breakerRatingA <= maxRatingA && outcome === "pass"
+  })
+}
+
+function createWireHint(draft: ComponentDraft, { breakerRatingA }: BranchCircuitInputs): Hint {
+  const wire = createQuantity(getWireGaugeForBreaker(breakerRatingA), "wireGauge")
+  return {
+    message: createMessage`Use ${wire} wire, which a ${createQuantity(breakerRatingA, "current")} breaker protects.`,
+    draft: withoutInput(draft, "wireGaugeAwg"),
+  }
+}
+
+export function findCircuitHint(
+  draft: ComponentDraft,
+  { inputs, computed }: BranchCircuitEvaluation,
+): Hint {
+  if (isAtMost(inputs.loadVa, computed.capacityVa)) return createWireHint(draft, inputs)
+
+  const breakerRatingA = findLargerBreaker(inputs)
+  if (breakerRatingA === undefined) {
+    const circuitCount = createQuantity(Math.ceil(inputs.loadVa / computed.capacityVa), "count")
+    const wire = createQuantity(selectWireGauge(inputs, inputs.breakerRatingA), "wireGauge")
+    return {
+      message: createMessage`Split this load among ${circuitCount} circuits of this rating, each on ${wire} wire.`,
+      draft: null,
+    }
+  }
+
+  const excessLoad = createQuantity(
+    roundUpToMultiple(inputs.loadVa - computed.capacityVa, 1),
+    "apparentPower",
+  )
+  const breaker = createQuantity(breakerRatingA, "current")
+  const wire = createQuantity(selectWireGauge(inputs, breakerRatingA), "wireGauge")
+  // Without a typed gauge, the wire follows the breaker.
+  const rewiredDraft =
+    wire.value === inputs.wireGaugeAwg ? draft : withoutInput(draft, "wireGaugeAwg")
+  return {
+    message: createMessage`Move at least ${excessLoad} to another circuit, or use a ${breaker} breaker with ${wire} wire.`,
+    draft: withInputs(rewiredDraft, { breakerRatingA }),
+  }
+}
