@@ -39,6 +39,10 @@ export function selectByTrait(index: ComponentIndex, trait: ItemTrait): PlacedCo
   return selectByItemIds(index, getItemIdsWithTrait(trait))
 }
 
+export function hasPlacedTrait(index: ComponentIndex, trait: ItemTrait): boolean {
+  return getItemIdsWithTrait(trait).some((itemId) => index.componentsByItemId.has(itemId))
+}
+
 /** The groups of `item.prerequisites` that have no placed member. */
 export function findMissingPrerequisiteGroups(
   item: CatalogItem,

@@ -1,0 +1,3 @@
+export { analyzeHouse } from "./analyze-house"
+export { traceComponent } from "./trace-component"
+export type * from "./types"

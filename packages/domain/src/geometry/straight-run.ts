@@ -1,0 +1,84 @@
+import {
+  clampToInterval,
+  compareIntervals,
+  getIntervalLength,
+  type Interval,
+  isNearInterval,
+} from "./interval"
+import { getCrossAxis, getSegmentAxis, getSegments } from "./paths"
+import { EPSILON_M } from "./points"
+import type { Axis, Point, Segment } from "./types"
+
+/** A straight centre line. The interval lies along `axis` and `offsetM` is the other coordinate. */
+export interface StraightRun extends Interval {
+  readonly axis: Axis
+  readonly offsetM: number
+}
+
+export function createRun(start: Point, end: Point): StraightRun {
+  const axis = getSegmentAxis({ start, end })
+  return {
+    axis,
+    offsetM: start[getCrossAxis(axis)],
+    startM: Math.min(start[axis], end[axis]),
+    endM: Math.max(start[axis], end[axis]),
+  }
+}
+
+export function getRunPoint(run: StraightRun, positionM: number): Point {
+  return run.axis === "x" ? { x: positionM, y: run.offsetM } : { x: run.offsetM, y: positionM }
+}
+
+export function getRunEnds(run: StraightRun): Point[] {
+  return [getRunPoint(run, run.startM), getRunPoint(run, run.endM)]
+}
+
+export function getRunSegment(run: StraightRun): Segment {
+  return { start: getRunPoint(run, run.startM), end: getRunPoint(run, run.endM) }
+}
+
+export function getDistanceToRun(point: Point, run: StraightRun): number {
+  const alongM = point[run.axis] - clampToInterval(point[run.axis], run)
+  return Math.hypot(alongM, point[getCrossAxis(run.axis)] - run.offsetM)
+}
+
+export function areRunsInLine(
+  first: StraightRun,
+  second: StraightRun,
+  toleranceM: number,
+): boolean {
+  return (
+    first.axis === second.axis && Math.abs(first.offsetM - second.offsetM) <= toleranceM + EPSILON_M
+  )
+}
+
+export function doRunsCross(first: StraightRun, second: StraightRun, toleranceM: number): boolean {
+  return (
+    first.axis !== second.axis &&
+    isNearInterval(first.offsetM, second, toleranceM) &&
+    isNearInterval(second.offsetM, first, toleranceM)
+  )
+}
+
+/** Joins runs that are in line and that overlap or touch within `toleranceM`. */
+export function mergeRuns(runs: readonly StraightRun[], toleranceM: number): StraightRun[] {
+  const mergedRuns: StraightRun[] = []
+  for (const run of [...runs].sort(compareIntervals)) {
+    const matchIndex = mergedRuns.findIndex(
+      (merged) =>
+        areRunsInLine(merged, run, toleranceM) && isNearInterval(run.startM, merged, toleranceM),
+    )
+    const match = mergedRuns[matchIndex]
+    if (match) mergedRuns[matchIndex] = { ...match, endM: Math.max(match.endM, run.endM) }
+    else mergedRuns.push(run)
+  }
+  return mergedRuns
+}
+
+/** Splits an orthogonal polyline at its corners. Vertical steps have no plan length and are omitted. */
+export function splitIntoRuns(path: readonly Point[]): StraightRun[] {
+  const runs = getSegments(path)
+    .map(({ start, end }) => createRun(start, end))
+    .filter((run) => getIntervalLength(run) > EPSILON_M)
+  return mergeRuns(runs, 0)
+}

@@ -1,0 +1,2 @@
+export { runRules } from "./run-rules"
+export type { CheckedComponent } from "./types"

@@ -1,0 +1,32 @@
+import { getCatalogItem, type ItemId } from "../../catalog"
+import { memoizeByReference, type PlacedComponent } from "../../project"
+import { groupValues } from "./group-values"
+
+const createNoun = memoizeByReference(({ name }: { readonly name: string }): string =>
+  name.replace(/ (\(|with ).*/, "").replace(/^[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase()),
+)
+
+/** An item's name for the middle of a sentence: "Beam (girder)" gives "beam". */
+export function getItemNoun(itemId: ItemId): string {
+  return createNoun(getCatalogItem(itemId))
+}
+
+/** Joins phrases as "a, b and c". */
+export function joinPhrases(phrases: readonly string[], conjunction: "and" | "or"): string {
+  if (phrases.length < 2) return phrases.join("")
+  return `${phrases.slice(0, -1).join(", ")} ${conjunction} ${phrases[phrases.length - 1]}`
+}
+
+export function formatCount(count: number, noun: string): string {
+  if (count === 1) return `1 ${noun}`
+  return `${count} ${noun}${noun.endsWith("ch") || noun.endsWith("x") ? "es" : "s"}`
+}
+
+/** Counts components by item: "2 toilets and 1 bathtub". */
+export function describeComponents(components: readonly PlacedComponent[]): string {
+  const phrases: string[] = []
+  groupValues(components, (component) => component.itemId).forEach((instances, itemId) => {
+    phrases.push(formatCount(instances.length, getItemNoun(itemId)))
+  })
+  return joinPhrases(phrases, "and")
+}

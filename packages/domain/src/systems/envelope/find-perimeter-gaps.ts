@@ -1,0 +1,110 @@
+import {
+  areRunsInLine,
+  createRun,
+  doRunsCross,
+  EPSILON_M,
+  getBoundingRectangle,
+  getDistanceToRun,
+  getIntervalLength,
+  getRunEnds,
+  getRunSegment,
+  mergeRuns,
+  type Rectangle,
+  type Segment,
+  type StraightRun,
+  subtractIntervals,
+} from "../../geometry"
+
+const CLOSURE_TOLERANCE_M = 0.15
+/** Bounds the search for links. Walls with more gaps than this are measured against an outline. */
+const MAX_LINK_COUNT = 8
+/** Walls whose bounds are narrower than this do not suggest an outline of their own. */
+const MIN_OUTLINE_SIDE_M = 1
+
+/** Merged runs meet only at right angles, so every cycle among their crossings encloses an area. */
+function hasClosedLoop(runs: readonly StraightRun[]): boolean {
+  const groupIndexes: number[] = []
+  const mergedRuns = mergeRuns(runs, CLOSURE_TOLERANCE_M)
+  return mergedRuns.some((run, runIndex) => {
+    const crossedGroups = groupIndexes.filter((_, earlierIndex) => {
+      const earlierRun = mergedRuns[earlierIndex]
+      return earlierRun !== undefined && doRunsCross(run, earlierRun, CLOSURE_TOLERANCE_M)
+    })
+    const joinedGroups = new Set(crossedGroups)
+    groupIndexes.forEach((groupIndex, earlierIndex) => {
+      if (joinedGroups.has(groupIndex)) groupIndexes[earlierIndex] = runIndex
+    })
+    groupIndexes.push(runIndex)
+    return joinedGroups.size < crossedGroups.length
+  })
+}
+
+function sumLengths(runs: readonly StraightRun[]): number {
+  return runs.reduce((totalM, run) => totalM + getIntervalLength(run), 0)
+}
+
+function subtractWalls(run: StraightRun, walls: readonly StraightRun[]): StraightRun[] {
+  const covers = walls.filter((wall) => areRunsInLine(wall, run, CLOSURE_TOLERANCE_M))
+  return subtractIntervals(run, covers)
+    .filter((part) => getIntervalLength(part) > CLOSURE_TOLERANCE_M)
+    .map((part) => ({ ...run, ...part }))
+}
+
+function listSides({ x, y, w, h }: Rectangle): StraightRun[] {
+  return [
+    { axis: "x", offsetM: y, startM: x, endM: x + w },
+    { axis: "y", offsetM: x + w, startM: y, endM: y + h },
+    { axis: "x", offsetM: y + h, startM: x, endM: x + w },
+    { axis: "y", offsetM: x, startM: y, endM: y + h },
+  ]
+}
+
+/** The footprint while the walls follow it, and otherwise the walls' own bounds. */
+function chooseOutline(walls: readonly StraightRun[], footprint: Rectangle): StraightRun[] {
+  const footprintSides = listSides(footprint)
+  const followsFootprint = walls.every((wall) => subtractWalls(wall, footprintSides).length === 0)
+  const bounds = getBoundingRectangle(walls.flatMap(getRunEnds))
+  const isFlat = Math.min(bounds.w, bounds.h) < MIN_OUTLINE_SIDE_M
+  return followsFootprint || isFlat ? footprintSides : listSides(bounds)
+}
+
+/** Lists straight links from each loose wall end to the ends of other walls, shortest first. */
+function listCandidateLinks(walls: readonly StraightRun[]): StraightRun[] {
+  const reachM = CLOSURE_TOLERANCE_M + EPSILON_M
+  const links = walls.flatMap((wall) => {
+    const otherWalls = walls.filter((other) => other !== wall)
+    const otherEnds = otherWalls.flatMap(getRunEnds)
+    return getRunEnds(wall)
+      .filter((end) => otherWalls.every((other) => getDistanceToRun(end, other) > reachM))
+      .flatMap((end) =>
+        otherEnds
+          .filter(({ x, y }) => Math.min(Math.abs(x - end.x), Math.abs(y - end.y)) <= reachM)
+          .map((otherEnd) => createRun(end, otherEnd)),
+      )
+  })
+  // A link between two loose ends is listed from both.
+  return links
+    .sort((first, second) => getIntervalLength(first) - getIntervalLength(second))
+    .slice(0, 2 * MAX_LINK_COUNT)
+}
+
+/** Returns the links that a loop cannot do without, or null when no set of links closes one. */
+function findClosingLinks(walls: readonly StraightRun[]): StraightRun[] | null {
+  let links = listCandidateLinks(walls)
+  if (!hasClosedLoop([...walls, ...links])) return null
+  for (let linkIndex = links.length - 1; linkIndex >= 0; linkIndex--) {
+    const remainingLinks = links.filter((_, index) => index !== linkIndex)
+    if (hasClosedLoop([...walls, ...remainingLinks])) links = remainingLinks
+  }
+  return links.flatMap((link) => subtractWalls(link, walls))
+}
+
+/** Returns the stretches that would close one storey's walls. Empty when they form any closed loop. */
+export function findPerimeterGaps(runs: readonly StraightRun[], footprint: Rectangle): Segment[] {
+  if (hasClosedLoop(runs)) return []
+  const walls = mergeRuns(runs, CLOSURE_TOLERANCE_M)
+  const outlineGaps = chooseOutline(walls, footprint).flatMap((side) => subtractWalls(side, walls))
+  const links = findClosingLinks(walls)
+  const gaps = links && sumLengths(links) < sumLengths(outlineGaps) ? links : outlineGaps
+  return gaps.map(getRunSegment)
+}

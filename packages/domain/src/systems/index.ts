@@ -1,0 +1,23 @@
+export { buildHouseModel, type HouseModel } from "./build-house-model"
+export * from "./common/call-cache"
+export { type DerivedInputsById, NO_DERIVED_INPUTS } from "./common/derived-input"
+export { filterByTrait } from "./common/filter-by-trait"
+export { appendToGroup, groupValues } from "./common/group-values"
+export {
+  findBreaks,
+  findLoops,
+  getTargetItemIds,
+  listPath,
+  listServedComponents,
+  type Network,
+} from "./common/network"
+export { createPlanIndex } from "./common/plan-index"
+export { formatCount, getItemNoun, joinPhrases } from "./common/wording"
+export { findPanel } from "./electrical/find-panel"
+export { findPerimeterGaps } from "./envelope/find-perimeter-gaps"
+export { isAreaCovered } from "./envelope/is-area-covered"
+export { reconcileSolarInputs } from "./solar/reconcile-solar-inputs"
+export type { Structure, UnsupportedComponent } from "./structure/analyze-structure"
+export { MAX_OVERHANG_M, SUPPORT_TOLERANCE_M } from "./structure/assumptions"
+export { computeLineLoadKnPerM } from "./structure/derive-structural-inputs"
+export type { Member, MemberKind } from "./structure/types"
