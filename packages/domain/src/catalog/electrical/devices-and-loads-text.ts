@@ -131,7 +131,7 @@ export const electricRangeText: ItemText = {
     installation:
       "Fit a four-wire cord and remove the strap that links neutral to the frame. Screw the anti-tip bracket to the floor or wall and slide the rear foot into it.",
     dependencies:
-      "It needs its own 240 V circuit of 40 or 50 A. It is pushed into place after the cabinets and flooring.",
+      "It needs its own 240 V circuit, which must be 50 A to pass the 80% check here, although the code accepts 40 A. It is pushed into place after the cabinets and flooring.",
     connectedSystems:
       "The range hood above it removes steam and grease. Unprotected cabinets must be at least 762 mm (30 in) above the cooking surface.",
     commonMistakes: [

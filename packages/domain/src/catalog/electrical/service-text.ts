@@ -55,7 +55,7 @@ export const servicePanelText: ItemText = {
   ],
   card: {
     whatItIs:
-      "The service panel is a steel cabinet holding a breaker for each circuit. Two metal bus bars inside give 120 V from either one and 240 V across both.",
+      "The service panel is a steel cabinet holding a breaker for each circuit. Inside are two live metal strips called bus bars, with 120 V from either one to neutral and 240 V between the two.",
     purpose:
       "It divides the incoming power among the circuits. Each breaker trips before too much current can overheat its wire.",
     whereUsed:

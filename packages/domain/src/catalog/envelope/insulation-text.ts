@@ -97,7 +97,7 @@ export const wallInsulationText: ItemText = {
     purpose:
       "The fibres trap still air, which is a poor conductor of heat. Vapour control keeps indoor moisture from condensing on cold sheathing.",
     whereUsed:
-      "They fill every cavity in the exterior walls, including the narrow ones. Zones 5 to 8 and coastal zone 4 need the vapour retarder on the indoor side.",
+      "They fill every cavity in the exterior walls, including the narrow ones. Zones 5 to 8 and the Pacific coast part of zone 4 need the vapour retarder on the indoor side.",
     inputs:
       "Draw them along a wall assembly and edit its cavity layer. A 2×4 wall holds RSI 2.3 to 2.6 (R-13 to R-15), and a 2×6 wall holds RSI 3.3 to 4.05 (R-19 to R-23).",
     installation:
@@ -139,7 +139,7 @@ export const floorInsulationText: ItemText = {
     whereUsed:
       "They fill each joist space above a vented crawlspace. They run right out to the rim joist at both ends.",
     inputs:
-      "Draw them over the floor assembly and set the thickness of its insulation layer. An RSI 3.3 (R-19) batt is about 160 mm (6¼ in) thick, and an RSI 5.3 (R-30) batt about 250 mm (10 in).",
+      "Draw them over the floor assembly and set the thickness of its insulation layer. A standard RSI 3.3 (R-19) batt is about 160 mm (6¼ in) thick, and an RSI 5.3 (R-30) batt about 250 mm (10 in).",
     installation:
       "In a heating climate, turn any paper facing upward, against the warm subfloor. Spring support wires between the joists every 450 mm (18 in) or so, without squeezing the batt.",
     dependencies:

@@ -96,6 +96,7 @@ export const supplyBranchDuctText: ItemText = {
     commonMistakes: [
       "Leaving spare flexible duct in loops, which can halve the airflow.",
       "Squashing it to squeeze past a pipe.",
+      "Oversizing it until the air moves at under half the limit, which wastes space and material.",
     ].join("\n"),
     inspectionPoints: [
       "The inner liner is sealed and clamped at both ends.",

@@ -55,7 +55,7 @@ export const smokeAlarmText: ItemText = {
     whereUsed:
       "One goes in each bedroom, one outside each sleeping area and at least one on every storey. Basements count as a storey, but crawlspaces do not.",
     inputs:
-      "Place it on the ceiling, at least 914 mm (3 ft) from the door of a bathroom with a tub or shower. Keep a photoelectric model 1.83 m (6 ft) from cooking appliances, and an ionization model up to 6.1 m (20 ft).",
+      "Place it on the ceiling, at least 914 mm (3 ft) from the door of a bathroom with a tub or shower. A photoelectric model, which senses smoke with light, stays at least 1.83 m (6 ft) from the range. An ionization model reacts more to cooking and needs 6.1 m (20 ft), or 3 m (10 ft) if it has a hush button.",
     installation:
       "Screw its base to the ceiling box, plug in the connector and twist the alarm on. On a wall, its top must be within 300 mm (12 in) of the ceiling.",
     dependencies:

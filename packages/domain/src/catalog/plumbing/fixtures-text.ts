@@ -74,7 +74,7 @@ export const toiletText: ItemText = {
     "water closet",
     "loo",
     "commode",
-    "lavatory pan",
+    "toilet bowl",
     "closet flange",
     "cistern",
     "john",

@@ -125,7 +125,6 @@ export const waterHeaterText: ItemText = {
     "immersion heater",
     "T&P valve",
     "DHW",
-    "storage heater",
   ],
   prerequisiteReasons: [
     "The tank needs a supply to fill it.",

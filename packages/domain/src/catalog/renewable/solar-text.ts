@@ -173,7 +173,7 @@ export const solarDisconnectText: ItemText = {
     inputs:
       "Place it on the exterior wall near the meter, facing out. It is rated for at least 125% of the inverter's current, so a 5 kW inverter needs a 30 A switch.",
     installation:
-      "Wire the utility's side to the shielded upper terminals and the inverter to the lower ones. Attach the red reflective rapid shutdown label within 1 m (3 ft) of the handle.",
+      "Wire the utility's side to the shielded upper terminals and the inverter to the lower ones. Attach the red reflective rapid shutdown label within 914 mm (3 ft) of the handle.",
     dependencies:
       "It is wired in after the inverter is hung. The utility looks for it before approving the connection.",
     connectedSystems:

@@ -98,7 +98,7 @@ export const drivewayText: ItemText = {
     whereUsed:
       "It runs from a lowered curb to a garage or parking space. The part in the public right of way, called the apron, follows the town's own standard.",
     inputs:
-      "Draw a rectangle from the street edge toward the house. One car needs about 3 m (10 ft) of width and 6 m (20 ft) of length.",
+      "Draw a rectangle from the street toward the house and set the paving's thickness. One car needs about 3 by 6 m (10 by 20 ft). Go from 100 mm (4 in) up to 150 mm (6 in) thick where trucks will use it.",
     installation:
       "Slope the surface at least 2% away from the house and give it a broom finish for grip. Cut joints a quarter of the slab deep about every 3 m (10 ft), so that shrinkage cracks follow them.",
     dependencies:

@@ -53,7 +53,7 @@ export const postText: ItemText = {
     whereUsed:
       "Posts stand under girders in the crawlspace, commonly up to 2.4 m (8 ft) apart. On upper storeys they stack directly over the posts below.",
     inputs:
-      "Set its position under a beam and the storeys that it passes through. A taller post needs a thicker section, because slender posts buckle sideways before they crush.",
+      "Place it under a beam, then choose its size and the storeys that it passes through. A taller post needs a thicker section, because slender posts buckle sideways before they crush.",
     installation:
       "Cut both ends square and stand the post in a metal base that lifts it off the concrete. Make it plumb, meaning truly vertical, and fasten the beam with a metal cap.",
     dependencies:
@@ -92,7 +92,7 @@ export const beamText: ItemText = {
     whereUsed:
       "Girders run through the crawlspace at right angles to the joists. Higher up, a beam takes the place of a bearing wall over an open room.",
     inputs:
-      "Set the span and the load per unit length, then choose a material and section. Bending stress and shear must stay within the material's limits, and sag within the span divided by 360. For a 3.6 m (11.8 ft) span, that allows 10 mm (0.39 in) of sag.",
+      "Draw it between its supports to set the span, then choose a material and section for the load on each unit of length. Bending stress and shear must stay within the material's limits, and sag within the span divided by 360. For a 3.6 m (11.8 ft) span, that allows 10 mm (0.39 in) of sag.",
     installation:
       "Give each end at least 38 mm (1½ in) of bearing on wood or steel and 75 mm (3 in) on concrete. In a built-up beam, put the joints over posts and nail the boards together to the specified pattern.",
     dependencies:
@@ -122,7 +122,7 @@ export const floorJoistText: ItemText = {
     whereUsed:
       "They frame the floor over a crawlspace and every upper floor. They normally run the short way between supports.",
     inputs:
-      "Set the span, spacing, section, live load and dead load. Bending and shear use both loads, while sag uses the live load alone. At 406 mm (16 in) spacing, a #2 grade spruce-pine-fir 2×10 spans up to 4.70 m (15 ft 5 in) in a living room.",
+      "Draw the floor area, then set the way the joists span, their spacing and section, and the live and dead loads. Bending and shear use both loads, while sag uses the live load alone. At 406 mm (16 in) spacing, a #2 grade spruce-pine-fir 2×10 spans up to 4.70 m (15 ft 5 in) in a living room.",
     installation:
       "Sight along each board and set its crown, the slight natural arch, upward. Rest each end on at least 38 mm (1½ in) of wood or in a metal hanger, and lap joists 75 mm (3 in) or more over a girder.",
     dependencies:

@@ -133,7 +133,7 @@ export const anchorBoltText: ItemText = {
     whereUsed:
       "They line the top of the foundation under every exterior wall. Interior walls that brace the house are bolted down as well.",
     inputs:
-      "Draw the row along the foundation wall or slab edge. Bolts may be at most 1.83 m (6 ft) apart, and closer where wind or earthquake loads are high.",
+      "Draw the row along the foundation wall or slab edge and set the bolt spacing. Bolts may be at most 1.83 m (6 ft) apart, and closer where wind or earthquake loads are high.",
     installation:
       "Embed each bolt at least 180 mm (7 in), within the middle third of the sill's width. Give every piece of sill at least two, with one no more than 300 mm (12 in) from each end.",
     dependencies:

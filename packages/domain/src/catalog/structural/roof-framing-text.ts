@@ -20,7 +20,7 @@ export const roofTrussText: ItemText = {
     whereUsed:
       "Trusses frame most new US house roofs, set 610 mm (24 in) apart. Spans up to about 12 m (40 ft) are routine.",
     inputs:
-      "Draw the area that the trusses cover and choose the way they span. There is no beam check, because a formula for one solid section does not describe a truss. The maker's engineer designs each one for its span, snow and wind.",
+      "Draw the area that the trusses cover, then set their direction, spacing, and the live and dead loads that they pass to the walls. There is no beam check, because a formula for one solid section does not describe a truss. The maker's engineer designs each one for its span, snow and wind.",
     installation:
       "Lift the trusses upright and brace the first one firmly to the ground or the floor. Tie each new truss to the last with spacers and diagonal braces, since an unbraced row can fall like dominoes.",
     dependencies:
@@ -56,7 +56,7 @@ export const ceilingJoistText: ItemText = {
     whereUsed:
       "They are used under site-built rafters, running in the same direction. A trussed roof does not need them, because each truss has its own bottom chord.",
     inputs:
-      "Choose the span, spacing and section for the attic's loads. Live load is 0.48 kPa (10 psf) with no storage and 0.96 kPa (20 psf) with light storage. The check limits sag to span ÷ 360, which is stricter than the span ÷ 240 that codes allow for a gypsum ceiling.",
+      "Draw the ceiling area and choose the direction, spacing and section for the attic's live and dead loads. Live load is 0.48 kPa (10 psf) with no storage and 0.96 kPa (20 psf) with light storage. The check limits sag to span ÷ 360, which is stricter than the span ÷ 240 that codes allow for a gypsum ceiling.",
     installation:
       "Nail each joist to the wall plate and to the side of its rafter. Where two meet over a bearing wall, lap and nail them so that the pull carries right across the house.",
     dependencies:
@@ -94,7 +94,7 @@ export const rafterText: ItemText = {
     whereUsed:
       "They suit complicated roofs, additions and sites that a truss truck cannot reach. A roof flatter than 3:12, meaning 3 units of rise in 12 of run, needs a structural ridge beam.",
     inputs:
-      "Pick the section and spacing for the span and roof loads. The span is measured level from wall to ridge, not along the slope. Sag is checked at span ÷ 360, although codes allow span ÷ 180 for steeper rafters with no ceiling attached.",
+      "Draw the roof area and pick the direction, spacing and section for its dead load and its live load, such as snow. The span is measured level from wall to ridge, not along the slope. Sag is checked at span ÷ 360, although codes allow span ÷ 180 for steeper rafters with no ceiling attached.",
     installation:
       "Cut one pattern rafter with a birdsmouth, the notch that sits on the wall, and test it before copying. Give the seat at least 38 mm (1½ in) of bearing and raise the rafters in opposing pairs.",
     dependencies:
@@ -131,7 +131,7 @@ export const hurricaneTieText: ItemText = {
     whereUsed:
       "One goes at each point where a truss or rafter crosses an exterior wall. They are essential on windy coasts and cheap protection everywhere else.",
     inputs:
-      "Draw the row along each wall that the roof bears on. The real connector is chosen to exceed the uplift force printed on the truss drawing.",
+      "Draw the row along each wall that the roof bears on, with the same spacing as the trusses or rafters. The real connector is chosen to exceed the uplift force printed on the truss drawing.",
     installation:
       "Fill every required hole with the specified connector nail, often 38 mm (1½ in) long. Where possible, put the ties on the same face of the wall as the sheathing so that the top plate does not roll.",
     dependencies:

@@ -17,9 +17,9 @@ export const slabBaseText: ItemText = {
     purpose:
       "It gives the slab equally firm support everywhere. The gaps between the stones are too wide to wick groundwater upward.",
     whereUsed:
-      "It fills the area inside the footings of a slab house. The code waives it only where the natural soil is well-drained sand or gravel.",
+      "It fills the area inside the footings of a slab house. It can be left out where the natural soil is well-drained sand or gravel.",
     inputs:
-      "Draw it over the whole area of the future slab. At minimum thickness, every 10 m² (108 ft²) takes about 1 m³ (1.3 yd³) of stone.",
+      "Draw it over the whole area of the future slab and set its thickness. At 100 mm (4 in), every 10 m² (108 ft²) takes about 1 m³ (1.3 yd³) of stone.",
     installation:
       "Spread the stone evenly and run a plate compactor over it in overlapping passes. Check the level with a laser, since every high spot makes a thin spot in the slab.",
     dependencies:
@@ -58,7 +58,7 @@ export const thickenedEdgeFootingText: ItemText = {
     inputs:
       "You choose the width of the flat bottom for a given wall load and soil pressure. A load of 20 kN/m (1,370 lb/ft), counting the edge's own weight, on 0.40 m (15.7 in) presses on the soil at 50 kPa (1,044 psf).",
     installation:
-      "Form the outer face with braced boards and slope the inner face up to the gravel. Run continuous steel, commonly one #4 bar near the top and one near the bottom.",
+      "Form the outer face with braced boards and slope the inner face up to the gravel. Run continuous steel, commonly one 13 mm (½ in) bar near the top and one near the bottom.",
     dependencies:
       "Its trench is dug before the gravel and plastic sheet are laid. All buried plumbing must be ready too, because the floor is cast at the same time.",
     connectedSystems:
@@ -97,7 +97,7 @@ export const slabOnGradeText: ItemText = {
     whereUsed:
       "It suits flat, well-drained lots and gives an entry with few steps. It is made thicker under any interior wall that carries load.",
     inputs:
-      "Draw it to fill the footprint. The code asks for at least 89 mm (3½ in) of concrete with a strength of 17 MPa (2,500 psi).",
+      "Draw it to fill the footprint and choose its thickness. The code asks for at least 89 mm (3½ in) of concrete with a strength of 17 MPa (2,500 psi).",
     installation:
       "Place the concrete, strike it off level, and trowel it only after the surface water has gone. Saw crack-control joints 2.4 to 3.7 m (8 to 12 ft) apart within a day, and keep the surface damp for a week.",
     dependencies:

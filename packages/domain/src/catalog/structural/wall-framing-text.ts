@@ -23,7 +23,7 @@ export const exteriorStudWallText: ItemText = {
     whereUsed:
       "It runs around the perimeter of every storey. The walls must meet in a closed loop, or the house has a gap in its envelope.",
     inputs:
-      "Draw each wall along the edge of the floor, or go around the whole perimeter at once. Precut studs 2,353 mm (92⅝ in) long plus three plates give a ceiling about 2.44 m (8 ft) high.",
+      "Draw each wall along the edge of the floor and pick its stud spacing. Precut studs 2,353 mm (92⅝ in) long plus three plates give a ceiling about 2.44 m (8 ft) high.",
     installation:
       "Nail the wall together flat on the deck, square it and tilt it up. Brace it plumb, then lap the upper top plate over the corners, with its joints at least 610 mm (24 in) from those below.",
     dependencies:
@@ -59,7 +59,7 @@ export const bearingWallText: ItemText = {
     whereUsed:
       "It typically runs near the middle of the house, across the joists above. Joist ends that overlap on top of a wall are a strong sign that it is bearing.",
     inputs:
-      "Draw it directly over a girder, a foundation wall, a thickened strip of slab or another bearing wall. Where it crosses joists, it may be offset from that support by no more than one joist depth.",
+      "Draw it directly over a girder, a foundation wall, a thickened strip of slab or another bearing wall, and set the stud spacing. Where it crosses joists, it may be offset from that support by no more than one joist depth.",
     installation:
       "Line its studs up with the joists above and below wherever you can. Frame every doorway in it with a structural header.",
     dependencies:
@@ -97,7 +97,7 @@ export const headerText: ItemText = {
     whereUsed:
       "Every opening in a load-carrying wall has one. A doubled 2×6 may do over a small window, while a patio door often needs 2×12s or engineered lumber.",
     inputs:
-      "Set the span across the opening and the load from above, then pick a section. The beam check tests bending, sag and shear, and shear can govern when a short header is heavily loaded.",
+      "Draw it across the opening to set its span, then pick a section for the load from above. The beam check tests bending, sag and shear, and shear can govern when a short header is heavily loaded.",
     installation:
       "Size the rough opening from the maker's sheet, typically 13 mm (½ in) larger than the window. Seat each end tightly on at least one jack stud, which gives 38 mm (1½ in) of bearing, and use two or more for wide spans.",
     dependencies:
