@@ -1,4 +1,4 @@
-import { createDocument, type NewDocumentOptions } from "@housewright/domain/commands"
+import type { ProjectDocument } from "@housewright/domain/commands"
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
 
 import { App } from "@/app"
@@ -6,25 +6,14 @@ import { createProjectRepository } from "@/storage/project-repository"
 import { listProjectIds } from "@/storage/storage-keys"
 
 import { seedProjects } from "../dev/seed-projects"
+import { createTestDocument } from "./create-test-document"
 import {
   createFakeServices,
   createRestartedServices,
   type FakeServices,
 } from "./fakes/create-fake-services"
 
-const DEFAULT_PROJECT: NewDocumentOptions = {
-  name: "Test",
-  mode: "free",
-  units: "metric",
-  widthM: 10,
-  depthM: 12,
-  storeys: 1,
-  climateZone: 4,
-}
-
-export function createTestDocument(options: Partial<NewDocumentOptions> = {}) {
-  return createDocument({ ...DEFAULT_PROJECT, ...options }, createFakeServices())
-}
+export { createTestDocument }
 
 /** Lets queued storage calls and the renders that they cause finish. */
 export async function flushUpdates() {
@@ -40,7 +29,7 @@ export async function renderApp(services = createFakeServices()) {
 }
 
 /** Launches the app on Home with `documents` already stored. */
-export async function renderHome(...documents: ReturnType<typeof createTestDocument>[]) {
+export async function renderHome(...documents: ProjectDocument[]) {
   const services = createFakeServices()
   await seedProjects(services, documents)
   return renderApp(services)

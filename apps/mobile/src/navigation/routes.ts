@@ -33,7 +33,7 @@ export type StackParams = {
   CheckResult: { componentId: string }
   BlockedMove: { itemId: ItemId }
   Issues: undefined
-  Conflict: { conflictIds: readonly string[] }
+  Conflict: { conflictIds: readonly string[]; canAccept?: boolean }
   Connect: { componentId: string; connectionKind?: ConnectionKind }
   ComponentChooser: { componentIds: readonly string[] }
   StoreyPicker: undefined

@@ -13,6 +13,7 @@ export const UNIT_VECTORS: Readonly<Record<CompassDirection, Point>> = {
 }
 
 export function clampValue(value: number, min: number, max: number): number {
+  "worklet"
   return Math.min(max, Math.max(min, value))
 }
 

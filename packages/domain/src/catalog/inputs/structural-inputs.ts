@@ -77,7 +77,7 @@ export function defineAreaLoads(liveKpa: number, deadKpa: number): InputDefiniti
   const areaLoad = { unit: "pressure", role: "given", min: 0.1, max: 10, step: 0.1 } as const
   return [
     { ...areaLoad, name: "liveLoadKpa", label: "Live load", default: liveKpa },
-    { ...areaLoad, name: "deadLoadKpa", label: "Dead load", default: deadKpa },
+    { ...areaLoad, name: "deadLoadKpa", label: "Dead load", default: deadKpa, isDemand: true },
   ]
 }
 
