@@ -26,6 +26,7 @@ export function checkBeam(inputs: BeamInputs): BeamEvaluation {
     inputs,
     computed: {
       momentKnM,
+      momentCapacityKnM: allowableBendingMpa * KPA_PER_MPA * sectionModulusM3,
       bendingStressMpa,
       deflectionM,
       deflectionLimitM,

@@ -3,6 +3,9 @@ import { assertNonNegative, assertOneOf, assertPositive } from "./assert-argumen
 import { createVerdict, requireAtMost } from "./criteria"
 import type { DuctEvaluation, DuctInputs } from "./types"
 
+/** A duct below this utilization passes, with a note that it is oversized. */
+export const OVERSIZED_DUCT_UTILIZATION = 0.5
+
 /** Air velocity V = Q / A against the limit for the duct's role. */
 export function checkDuct(inputs: DuctInputs): DuctEvaluation {
   const { airflowM3PerS, areaM2, ductRole } = inputs

@@ -10,6 +10,12 @@ export const FULL_DEMAND_LIMIT_VA = 10_000
 export const REMAINDER_DEMAND_FACTOR = 0.4
 const MIN_SMALL_APPLIANCE_CIRCUIT_COUNT = 2
 
+/** The part of the general load that is likely to be on at one time. */
+export function applyDemandFactor(generalLoadVa: number): number {
+  const fullDemandVa = Math.min(generalLoadVa, FULL_DEMAND_LIMIT_VA)
+  return fullDemandVa + (generalLoadVa - fullDemandVa) * REMAINDER_DEMAND_FACTOR
+}
+
 /** The optional dwelling calculation of NEC 220.82 against the panel rating. */
 export function checkServiceLoad(inputs: ServiceLoadInputs): ServiceLoadEvaluation {
   const { floorAreaM2, smallApplianceCircuitCount, fixedApplianceVa } = inputs
@@ -23,10 +29,9 @@ export function checkServiceLoad(inputs: ServiceLoadInputs): ServiceLoadEvaluati
   const circuitCount = Math.max(smallApplianceCircuitCount, MIN_SMALL_APPLIANCE_CIRCUIT_COUNT)
   const smallApplianceVa = circuitCount * SMALL_APPLIANCE_CIRCUIT_VA
   const generalLoadVa = lightingVa + smallApplianceVa + LAUNDRY_VA + fixedApplianceVa
-  const fullDemandVa = Math.min(generalLoadVa, FULL_DEMAND_LIMIT_VA)
-  const reducedDemandVa = (generalLoadVa - fullDemandVa) * REMAINDER_DEMAND_FACTOR
+  const generalDemandVa = applyDemandFactor(generalLoadVa)
   const climateControlVa = Math.max(heatingVa, coolingVa)
-  const demandVa = fullDemandVa + reducedDemandVa + climateControlVa
+  const demandVa = generalDemandVa + climateControlVa
   const currentA = demandVa / SERVICE_VOLTAGE_V
   return {
     checkType: "serviceLoad",
@@ -35,8 +40,7 @@ export function checkServiceLoad(inputs: ServiceLoadInputs): ServiceLoadEvaluati
       lightingVa,
       smallApplianceVa,
       generalLoadVa,
-      fullDemandVa,
-      reducedDemandVa,
+      generalDemandVa,
       climateControlVa,
       demandVa,
       currentA,

@@ -49,3 +49,12 @@ export function getPercentUsed({
   const percent = Math.round(utilization * 100)
   return outcome === "fail" ? Math.max(percent, 101) : percent
 }
+
+export function getCriterion({ criteria }: Verdict, criterionId: CriterionId): Criterion {
+  const criterion = criteria.find(({ id }) => id === criterionId)
+  if (!criterion) {
+    const ids = criteria.map(({ id }) => id).join(", ")
+    throw new RangeError(`criterionId must be one of ${ids}, received "${criterionId}"`)
+  }
+  return criterion
+}

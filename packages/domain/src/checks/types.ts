@@ -151,6 +151,7 @@ export type BeamEvaluation = Evaluation<
   "beam",
   BeamInputs,
   | "momentKnM"
+  | "momentCapacityKnM"
   | "bendingStressMpa"
   | "deflectionM"
   | "deflectionLimitM"
@@ -164,8 +165,7 @@ export type ServiceLoadEvaluation = Evaluation<
   | "lightingVa"
   | "smallApplianceVa"
   | "generalLoadVa"
-  | "fullDemandVa"
-  | "reducedDemandVa"
+  | "generalDemandVa"
   | "climateControlVa"
   | "demandVa"
   | "currentA"

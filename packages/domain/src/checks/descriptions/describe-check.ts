@@ -1,4 +1,5 @@
 import { createMessage, type Message } from "../../units"
+import { getCriterion } from "../criteria"
 import type { CheckEvaluation, CheckType } from "../types"
 import { describeBeam } from "./describe-beam"
 import { describeBranchCircuit } from "./describe-branch-circuit"
@@ -51,17 +52,8 @@ function addDigits(message: Message, extraDigits: number): Message {
   )
 }
 
-export function describeGoverningCriterion({
-  criteria,
-  governingCriterionId,
-}: CheckEvaluation): DescribedCriterion {
-  const criterion = criteria.find(({ id }) => id === governingCriterionId)
-  if (!criterion) {
-    throw new RangeError(
-      `governingCriterionId must be in criteria, received "${governingCriterionId}"`,
-    )
-  }
-  return describeCriterion(criterion)
+export function describeGoverningCriterion(evaluation: CheckEvaluation): DescribedCriterion {
+  return describeCriterion(getCriterion(evaluation, evaluation.governingCriterionId))
 }
 
 /** Everything that a result shows. A narrow failure gets extra digits throughout its working. */

@@ -1,10 +1,10 @@
 import { AIRFLOW_M3_PER_S_PER_M2, getDuctSize, MAX_DUCT_VELOCITY_M_PER_S } from "../../reference"
 import { createMessage, createQuantity, formatQuantity, type UnitText } from "../../units"
+import { OVERSIZED_DUCT_UTILIZATION } from "../check-duct"
 import type { DuctEvaluation, DuctInputs } from "../types"
 import { describeInput } from "./describe-input"
 import type { CalculationStep, CheckWorking } from "./types"
 
-const OVERSIZED_UTILIZATION = 0.5
 const AREA_UNIT_FACTOR: UnitText = { metric: "1,000,000", imperial: "144" }
 const VELOCITY_UNIT_TERM: UnitText = { metric: " ÷ 1,000", imperial: "" }
 const VELOCITY_UNIT_NOTE: UnitText = { metric: ", and 1,000 converts litres to m³", imperial: "" }
@@ -47,7 +47,7 @@ function listAreaSteps({ ductSizeId, areaM2 }: DuctInputs): CalculationStep[] {
 function interpretDuct({ outcome, utilization }: DuctEvaluation): string {
   if (outcome === "fail")
     return "The air moves too fast. This duct would be noisy, and its friction would starve the rooms it serves."
-  return utilization < OVERSIZED_UTILIZATION
+  return utilization < OVERSIZED_DUCT_UTILIZATION
     ? "The air moves at under half the limit, so this duct is oversized. A smaller one would cost less and fit more easily."
     : "The air moves slowly enough to stay quiet."
 }

@@ -35,8 +35,8 @@ function listSteps({ inputs, computed }: ServiceLoadEvaluation): CalculationStep
   const smallAppliances = createLoad(computed.smallApplianceVa)
   const circuitCount = String(computed.smallApplianceVa / SMALL_APPLIANCE_CIRCUIT_VA)
   const generalLoad = createLoad(computed.generalLoadVa)
-  const fullDemand = createLoad(computed.fullDemandVa)
-  const generalDemand = createLoad(computed.fullDemandVa + computed.reducedDemandVa)
+  const fullDemand = createLoad(Math.min(computed.generalLoadVa, FULL_DEMAND_LIMIT_VA))
+  const generalDemand = createLoad(computed.generalDemandVa)
   const demand = createLoad(computed.demandVa)
   return [
     {

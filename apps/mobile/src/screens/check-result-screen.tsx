@@ -1,0 +1,75 @@
+import { getCatalogItem } from "@housewright/domain/catalog"
+import { describeComponent } from "@housewright/domain/sequence"
+import { formatMessage } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { CheckResultView } from "@/components/check/check-result-view"
+import { Button } from "@/components/ui/button"
+import { EmptyState } from "@/components/ui/empty-state"
+import { IconButton } from "@/components/ui/icon-button"
+import { Sheet } from "@/components/ui/sheet"
+import { Text } from "@/components/ui/text"
+import { useCloseRoute } from "@/hooks/use-close-route"
+import { useDocument } from "@/hooks/use-document"
+import { useProjects } from "@/hooks/use-stores"
+import type { ScreenProps } from "@/navigation/routes"
+
+export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResult">): ReactElement {
+  const { componentId } = route.params
+  const { project, analysis, resultsByComponentId } = useDocument()
+  const dispatch = useProjects((state) => state.dispatch)
+  const closeRoute = useCloseRoute()
+  const component = analysis.index.componentsById.get(componentId)
+  const result = resultsByComponentId.get(componentId)
+
+  if (!component || !result) {
+    return (
+      <Sheet title="Check result">
+        <EmptyState
+          icon="slash"
+          title="No result to show"
+          message="This component is no longer in the house. Place it again to run its check."
+        />
+      </Sheet>
+    )
+  }
+
+  return (
+    <Sheet
+      isTall
+      title="Check result"
+      header={
+        <View className="-mt-2 flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text role="heading" variant="heading" numberOfLines={2}>
+              {getCatalogItem(component.itemId).name}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {formatMessage(describeComponent(component, project), project.units)}
+            </Text>
+          </View>
+          <IconButton
+            icon="x"
+            accessibilityLabel="Close"
+            className="-mr-2.5"
+            onPress={closeRoute}
+          />
+        </View>
+      }
+      footer={
+        <>
+          <Button label="Keep" variant="secondary" className="flex-1" onPress={closeRoute} />
+          <Button
+            label="Adjust inputs"
+            className="flex-1"
+            onPress={() => navigation.replace("EngineeringCard", { componentId })}
+          />
+        </>
+      }
+      onDismiss={() => dispatch({ type: "markResultsViewed", componentIds: [componentId] })}
+    >
+      <CheckResultView result={result} component={component} />
+    </Sheet>
+  )
+}
