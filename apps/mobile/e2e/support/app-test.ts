@@ -1,0 +1,21 @@
+import { test as baseTest, expect } from "@playwright/test"
+
+/** Playwright's `test`, which also fails on a page error, a console error or a network request. */
+export const test = baseTest.extend({
+  page: async ({ page, baseURL }, runTest) => {
+    const errors: string[] = []
+    page.on("pageerror", (error) => errors.push(error.message))
+    page.on("console", (message) => {
+      if (message.type() === "error") errors.push(message.text())
+    })
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        errors.push(`unexpected request to ${route.request().url()}`)
+        return route.abort()
+      },
+    )
+    await runTest(page)
+    expect(errors).toEqual([])
+  },
+})

@@ -1,0 +1,36 @@
+import { getCatalogItem } from "@housewright/domain/catalog"
+import { generateHouse } from "@housewright/domain/generator"
+import type { HouseSettings } from "@housewright/domain/project"
+import { buildIsometricScene } from "@housewright/domain/scene"
+import { type ReactElement, useState } from "react"
+
+import { ScenePicture } from "@/components/scene/scene-picture"
+import { useServices } from "@/hooks/use-services"
+import { useTheme } from "@/lib/theme"
+
+const COTTAGE_SETTINGS: HouseSettings = { widthM: 8.4, depthM: 6.6, storeys: 1, climateZone: 4 }
+/** The tutorial step after which the frame stands without sheathing. */
+const FRAME_STEP = 5
+const PICTURE_SCALE_PT_PER_M = 24
+
+/** A generated cottage at the Frame stage, drawn by the same code as the canvas. */
+export function FramedHousePicture(): ReactElement {
+  const services = useServices()
+  const theme = useTheme()
+  const [components] = useState(() => generateHouse(COTTAGE_SETTINGS, services))
+  const scene = buildIsometricScene({
+    settings: COTTAGE_SETTINGS,
+    components: components.filter(
+      ({ itemId }) => getCatalogItem(itemId).tutorialStep <= FRAME_STEP,
+    ),
+    theme: theme.name,
+    lastStage: "frame",
+    hiddenDisciplineIds: [],
+    activeDisciplineId: null,
+    scale: PICTURE_SCALE_PT_PER_M,
+    storey: "all",
+    rotation: 0,
+    isXray: false,
+  })
+  return <ScenePicture scene={scene} className="absolute inset-0" />
+}

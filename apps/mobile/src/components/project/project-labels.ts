@@ -1,0 +1,34 @@
+import type { Project, ProjectMode, ProjectSummary } from "@housewright/domain/project"
+import { formatFootprint } from "@housewright/domain/units"
+
+export type ProjectKind = ProjectMode | "challenge"
+
+export const PROJECT_KIND_LABELS: Readonly<Record<ProjectKind, string>> = {
+  tutorial: "Tutorial",
+  free: "Free build",
+  challenge: "Challenge",
+}
+
+export function getProjectKind(project: Project): ProjectKind {
+  return project.challenge ? "challenge" : project.mode
+}
+
+export function formatIssueCount(issueCount: number, noun = "issue"): string {
+  return `${issueCount} ${noun}${issueCount === 1 ? "" : "s"}`
+}
+
+export function formatTutorialStep(step: number): string {
+  return `Step ${step}`
+}
+
+function describeProgress({ project, issueCount }: ProjectSummary): string {
+  if (project.challenge) return project.challenge.solvedAt ? "Solved" : "In progress"
+  if (project.mode === "free") return formatFootprint(project.widthM, project.depthM, project.units)
+  if (!project.completedAt) return formatTutorialStep(project.tutorialStep)
+  return issueCount === 0 ? "Complete" : `Complete, ${formatIssueCount(issueCount, "open issue")}`
+}
+
+/** As in "Free build · 10 × 12 m" or "Tutorial · Step 5, Structural Frame". */
+export function describeProject(summary: ProjectSummary): string {
+  return `${PROJECT_KIND_LABELS[getProjectKind(summary.project)]} · ${describeProgress(summary)}`
+}

@@ -1,0 +1,49 @@
+import { Uniwind, useCSSVariable } from "uniwind"
+
+import type { ThemeName } from "./theme"
+
+export type ThemePreference = "system" | ThemeName
+
+export type TextSize = "standard" | "large" | "presentation"
+
+interface Appearance {
+  readonly theme: ThemePreference
+  readonly textSize: TextSize
+}
+
+const TEXT_SCALES: Readonly<Record<TextSize, number>> = {
+  standard: 1,
+  large: 1.2,
+  presentation: 1.45,
+}
+
+const TEXT_SCALE_VARIABLE = "--type-scale"
+
+export const STANDARD_FONT_SIZES_PT = {
+  "--text-xs": 12,
+  "--text-sm": 13,
+  "--text-base": 15,
+  "--text-lg": 17,
+  "--text-xl": 20,
+  "--text-2xl": 24,
+  "--text-4xl": 40,
+}
+
+export function applyAppearance({ theme, textSize }: Appearance): void {
+  const textScale = TEXT_SCALES[textSize]
+  const fontSizes = Object.entries(STANDARD_FONT_SIZES_PT).map(
+    ([variable, sizePt]) => [variable, Math.round(sizePt * textScale)] as const,
+  )
+  // The scale is a string because Uniwind treats a number as a length.
+  const variables = { ...Object.fromEntries(fontSizes), [TEXT_SCALE_VARIABLE]: String(textScale) }
+
+  for (const themeName of Uniwind.themes) {
+    Uniwind.updateCSSVariables(themeName, variables)
+  }
+  Uniwind.setTheme(theme)
+}
+
+/** Returns the multiplier of the text size setting: 1, 1.2 or 1.45. */
+export function useTextScale(): number {
+  return Number(useCSSVariable(TEXT_SCALE_VARIABLE))
+}

@@ -1,0 +1,2 @@
+export { describeComponent } from "./describe-component"
+export { groupByStage, sortByBuildOrder } from "./sort-by-build-order"
