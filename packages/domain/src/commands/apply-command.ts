@@ -1,0 +1,161 @@
+import { analyzeHouse } from "../analysis"
+import type { Conflict, DomainContext, PlacedComponent, UndoHistory } from "../project"
+import { findFlippedResults, mergeResults } from "./check-results"
+import { retestChangedConflicts } from "./conflict-records"
+import { UNCHANGED } from "./document-change"
+import type { CommandPlan, DocumentChange, DocumentContent } from "./document-change"
+import { applyPatch } from "./document-patch"
+import { isOpenedByLatestEntry, planConflictResolution } from "./plan-conflict-resolution"
+import { planConnection, planDisconnection } from "./plan-connection"
+import { planDeletion, planEdits } from "./plan-edits"
+import { planDuplication, planPlacement } from "./plan-placement"
+import { planBatch, planProjectUpdate } from "./plan-project-update"
+import type { Command, CommandOutcome, CommandResult, ProjectDocument } from "./types"
+import { getLatestEntry, recordChange } from "./undo-history"
+
+const APPLIED = {
+  status: "applied",
+  componentIds: [],
+  openedConflictIds: [],
+  automaticConnections: [],
+  flippedResults: [],
+} satisfies CommandOutcome
+
+function changeComponents(
+  { components, analysis }: ProjectDocument,
+  change: DocumentChange,
+): readonly PlacedComponent[] {
+  if (change.components.length === 0 && change.deletedIds.length === 0) return components
+  const deletedIds = new Set(change.deletedIds)
+  const replacementsById = new Map(change.components.map((component) => [component.id, component]))
+  return components
+    .filter((component) => !deletedIds.has(component.id))
+    .map((component) => replacementsById.get(component.id) ?? component)
+    .concat(change.components.filter(({ id }) => !analysis.index.componentsById.has(id)))
+}
+
+function createNextRevision(
+  document: ProjectDocument,
+  { project, components, conflicts }: DocumentContent,
+  history: UndoHistory,
+  timestamp: string,
+): ProjectDocument {
+  const analysis = analyzeHouse(project, components, document.analysis)
+  return {
+    revision: document.revision + 1,
+    project: { ...project, updatedAt: timestamp },
+    components,
+    conflicts,
+    resultsByComponentId: mergeResults(document.resultsByComponentId, analysis.results, timestamp),
+    history,
+    analysis,
+  }
+}
+
+function getOpenConflictIds(conflicts: readonly Conflict[]): string[] {
+  return conflicts.filter(({ status }) => status === "open").map(({ id }) => id)
+}
+
+function commitPlan(
+  document: ProjectDocument,
+  plan: CommandPlan,
+  context: DomainContext,
+): CommandResult {
+  if (plan.status !== "planned") return { document, outcome: plan }
+
+  const project = { ...document.project, ...plan.projectChanges }
+  const components = changeComponents(document, plan)
+  const conflicts = retestChangedConflicts({ ...document, project, components }, plan, context)
+  const content = { project, components, conflicts }
+  const history = recordChange(document, content, plan)
+  const nextDocument = createNextRevision(document, content, history, context.getTimestamp())
+
+  const previouslyOpenIds = new Set(getOpenConflictIds(document.conflicts))
+  const outcome: CommandOutcome = {
+    status: "applied",
+    componentIds: plan.subjectIds,
+    openedConflictIds: getOpenConflictIds(conflicts).filter((id) => !previouslyOpenIds.has(id)),
+    automaticConnections: plan.automaticConnections,
+    flippedResults: findFlippedResults(
+      document.resultsByComponentId,
+      nextDocument.resultsByComponentId,
+    ),
+  }
+  return { document: nextDocument, outcome }
+}
+
+function moveHistoryCursor(
+  document: ProjectDocument,
+  direction: "undo" | "redo",
+  context: DomainContext,
+): CommandResult {
+  const { entries, cursor } = document.history
+  const isUndo = direction === "undo"
+  const patch = isUndo ? getLatestEntry(document.history)?.before : entries[cursor]?.after
+  if (!patch) return { document, outcome: UNCHANGED }
+
+  const history = { entries, cursor: isUndo ? cursor - 1 : cursor + 1 }
+  const content = applyPatch(document, patch)
+  const nextDocument = createNextRevision(document, content, history, context.getTimestamp())
+  const flippedResults = findFlippedResults(
+    document.resultsByComponentId,
+    nextDocument.resultsByComponentId,
+  )
+  return { document: nextDocument, outcome: { ...APPLIED, flippedResults } }
+}
+
+function markResultsViewed(
+  document: ProjectDocument,
+  componentIds: readonly string[],
+  context: DomainContext,
+): CommandResult {
+  const unviewedResults = componentIds
+    .flatMap((componentId) => document.resultsByComponentId.get(componentId) ?? [])
+    .filter((result) => result.viewedAt === null)
+  if (unviewedResults.length === 0) return { document, outcome: UNCHANGED }
+
+  const viewedAt = context.getTimestamp()
+  const resultsByComponentId = new Map(document.resultsByComponentId)
+  for (const result of unviewedResults) {
+    resultsByComponentId.set(result.componentId, { ...result, viewedAt })
+  }
+  return {
+    document: { ...document, revision: document.revision + 1, resultsByComponentId },
+    outcome: APPLIED,
+  }
+}
+
+/** The only way to change a document. Any outcome but "applied" returns `document` itself. */
+export function applyCommand(
+  document: ProjectDocument,
+  command: Command,
+  context: DomainContext,
+): CommandResult {
+  switch (command.type) {
+    case "place":
+      return commitPlan(document, planPlacement(document, command, context), context)
+    case "duplicate":
+      return commitPlan(document, planDuplication(document, command.componentId, context), context)
+    case "edit":
+      return commitPlan(document, planEdits(document, command.edits), context)
+    case "delete":
+      return commitPlan(document, planDeletion(document, command.componentId), context)
+    case "connect":
+      return commitPlan(document, planConnection(document, command), context)
+    case "disconnect":
+      return commitPlan(document, planDisconnection(document, command), context)
+    case "resolveConflict":
+      return command.resolution === "undo" && isOpenedByLatestEntry(document, command.conflictId)
+        ? moveHistoryCursor(document, "undo", context)
+        : commitPlan(document, planConflictResolution(document, command), context)
+    case "updateProject":
+      return commitPlan(document, planProjectUpdate(document, command.changes), context)
+    case "applyBatch":
+      return commitPlan(document, planBatch(document, command), context)
+    case "markResultsViewed":
+      return markResultsViewed(document, command.componentIds, context)
+    case "undo":
+    case "redo":
+      return moveHistoryCursor(document, command.type, context)
+  }
+}

@@ -1,0 +1,31 @@
+export { applyCommand } from "./apply-command"
+export { findBlockedMove, isItemLocked } from "./blocked-moves"
+export { type ComponentConnection, type ConnectionCandidate, listConnections } from "./connections"
+export {
+  assembleDocument,
+  createDocument,
+  createDocumentFromContent,
+  type NewDocumentOptions,
+} from "./create-document"
+export {
+  listEmptyDisciplines,
+  listIssues,
+  type ProjectIssues,
+  summarizeProject,
+} from "./list-issues"
+export { type ConflictDetails, findConflictDetails } from "./plan-conflict-resolution"
+export { canResizeHouse } from "./plan-project-update"
+export type * from "./types"
+export { findDraftError, findValuesError } from "./validate-component"
+export {
+  CLIMATE_ZONE_RANGE,
+  findSettingsError,
+  FOOTPRINT_RANGE_M,
+  MAX_COMPONENT_COUNT,
+  STOREY_RANGE,
+  TUTORIAL_STEP_COUNT,
+  validateProjectName,
+} from "./validate-project"
+export { EMPTY_HISTORY } from "./undo-history"
+export { assignHosts } from "./hosts"
+export { createTargetDraft } from "./create-target-draft"

@@ -1,0 +1,60 @@
+import { getCatalogItem } from "../catalog"
+import { intersectRectangles, type Rectangle, uniteRectangles } from "../geometry"
+import type { HouseSettings, PlacedComponent } from "../project"
+import { findConflictRegion } from "./conflict-region"
+import { createSpatialIndex } from "./create-spatial-index"
+import type { Overlap } from "./types"
+
+function hasConflictClass(component: PlacedComponent): boolean {
+  return getCatalogItem(component.itemId).conflictClass !== null
+}
+
+/** The components that could conflict with something inside `bounds`. */
+export function selectObstacles(
+  components: readonly PlacedComponent[],
+  bounds: Rectangle,
+): PlacedComponent[] {
+  return components.filter(
+    (component) => hasConflictClass(component) && intersectRectangles(component, bounds) !== null,
+  )
+}
+
+/**
+ * The conflicts between `changedComponents` and `components`, each pair once. Component A is the
+ * changed one or, when both changed, the later one.
+ */
+export function findConflictsOf(
+  settings: HouseSettings,
+  components: readonly PlacedComponent[],
+  changedComponents: readonly PlacedComponent[],
+): Overlap[] {
+  const subjects = changedComponents.filter(hasConflictClass)
+  if (subjects.length === 0) return []
+
+  const searchObstacles = createSpatialIndex(selectObstacles(components, uniteRectangles(subjects)))
+  const pendingIds = new Set(subjects.map((subject) => subject.id))
+  const overlaps: Overlap[] = []
+  for (const subject of subjects) {
+    for (const component of searchObstacles(subject)) {
+      if (pendingIds.has(component.id)) continue
+      const region = findConflictRegion(settings, subject, component)
+      if (!region) continue
+      overlaps.push({
+        componentAId: subject.id,
+        componentBId: component.id,
+        itemAId: subject.itemId,
+        itemBId: component.itemId,
+        region,
+      })
+    }
+    pendingIds.delete(subject.id)
+  }
+  return overlaps
+}
+
+export function findConflicts(
+  settings: HouseSettings,
+  components: readonly PlacedComponent[],
+): Overlap[] {
+  return findConflictsOf(settings, components, components)
+}

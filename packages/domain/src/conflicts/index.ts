@@ -1,0 +1,8 @@
+export { findConflictRegion, sharesStorey } from "./conflict-region"
+export { createSpatialIndex } from "./create-spatial-index"
+export { explainConflict } from "./explain-conflict"
+export { findConflicts, findConflictsOf } from "./find-conflicts"
+export { getItemNoun } from "./get-item-noun"
+export { planReroute } from "./plan-reroute"
+export { planResize } from "./plan-resize"
+export type * from "./types"
