@@ -1,0 +1,91 @@
+import { type ComponentConnection, listConnections } from "@housewright/domain/commands"
+import type { PlacedComponent } from "@housewright/domain/project"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Badge } from "@/components/ui/badge"
+import { ListRow } from "@/components/ui/list-row"
+import { SectionLabel } from "@/components/ui/section-label"
+import { Text } from "@/components/ui/text"
+import { useAppNavigation } from "@/hooks/use-app-navigation"
+import { useDocument } from "@/hooks/use-document"
+
+import { CandidateRow } from "./candidate-row"
+import { CONNECTION_LABELS } from "./connection-labels"
+import { PlaceTargetButton } from "./place-target-button"
+
+const NEAREST_CANDIDATE_COUNT = 2
+
+/** The Connections section of a card. It draws nothing for an item that needs no connection. */
+export function ConnectionList({
+  componentId,
+}: {
+  readonly componentId: string
+}): ReactElement | null {
+  const document = useDocument()
+  const component = document.analysis.index.componentsById.get(componentId)
+  const connections = component ? listConnections(document, component) : []
+  if (!component || connections.length === 0) return null
+
+  return (
+    <View className="gap-3">
+      <SectionLabel label="Connections" />
+      {connections.map((connection) => (
+        <ConnectionGroup
+          key={connection.definition.kind}
+          component={component}
+          connection={connection}
+        />
+      ))}
+    </View>
+  )
+}
+
+interface ConnectionGroupProps {
+  readonly component: PlacedComponent
+  readonly connection: ComponentConnection
+}
+
+function ConnectionGroup({ component, connection }: ConnectionGroupProps): ReactElement {
+  const navigation = useAppNavigation()
+  const { definition, connectedTarget, candidates } = connection
+  const { name } = CONNECTION_LABELS[definition.kind]
+  const listedCandidates = candidates.filter(
+    (candidate, index) =>
+      index < NEAREST_CANDIDATE_COUNT || candidate.component === connectedTarget,
+  )
+
+  return (
+    <View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text className="font-semibold">{name}</Text>
+        {!connectedTarget && <Badge tone="warning" label="Not connected" />}
+      </View>
+      {listedCandidates.map((candidate) => (
+        <CandidateRow key={candidate.component.id} component={component} candidate={candidate} />
+      ))}
+      {candidates.length === 0 && (
+        <PlaceTargetButton
+          component={component}
+          definition={definition}
+          className="mt-2 max-w-full self-start"
+        />
+      )}
+      {candidates.length > listedCandidates.length && (
+        <ListRow
+          hasChevron
+          title={`Show all ${candidates.length}`}
+          accessibilityLabel={`${name}: show all ${candidates.length}`}
+          tone="mutedForeground"
+          className="min-h-11"
+          onPress={() =>
+            navigation.navigate("Connect", {
+              componentId: component.id,
+              connectionKind: definition.kind,
+            })
+          }
+        />
+      )}
+    </View>
+  )
+}

@@ -1,0 +1,52 @@
+import { getCatalogItem } from "@housewright/domain/catalog"
+import type { RuleFlag } from "@housewright/domain/project"
+import { describeComponent } from "@housewright/domain/sequence"
+import { formatMessage } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+
+import { useCloseRoute } from "@/hooks/use-close-route"
+import { useDocument } from "@/hooks/use-document"
+import { useCanvasView } from "@/hooks/use-stores"
+
+import { FlagActionButton } from "./flag-action-button"
+import { IssueRow, type IssueStatus } from "./issue-row"
+
+const STATUSES_BY_SEVERITY: Readonly<Record<RuleFlag["severity"], IssueStatus>> = {
+  error: { label: "Error", icon: "x-circle", tone: "fail" },
+  warning: { label: "Warning", icon: "alert-triangle", tone: "warning" },
+}
+
+interface FlagRowProps {
+  readonly flag: RuleFlag
+  /** True when a later tutorial step will clear the flag, so that there is nothing to fix. */
+  readonly isUpcoming: boolean
+}
+
+export function FlagRow({ flag, isUpcoming }: FlagRowProps): ReactElement | null {
+  const { project, analysis } = useDocument()
+  const closeRoute = useCloseRoute()
+  const focusComponent = useCanvasView((state) => state.focusComponent)
+  const component = analysis.index.componentsById.get(flag.componentId)
+  if (!component) return null
+
+  const status: IssueStatus = isUpcoming
+    ? { label: `Step ${flag.dueStep}`, icon: "clock", tone: "mutedForeground" }
+    : STATUSES_BY_SEVERITY[flag.severity]
+  return (
+    <IssueRow
+      status={status}
+      title={getCatalogItem(component.itemId).name}
+      detail={formatMessage(describeComponent(component, project), project.units)}
+      message={formatMessage(flag.message, project.units)}
+      remedy={isUpcoming ? undefined : formatMessage(flag.remedy, project.units)}
+      action={
+        !isUpcoming &&
+        flag.action && <FlagActionButton action={flag.action} component={component} />
+      }
+      onPress={() => {
+        focusComponent(component)
+        closeRoute()
+      }}
+    />
+  )
+}

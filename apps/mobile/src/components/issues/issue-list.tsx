@@ -1,0 +1,50 @@
+import type { ProjectIssues } from "@housewright/domain/commands"
+import type { Conflict, RuleFlag } from "@housewright/domain/project"
+import type { ReactElement } from "react"
+import { SectionList, useWindowDimensions } from "react-native"
+
+import { SectionLabel } from "@/components/ui/section-label"
+
+import { AllClear } from "./all-clear"
+import { ConflictRow } from "./conflict-row"
+import { FlagRow } from "./flag-row"
+
+/** Leaves the top of the plan in view. */
+const MAX_HEIGHT_FRACTION = 0.56
+
+interface IssueSection {
+  readonly key: "open" | "upcoming" | "resolved"
+  readonly label?: string
+  readonly data: readonly (RuleFlag | Conflict)[]
+}
+
+export function IssueList({ issues }: { readonly issues: ProjectIssues }): ReactElement {
+  const { height } = useWindowDimensions()
+  const sections: IssueSection[] = [
+    { key: "open", data: [...issues.openConflicts, ...issues.flags] },
+    { key: "upcoming", label: "Coming up", data: issues.upcomingFlags },
+    { key: "resolved", label: "Resolved", data: issues.resolvedConflicts },
+  ]
+
+  return (
+    <SectionList
+      tabIndex={0}
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+      contentContainerClassName="px-5 pb-5"
+      sections={sections.filter((section) => section.data.length > 0)}
+      keyExtractor={(issue) => issue.id}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={issues.issueCount === 0 ? <AllClear /> : null}
+      renderSectionHeader={({ section: { label } }) =>
+        label ? <SectionLabel label={label} className="pt-5" /> : null
+      }
+      renderItem={({ item: issue, section }) =>
+        "ruleId" in issue ? (
+          <FlagRow flag={issue} isUpcoming={section.key === "upcoming"} />
+        ) : (
+          <ConflictRow conflict={issue} />
+        )
+      }
+    />
+  )
+}

@@ -1,0 +1,41 @@
+import type { Command, CommandOutcome } from "@housewright/domain/commands"
+
+import { getCommandFeedback } from "@/lib/get-command-feedback"
+
+import { useHaptics } from "./use-haptics"
+import { useSheetNavigation } from "./use-sheet-navigation"
+import { useStores } from "./use-stores"
+
+/**
+ * Returns a function that applies a command to the open project and tells the learner what came of
+ * it. A sheet that it opens replaces the caller's, so a sheet should close itself afterwards only
+ * while it is still focused.
+ */
+export function useRunCommand(): (command: Command) => CommandOutcome {
+  const stores = useStores()
+  const playHaptic = useHaptics()
+  const { isSheetOpen, showSheet } = useSheetNavigation()
+
+  return (command) => {
+    const outcome = stores.projects.getState().dispatch(command)
+    const { document } = stores.projects.getState()
+    if (!document) return outcome
+
+    const { sheet, toast, haptic } = getCommandFeedback({
+      command,
+      outcome,
+      document,
+      isFromSheet: isSheetOpen(),
+    })
+    if (haptic) playHaptic(haptic)
+    if (sheet) showSheet(sheet)
+    if (toast) {
+      const { message, action } = toast
+      stores.toast.getState().showToast({
+        message,
+        action: action && { label: action.label, onPress: () => showSheet(action.sheet) },
+      })
+    }
+    return outcome
+  }
+}

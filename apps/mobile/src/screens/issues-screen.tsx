@@ -1,0 +1,36 @@
+import { listIssues } from "@housewright/domain/commands"
+import type { ReactElement } from "react"
+
+import { describeIssueCounts } from "@/components/issues/describe-issue-counts"
+import { IssueList } from "@/components/issues/issue-list"
+import { EmptyState } from "@/components/ui/empty-state"
+import { Sheet } from "@/components/ui/sheet"
+import { useDocument } from "@/hooks/use-document"
+
+export function IssuesScreen(): ReactElement {
+  const document = useDocument()
+
+  if (document.project.challenge?.hidesIssues) {
+    return (
+      <Sheet title="Issues" isDimmed={false}>
+        <EmptyState
+          icon="eye-off"
+          title="Find them yourself"
+          message="In this challenge the issues stay hidden until you call the inspection."
+        />
+      </Sheet>
+    )
+  }
+
+  const issues = listIssues(document)
+  return (
+    <Sheet
+      title="Issues"
+      subtitle={describeIssueCounts(issues)}
+      isDimmed={false}
+      isScrollable={false}
+    >
+      <IssueList issues={issues} />
+    </Sheet>
+  )
+}
