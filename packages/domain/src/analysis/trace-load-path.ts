@@ -1,5 +1,11 @@
 import type { PlacedComponent } from "../project"
-import { computeLineLoadKnPerM, getItemNoun, type Member, type Structure } from "../systems"
+import {
+  computeLineLoadKnPerM,
+  getItemNoun,
+  listLoadPathMembers,
+  type Member,
+  type Structure,
+} from "../systems"
 import { createQuantity, type Message } from "../units"
 import type { Trace, TraceStep } from "./types"
 
@@ -20,7 +26,18 @@ function findHeaviestMember(members: readonly Member[]): Member {
   )
 }
 
-/** Follows the largest reaction of each member down to the soil, or to the first missing support. */
+/** A support that leads to a break comes first, so that a sound path never hides a broken one. */
+function chooseSupport(member: Member, { unsupportedById }: Structure): Member | undefined {
+  const supports = [...member.bearings]
+    .sort((first, second) => (second.reactionKn ?? 0) - (first.reactionKn ?? 0))
+    .map((bearing) => bearing.support)
+  const brokenSupport = supports.find((support) =>
+    listLoadPathMembers(support).some(({ component }) => unsupportedById.has(component.id)),
+  )
+  return brokenSupport ?? supports[0]
+}
+
+/** Follows the load to a missing support if there is one, or by the largest reactions to the soil. */
 export function traceLoadPath(structure: Structure, component: PlacedComponent): Trace | null {
   const members = structure.membersById.get(component.id)
   if (!members) return null
@@ -33,7 +50,7 @@ export function traceLoadPath(structure: Structure, component: PlacedComponent):
       const breakMessage = [`A support is missing under the ${getItemNoun(itemId)}.`]
       return { destination: "soil", steps, breakMessage }
     }
-    member = member.largestReaction?.support ?? member.bearings[0]?.support
+    member = chooseSupport(member, structure)
   }
   return { destination: "soil", steps, breakMessage: null }
 }

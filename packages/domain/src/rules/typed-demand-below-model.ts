@@ -18,7 +18,7 @@ function describeShortfalls(
     const { value = 0, modelValue = null } = resolvedInputs[name] ?? {}
     if (modelValue === null || isAtLeast(value, modelValue)) return []
     return [
-      `${label} is typed as `,
+      `${label}: you typed `,
       createQuantity(value, unit),
       ", below the model’s ",
       createQuantity(modelValue, unit),

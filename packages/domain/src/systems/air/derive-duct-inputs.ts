@@ -44,6 +44,12 @@ export function deriveDuctInputs(
     return air.servedByComponent.get(target) ?? []
   }
 
+  /** The default airflow of a trunk without branches is a placeholder, and is not passed on. */
+  function carriesAir(duct: PlacedComponent): boolean {
+    const airflow = duct.inputs.airflowM3PerS ?? deriveInputs(duct).airflowM3PerS
+    return airflow !== undefined || hasTrait(duct.itemId, "branchDuct")
+  }
+
   function sumAirflows(ducts: readonly PlacedComponent[]): number {
     return ducts.reduce(
       (total, duct) =>
@@ -61,7 +67,7 @@ export function deriveDuctInputs(
   }
 
   function deriveTrunkInputs(trunk: PlacedComponent): DerivedInputs {
-    const ducts = listServed(trunk).filter((duct) => !pendingDucts.has(duct))
+    const ducts = listServed(trunk).filter((duct) => !pendingDucts.has(duct) && carriesAir(duct))
     if (ducts.length === 0) return NO_DERIVED_INPUTS
     return {
       airflowM3PerS: createDerivedInput(sumAirflows(ducts), `From ${describeComponents(ducts)}`),
@@ -71,9 +77,11 @@ export function deriveDuctInputs(
   function deriveReturnInputs(returnDuct: PlacedComponent): DerivedInputs {
     const airHandler = air.targetsByComponent.get(returnDuct)
     const ducts = airHandler ? listServed(airHandler) : []
-    const supplyDucts = ducts.filter((duct) => !hasTrait(duct.itemId, "returnDuct"))
+    const supplyDucts = ducts.filter(
+      (duct) => !hasTrait(duct.itemId, "returnDuct") && carriesAir(duct),
+    )
     if (supplyDucts.length === 0) return NO_DERIVED_INPUTS
-    const returnCount = ducts.length - supplyDucts.length
+    const returnCount = filterByTrait(ducts, "returnDuct").length
     return {
       airflowM3PerS: createDerivedInput(
         sumAirflows(supplyDucts) / returnCount,

@@ -1,10 +1,16 @@
-import { getCatalogItem, type ItemId } from "../../catalog"
+import { type CatalogItem, getCatalogItem, type ItemId } from "../../catalog"
 import { memoizeByReference, type PlacedComponent } from "../../project"
 import { groupValues } from "./group-values"
 
-const createNoun = memoizeByReference(({ name }: { readonly name: string }): string =>
-  name.replace(/ (\(|with ).*/, "").replace(/^[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase()),
-)
+const createNoun = memoizeByReference(({ id, name }: CatalogItem): string => {
+  const noun = name
+    .replace(/ (\(|with ).*/, "")
+    .replace(/^[A-Z](?=[a-z]{2})/, (letter) => letter.toLowerCase())
+  // A second part that the id does not mention is an accessory, as in "Light and wall switch".
+  const [mainPart = noun, secondPart = ""] = noun.split(" and ")
+  const isSecondPartNamed = id.split("-").some((word) => secondPart.includes(word))
+  return isSecondPartNamed ? noun : mainPart
+})
 
 /** An item's name for the middle of a sentence: "Beam (girder)" gives "beam". */
 export function getItemNoun(itemId: ItemId): string {

@@ -1,14 +1,17 @@
 import {
   areRunsInLine,
+  type Axis,
   createRun,
   doRunsCross,
   EPSILON_M,
+  findNearestPoint,
   getBoundingRectangle,
   getDistanceToRun,
   getIntervalLength,
   getRunEnds,
   getRunSegment,
   mergeRuns,
+  type Point,
   type Rectangle,
   type Segment,
   type StraightRun,
@@ -16,8 +19,8 @@ import {
 } from "../../geometry"
 
 const CLOSURE_TOLERANCE_M = 0.15
-/** Bounds the search for links. Walls with more gaps than this are measured against an outline. */
-const MAX_LINK_COUNT = 8
+/** Bounds the search for links. Walls that need more links than this are measured against an outline. */
+const MAX_LINK_COUNT = 16
 /** Walls whose bounds are narrower than this do not suggest an outline of their own. */
 const MIN_OUTLINE_SIDE_M = 1
 
@@ -68,24 +71,27 @@ function chooseOutline(walls: readonly StraightRun[], footprint: Rectangle): Str
   return followsFootprint || isFlat ? footprintSides : listSides(bounds)
 }
 
-/** Lists straight links from each loose wall end to the ends of other walls, shortest first. */
-function listCandidateLinks(walls: readonly StraightRun[]): StraightRun[] {
+/** A loose end can link to any wall end that it lines up with, or run straight on into a wall. */
+function listLinksFrom(end: Point, axis: Axis, otherWalls: readonly StraightRun[]): StraightRun[] {
   const reachM = CLOSURE_TOLERANCE_M + EPSILON_M
+  if (otherWalls.some((other) => getDistanceToRun(end, other) <= reachM)) return []
+  const pointsAhead = otherWalls
+    .filter((other) => other.axis !== axis)
+    .map((other) => findNearestPoint(end, getRunSegment(other)))
+  return [...otherWalls.flatMap(getRunEnds), ...pointsAhead]
+    .filter(({ x, y }) => Math.min(Math.abs(x - end.x), Math.abs(y - end.y)) <= reachM)
+    .map((target) => createRun(end, target))
+}
+
+/** Lists the shortest straight links from loose wall ends, shortest first. */
+function listCandidateLinks(walls: readonly StraightRun[]): StraightRun[] {
   const links = walls.flatMap((wall) => {
     const otherWalls = walls.filter((other) => other !== wall)
-    const otherEnds = otherWalls.flatMap(getRunEnds)
-    return getRunEnds(wall)
-      .filter((end) => otherWalls.every((other) => getDistanceToRun(end, other) > reachM))
-      .flatMap((end) =>
-        otherEnds
-          .filter(({ x, y }) => Math.min(Math.abs(x - end.x), Math.abs(y - end.y)) <= reachM)
-          .map((otherEnd) => createRun(end, otherEnd)),
-      )
+    return getRunEnds(wall).flatMap((end) => listLinksFrom(end, wall.axis, otherWalls))
   })
-  // A link between two loose ends is listed from both.
   return links
     .sort((first, second) => getIntervalLength(first) - getIntervalLength(second))
-    .slice(0, 2 * MAX_LINK_COUNT)
+    .slice(0, MAX_LINK_COUNT)
 }
 
 /** Returns the links that a loop cannot do without, or null when no set of links closes one. */
@@ -96,7 +102,7 @@ function findClosingLinks(walls: readonly StraightRun[]): StraightRun[] | null {
     const remainingLinks = links.filter((_, index) => index !== linkIndex)
     if (hasClosedLoop([...walls, ...remainingLinks])) links = remainingLinks
   }
-  return links.flatMap((link) => subtractWalls(link, walls))
+  return mergeRuns(links, 0).flatMap((link) => subtractWalls(link, walls))
 }
 
 /** Returns the stretches that would close one storey's walls. Empty when they form any closed loop. */

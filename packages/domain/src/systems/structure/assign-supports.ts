@@ -18,14 +18,15 @@ import {
   isLineSupport,
   isWallUnder,
   isWithinReach,
+  listLoadPathMembers,
 } from "./bearings"
 import { getAreaRun } from "./create-members"
 import { findFramingStrips } from "./framing"
 import type { Bearing, Member } from "./types"
 
-function findBeamBearings({ run, baseLevel }: Member, neighbours: readonly Member[]): Bearing[] {
+function findBeamBearings({ run, baseLevel }: Member, neighbors: readonly Member[]): Bearing[] {
   const bearings: Bearing[] = []
-  const supports = neighbours.filter((other) =>
+  const supports = neighbors.filter((other) =>
     other.kind === "post"
       ? other.baseLevel < baseLevel && baseLevel <= other.topLevel
       : isWallUnder(other, baseLevel),
@@ -50,10 +51,10 @@ function canCarryWall(support: Member, wall: Member): boolean {
   )
 }
 
-function findWallBearings(wall: Member, neighbours: readonly Member[]): Bearing[] {
+function findWallBearings(wall: Member, neighbors: readonly Member[]): Bearing[] {
   const { run } = wall
   const bearings: Bearing[] = []
-  for (const support of neighbours.filter((other) => canCarryWall(other, wall))) {
+  for (const support of neighbors.filter((other) => canCarryWall(other, wall))) {
     if (support.kind === "framing" || support.kind === "slab") {
       const across = getAreaRun(support.bounds, getCrossAxis(run.axis))
       if (isNearInterval(run.offsetM, across, SUPPORT_TOLERANCE_M)) {
@@ -75,9 +76,9 @@ function canCarryPost(support: Member, { baseLevel }: Member): boolean {
   )
 }
 
-function findPostBearings(post: Member, neighbours: readonly Member[]): Bearing[] {
+function findPostBearings(post: Member, neighbors: readonly Member[]): Bearing[] {
   const center = getCenter(post.bounds)
-  const supports = neighbours.filter(
+  const supports = neighbors.filter(
     (other) =>
       canCarryPost(other, post) &&
       (isWithinReach(center, other) ||
@@ -89,9 +90,9 @@ function findPostBearings(post: Member, neighbours: readonly Member[]): Bearing[
   return support ? [{ startM: post.run.startM, endM: post.run.endM, support }] : []
 }
 
-function findHeaderBearings({ run, baseLevel }: Member, neighbours: readonly Member[]): Bearing[] {
+function findHeaderBearings({ run, baseLevel }: Member, neighbors: readonly Member[]): Bearing[] {
   const bearings: Bearing[] = []
-  for (const wall of neighbours) {
+  for (const wall of neighbors) {
     const isHost =
       wall.kind === "wall" &&
       wall.baseLevel === baseLevel &&
@@ -101,19 +102,19 @@ function findHeaderBearings({ run, baseLevel }: Member, neighbours: readonly Mem
   return bearings
 }
 
-function findBearings(member: Member, findNeighbours: (member: Member) => Member[]): Bearing[] {
+function findBearings(member: Member, findNeighbors: (member: Member) => Member[]): Bearing[] {
   switch (member.kind) {
     case "framing":
       return member.strips.flatMap((strip) => strip.bearings)
     case "header":
-      return findHeaderBearings(member, findNeighbours(member))
+      return findHeaderBearings(member, findNeighbors(member))
     case "beam":
-      return findBeamBearings(member, findNeighbours(member))
+      return findBeamBearings(member, findNeighbors(member))
     case "post":
-      return findPostBearings(member, findNeighbours(member))
+      return findPostBearings(member, findNeighbors(member))
     case "wall":
     case "foundationWall":
-      return findWallBearings(member, findNeighbours(member))
+      return findWallBearings(member, findNeighbors(member))
     case "stripFooting":
     case "padFooting":
     case "slab":
@@ -121,20 +122,12 @@ function findBearings(member: Member, findNeighbours: (member: Member) => Member
   }
 }
 
-function dependsOn(member: Member, support: Member): boolean {
-  const reachedMembers = new Set([member])
-  for (const reached of reachedMembers) {
-    for (const bearing of reached.bearings) reachedMembers.add(bearing.support)
-  }
-  return reachedMembers.has(support)
-}
-
 function canHoldBeamEnd(support: Member, beam: Member): boolean {
   const { kind, component } = support
   return (
     (kind === "post" || kind === "wall" || kind === "foundationWall") &&
     (isOnStorey(component, beam.baseLevel) || isOnStorey(component, beam.baseLevel - 1)) &&
-    !dependsOn(support, beam)
+    !listLoadPathMembers(support).includes(beam)
   )
 }
 
@@ -142,11 +135,11 @@ function canHoldBeamEnd(support: Member, beam: Member): boolean {
  * A beam end with nothing directly under it may be framed into a post or wall of its own storey or
  * the one below, provided that this member does not itself rest on the beam.
  */
-function attachLooseEnds(beam: Member, findNeighbours: (member: Member) => Member[]): void {
+function attachLooseEnds(beam: Member, findNeighbors: (member: Member) => Member[]): void {
   for (const positionM of [beam.run.startM, beam.run.endM]) {
     if (hasBearingNear(beam.bearings, positionM, SUPPORT_TOLERANCE_M)) continue
     const end = getRunPoint(beam.run, positionM)
-    const support = findNeighbours(beam).find(
+    const support = findNeighbors(beam).find(
       (other) => isWithinReach(end, other) && canHoldBeamEnd(other, beam),
     )
     if (!support) continue
@@ -161,13 +154,13 @@ export function assignSupports(members: readonly Member[]): void {
     members.filter((member) => member.kind !== "header"),
     (member) => member.bounds,
   )
-  const findNeighbours = (member: Member): Member[] =>
+  const findNeighbors = (member: Member): Member[] =>
     searchSupports(member.bounds, SUPPORT_TOLERANCE_M)
   for (const member of members) {
     if (member.kind === "framing") member.strips = findFramingStrips(member, searchSupports)
-    member.bearings = findBearings(member, findNeighbours).sort(compareIntervals)
+    member.bearings = findBearings(member, findNeighbors).sort(compareIntervals)
   }
   for (const member of members) {
-    if (member.kind === "beam") attachLooseEnds(member, findNeighbours)
+    if (member.kind === "beam") attachLooseEnds(member, findNeighbors)
   }
 }

@@ -66,3 +66,12 @@ export function addContinuousBearings(
     if (getIntervalLength(part) > minLengthM) bearings.push({ ...part, support })
   }
 }
+
+/** Lists `member` and every member that it rests on, directly or not. */
+export function listLoadPathMembers(member: Member): Member[] {
+  const reachedMembers = new Set([member])
+  for (const reached of reachedMembers) {
+    for (const bearing of reached.bearings) reachedMembers.add(bearing.support)
+  }
+  return [...reachedMembers]
+}

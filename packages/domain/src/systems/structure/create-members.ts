@@ -120,7 +120,6 @@ export function createMembers(components: readonly PlacedComponent[]): Member[] 
       imposedLoads: [],
       origins: [],
       totalKn: 0,
-      largestReaction: null,
     }))
   })
 }

@@ -17,7 +17,7 @@ import {
   type Load,
   sumLoads,
 } from "./statics"
-import type { LoadOrigin, Member } from "./types"
+import type { Bearing, LoadOrigin, Member } from "./types"
 
 /** Orders the members so that each one comes before all of its supports. */
 function sortTopDown(members: readonly Member[]): Member[] {
@@ -38,14 +38,13 @@ function projectLoad(load: Load, run: StraightRun, supportRun: StraightRun): Loa
   return createPointLoad(clampToInterval(positionM, supportRun), load.totalKn)
 }
 
-/** Applies a reaction of `member`, which is positioned along `run`, to `support`. */
-function applyReaction(member: Member, support: Member, run: StraightRun, load: Load): void {
+/** Applies a reaction of `member`, which is positioned along `run`, through `bearing`. */
+function applyReaction(member: Member, bearing: Bearing, run: StraightRun, load: Load): void {
+  const { support } = bearing
   if (support.kind === "framing") support.imposedLoads.push(createImposedLoad(support, run, load))
   else support.loads.push(projectLoad(load, run, support.run))
   for (const origin of member.origins) addOrigin(support, origin)
-  if (load.totalKn > (member.largestReaction?.totalKn ?? 0)) {
-    member.largestReaction = { support, totalKn: load.totalKn }
-  }
+  bearing.reactionKn = (bearing.reactionKn ?? 0) + load.totalKn
 }
 
 function addOrigin(member: Member, origin: LoadOrigin): void {
@@ -66,7 +65,7 @@ function transferFramingLoads(framing: Member): void {
     framing.totalKn += sumLoads(loads)
     for (const { bearing, load } of distributeLoads(loads, strip.bearings)) {
       const lineLoad = { startM: strip.startM, endM: strip.endM, totalKn: load.totalKn }
-      applyReaction(framing, bearing.support, bearing.support.run, lineLoad)
+      applyReaction(framing, bearing, bearing.support.run, lineLoad)
     }
   }
 }
@@ -74,14 +73,14 @@ function transferFramingLoads(framing: Member): void {
 function transferRunLoads(member: Member, loads: readonly Load[]): void {
   member.totalKn = sumLoads(loads)
   for (const { bearing, load } of distributeLoads(loads, member.bearings)) {
-    applyReaction(member, bearing.support, member.run, load)
+    applyReaction(member, bearing, member.run, load)
   }
 }
 
-/** A beam passes on the load that the learner typed, where that exceeds the modelled one. */
+/** A beam passes on the load that the learner typed, where that exceeds the modeled one. */
 function transferBeamLoads(beam: Member): void {
-  const modelledKnPerM = sumLoads(beam.loads) / getIntervalLength(beam.run)
-  const excessKnPerM = (beam.component.inputs.loadKnPerM ?? 0) - modelledKnPerM
+  const modeledKnPerM = sumLoads(beam.loads) / getIntervalLength(beam.run)
+  const excessKnPerM = (beam.component.inputs.loadKnPerM ?? 0) - modeledKnPerM
   if (excessKnPerM <= 0) return transferRunLoads(beam, beam.loads)
   transferRunLoads(beam, [...beam.loads, createUniformLoad(beam.run, excessKnPerM)])
   for (const { support } of beam.bearings) addOrigin(support, "typed")

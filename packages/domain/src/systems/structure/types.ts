@@ -19,9 +19,11 @@ export type LoadOrigin = "roof" | "ceiling" | "wall" | "foundationWall" | "typed
 /** The stretch or point of a member's run at which it rests on `support`. */
 export interface Bearing extends Interval {
   readonly support: Member
+  /** The load that passes through this bearing. Absent while there is none. */
+  reactionKn?: number
 }
 
-/** Neighbouring joists, rafters or trusses that share the same supports. The interval lies across them. */
+/** Neighboring joists, rafters or trusses that share the same supports. The interval lies across them. */
 export interface FramingStrip extends Interval {
   readonly bearings: readonly Bearing[]
 }
@@ -52,5 +54,4 @@ export interface Member {
   readonly origins: LoadOrigin[]
   /** Everything that the member passes down. */
   totalKn: number
-  largestReaction: { readonly support: Member; readonly totalKn: number } | null
 }
