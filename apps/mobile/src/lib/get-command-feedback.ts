@@ -4,8 +4,8 @@ import type {
   Connection,
   ProjectDocument,
 } from "@housewright/domain/commands"
-import { getItemNoun } from "@housewright/domain/conflicts"
 import type { CheckResult } from "@housewright/domain/project"
+import { getItemNoun } from "@housewright/domain/systems"
 import { formatMessage } from "@housewright/domain/units"
 
 import type { SheetRoute } from "@/hooks/use-sheet-navigation"

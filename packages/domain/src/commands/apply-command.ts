@@ -1,5 +1,6 @@
 import { analyzeHouse } from "../analysis"
 import type { Conflict, DomainContext, PlacedComponent, UndoHistory } from "../project"
+import { reconcileSolarInputs } from "../systems"
 import { findFlippedResults, mergeResults } from "./check-results"
 import { retestChangedConflicts } from "./conflict-records"
 import { UNCHANGED } from "./document-change"
@@ -63,19 +64,23 @@ function commitPlan(
 ): CommandResult {
   if (plan.status !== "planned") return { document, outcome: plan }
 
-  const project = { ...document.project, ...plan.projectChanges }
-  const components = changeComponents(document, plan)
-  const conflicts = retestChangedConflicts({ ...document, project, components }, plan, context)
+  const change = {
+    ...plan,
+    components: reconcileSolarInputs(document.analysis.index, plan.components),
+  }
+  const project = { ...document.project, ...change.projectChanges }
+  const components = changeComponents(document, change)
+  const conflicts = retestChangedConflicts({ ...document, project, components }, change, context)
   const content = { project, components, conflicts }
-  const history = recordChange(document, content, plan)
+  const history = recordChange(document, content, change)
   const nextDocument = createNextRevision(document, content, history, context.getTimestamp())
 
   const previouslyOpenIds = new Set(getOpenConflictIds(document.conflicts))
   const outcome: CommandOutcome = {
     status: "applied",
-    componentIds: plan.subjectIds,
+    componentIds: change.subjectIds,
     openedConflictIds: getOpenConflictIds(conflicts).filter((id) => !previouslyOpenIds.has(id)),
-    automaticConnections: plan.automaticConnections,
+    automaticConnections: change.automaticConnections,
     flippedResults: findFlippedResults(
       document.resultsByComponentId,
       nextDocument.resultsByComponentId,

@@ -45,7 +45,11 @@ function mergeOverlaps(
     const status = overlap
       ? policy.getOverlappingStatus(conflict)
       : policy.getUnmatchedStatus(conflict)
-    const updatedConflict = { ...conflict, ...overlap, status }
+    // Component A changes only when a conflict reopens, to the one that caused it this time.
+    const updatedConflict =
+      overlap && status === conflict.status
+        ? { ...conflict, region: overlap.region }
+        : { ...conflict, ...overlap, status }
     return isDeepEqual(updatedConflict, conflict) ? conflict : updatedConflict
   })
 

@@ -23,7 +23,7 @@ export function pickEditableFields(draft: ComponentDraft): EditableFields {
     ...(path && { path }),
     ...(verticalZone && { verticalZone }),
     ...(endStorey !== undefined && { endStorey }),
-    ...(selectedOptions && { selectedOptions }),
+    ...(Object.keys(selectedOptions ?? {}).length > 0 && { selectedOptions }),
     ...(layers && { layers }),
   }
 }

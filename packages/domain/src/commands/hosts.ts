@@ -1,11 +1,5 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
-import { createSpatialIndex } from "../conflicts"
-import {
-  expandRectangle,
-  getCenter,
-  getDistanceToRectangle,
-  getRectangleDistance,
-} from "../geometry"
+import { getCenter, getDistanceToRectangle, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
   getElevationRange,
@@ -15,6 +9,7 @@ import {
   memoizeByReference,
   type PlacedComponent,
 } from "../project"
+import { createPlanIndex } from "../systems"
 import type { ComponentOverlay } from "./component-overlay"
 
 const HOST_TOLERANCE_M = 0.3
@@ -79,14 +74,15 @@ export function reassignHostedComponents(overlay: ComponentOverlay, host: Placed
 
 /** Finds the host of every component of a whole house. */
 export function assignHosts(components: readonly PlacedComponent[]): PlacedComponent[] {
-  const searchHosts = createSpatialIndex(
+  const searchHosts = createPlanIndex(
     components.filter(({ itemId }) => getHostedItemIds(getCatalogItem(itemId)).length > 0),
+    (host) => host,
   )
   return components.map((component) => {
     const { hosts } = getCatalogItem(component.itemId)
     if (hosts.length === 0) return component
-    const possibleHosts = searchHosts(expandRectangle(component, HOST_TOLERANCE_M)).filter(
-      ({ itemId }) => hosts.includes(itemId),
+    const possibleHosts = searchHosts(component, HOST_TOLERANCE_M).filter(({ itemId }) =>
+      hosts.includes(itemId),
     )
     const hostId = findHostId(component, possibleHosts)
     return hostId ? { ...component, hostId } : component

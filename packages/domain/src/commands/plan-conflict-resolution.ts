@@ -1,11 +1,6 @@
-import {
-  type ConflictPair,
-  getItemNoun,
-  planReroute,
-  planResize,
-  type ResolutionPlan,
-} from "../conflicts"
+import { type ConflictPair, planReroute, planResize, type ResolutionPlan } from "../conflicts"
 import type { Conflict } from "../project"
+import { getItemNoun } from "../systems"
 import { type CommandPlan, createChange, createRejection, UNCHANGED } from "./document-change"
 import { planDeletion } from "./plan-edits"
 import type { CommandOfType, ProjectDocument } from "./types"

@@ -43,6 +43,9 @@ function findInputError(draft: ComponentDraft, item: CatalogItem): Message | nul
     const error = input ? findValueError(input, value) : [`There is no input called “${name}”.`]
     if (error) return error
   }
+  for (const [name, value] of Object.entries(draft.designInputs ?? {})) {
+    if (value < 0) return [`The design value “${name}” cannot be negative.`]
+  }
   return null
 }
 

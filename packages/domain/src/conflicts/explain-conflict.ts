@@ -1,5 +1,5 @@
 import { type CatalogItem, getCatalogItem, type ItemId, type ItemTrait } from "../catalog"
-import { getItemNoun } from "./get-item-noun"
+import { getItemNoun } from "../systems"
 
 /** Why an overlap with an item of this trait matters. The first trait found in the pair applies. */
 const CONSEQUENCES: readonly (readonly [ItemTrait, string])[] = [

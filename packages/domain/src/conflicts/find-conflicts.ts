@@ -1,8 +1,8 @@
 import { getCatalogItem } from "../catalog"
 import { intersectRectangles, type Rectangle, uniteRectangles } from "../geometry"
 import type { HouseSettings, PlacedComponent } from "../project"
+import { createPlanIndex } from "../systems"
 import { findConflictRegion } from "./conflict-region"
-import { createSpatialIndex } from "./create-spatial-index"
 import type { Overlap } from "./types"
 
 function hasConflictClass(component: PlacedComponent): boolean {
@@ -31,11 +31,12 @@ export function findConflictsOf(
   const subjects = changedComponents.filter(hasConflictClass)
   if (subjects.length === 0) return []
 
-  const searchObstacles = createSpatialIndex(selectObstacles(components, uniteRectangles(subjects)))
+  const obstacles = selectObstacles(components, uniteRectangles(subjects))
+  const searchObstacles = createPlanIndex(obstacles, (obstacle) => obstacle)
   const pendingIds = new Set(subjects.map((subject) => subject.id))
   const overlaps: Overlap[] = []
   for (const subject of subjects) {
-    for (const component of searchObstacles(subject)) {
+    for (const component of searchObstacles(subject, 0)) {
       if (pendingIds.has(component.id)) continue
       const region = findConflictRegion(settings, subject, component)
       if (!region) continue

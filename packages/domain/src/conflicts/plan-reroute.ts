@@ -8,10 +8,10 @@ import {
   type HouseSettings,
   type PlacedComponent,
 } from "../project"
+import { getItemNoun } from "../systems"
 import { createQuantity, type Message } from "../units"
 import { findConflictRegion, intersectsBox } from "./conflict-region"
 import { selectObstacles } from "./find-conflicts"
-import { getItemNoun } from "./get-item-noun"
 import {
   hasSpaceBelow,
   isShallowRun,

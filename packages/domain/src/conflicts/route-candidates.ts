@@ -7,9 +7,9 @@ import {
   translateComponent,
   withPath,
 } from "../project"
+import { getItemNoun } from "../systems"
 import { convertInchesToM, createQuantity, isAtMost, type Message } from "../units"
 import { createDetourPath, createDipPath, findCrossings, lowerVertices } from "./detour-paths"
-import { getItemNoun } from "./get-item-noun"
 
 export const MAX_OFFSET_M = 2
 /** A deeper run would take too much of the crawlspace or the headroom below. */

@@ -10,7 +10,7 @@ import {
   TUTORIAL_STEP_COUNT,
   validateProjectName,
 } from "../commands"
-import type { DomainContext, PlacedComponent, Project } from "../project"
+import { type DomainContext, fitBounds, type PlacedComponent, type Project } from "../project"
 import { formatMessage, formatNumber } from "../units"
 import { FILE_FORMAT } from "./export-project-file"
 import { migrateToCurrentVersion } from "./format-version"
@@ -117,6 +117,10 @@ export function importProjectFile(fileText: string, context: DomainContext): Imp
   const problem = findProjectProblem(project) ?? findComponentProblem(components, project)
   if (problem) return rejectFile(`This file cannot be imported. ${problem}`)
 
-  const content = { project: { ...project, name: name.value }, components, conflicts }
+  const content = {
+    project: { ...project, name: name.value },
+    components: components.map(fitBounds),
+    conflicts,
+  }
   return { isValid: true, document: createDocumentFromContent(content, context) }
 }

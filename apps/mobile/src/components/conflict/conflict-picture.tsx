@@ -1,6 +1,6 @@
 import type { ConflictDetails } from "@housewright/domain/commands"
-import { getItemNoun } from "@housewright/domain/conflicts"
 import { buildConflictScene } from "@housewright/domain/scene"
+import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 

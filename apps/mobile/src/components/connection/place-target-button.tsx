@@ -1,7 +1,7 @@
 import { type ConnectionDefinition, getCatalogItem } from "@housewright/domain/catalog"
 import { createTargetDraft, findBlockedMove } from "@housewright/domain/commands"
-import { getItemNoun } from "@housewright/domain/conflicts"
 import type { ComponentDraft, PlacedComponent } from "@housewright/domain/project"
+import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 
 import { Button } from "@/components/ui/button"

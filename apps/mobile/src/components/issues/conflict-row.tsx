@@ -1,7 +1,8 @@
 import { getCatalogItem } from "@housewright/domain/catalog"
-import { explainConflict, getItemNoun } from "@housewright/domain/conflicts"
+import { explainConflict } from "@housewright/domain/conflicts"
 import { getArea } from "@housewright/domain/geometry"
 import type { Conflict, ConflictStatus } from "@housewright/domain/project"
+import { getItemNoun } from "@housewright/domain/systems"
 import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 

@@ -1,4 +1,5 @@
 import type { ProjectIssues } from "@housewright/domain/commands"
+import { formatCount } from "@housewright/domain/systems"
 
 /** "1 conflict · 2 errors · 1 warning", or an empty string when nothing is open. */
 export function describeIssueCounts({ flags, openConflicts }: ProjectIssues): string {
@@ -10,6 +11,6 @@ export function describeIssueCounts({ flags, openConflicts }: ProjectIssues): st
   }
   return Object.entries(countsByNoun)
     .filter(([, count]) => count > 0)
-    .map(([noun, count]) => `${count} ${noun}${count === 1 ? "" : "s"}`)
+    .map(([noun, count]) => formatCount(count, noun))
     .join(" · ")
 }

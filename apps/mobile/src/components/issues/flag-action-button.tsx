@@ -1,6 +1,6 @@
 import { listConnections } from "@housewright/domain/commands"
-import { getItemNoun } from "@housewright/domain/conflicts"
 import type { FlagAction, PlacedComponent } from "@housewright/domain/project"
+import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 
 import { CONNECTION_LABELS } from "@/components/connection/connection-labels"
