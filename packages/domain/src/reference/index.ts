@@ -1,7 +1,7 @@
 export { type BeamMaterial, SAWN_MATERIALS } from "./beam-materials"
 export * from "./beam-sections"
 export * from "./bending-factors"
-export { type ClimateZone, climateZones, getClimateZone } from "./climate-zones"
+export * from "./climate-zones"
 export * from "./default-layers"
 export * from "./drain-sizes"
 export * from "./duct-sizes"

@@ -33,7 +33,7 @@ export function formatFeetAndInches(lengthIn: number, footMark: string, inchMark
   const feet = Math.floor(roundedIn / IN_PER_FT)
   const inches = roundedIn % IN_PER_FT
   const sign = lengthIn < 0 && roundedIn > 0 ? "−" : ""
-  const feetText = `${formatNumber(feet)}${footMark}`
+  const feetText = `${feet}${footMark}`
   const inchesText = `${formatFraction(inches)}${inchMark}`
   if (inches === 0) return `${sign}${feetText}`
   return feet === 0 ? `${sign}${inchesText}` : `${sign}${feetText} ${inchesText}`

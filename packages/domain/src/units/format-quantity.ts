@@ -4,8 +4,10 @@ import { roundDownToMultiple, roundUpToMultiple } from "./round-to-multiple"
 import type { Message, QuantityKind, QuantityRange, UnitSystem } from "./types"
 
 const SIGNIFICANT_DIGITS = 3
-const MAX_DECIMALS = 4
-const LENGTH_DIGITS = { significant: 4, maxDecimals: 3, paddedDecimals: 2 } as const
+const MAX_DECIMALS = 6
+const LENGTH_SIGNIFICANT_DIGITS = 4
+const MILLIMETRE_DECIMALS = 3
+const CENTIMETRE_DECIMALS = 2
 const MIN_WHOLE_THICKNESS = 100
 const TEMPERATURE_DECIMALS = 0
 
@@ -14,11 +16,15 @@ function isFeetAndInches(kind: QuantityKind, unitSystem: UnitSystem): boolean {
 }
 
 /** Metric lengths keep the zeros that a drawing would show: 0.40, 5.10 and 14.0. */
-function formatLengthAmount(amount: number, unitSystem: UnitSystem, extraDigits: number): string {
-  const { significant, maxDecimals, paddedDecimals } = LENGTH_DIGITS
-  const decimals = Math.min(maxDecimals, countDecimals(amount, significant)) + extraDigits
-  const minDecimals = Math.min(paddedDecimals, countDecimals(amount, SIGNIFICANT_DIGITS))
-  return formatNumber(amount, decimals, unitSystem === "metric" ? minDecimals : 0)
+function formatLengthAmount(
+  amount: number,
+  maxDecimals: number,
+  unitSystem: UnitSystem,
+  extraDigits: number,
+): string {
+  const decimals = Math.min(maxDecimals, countDecimals(amount, LENGTH_SIGNIFICANT_DIGITS))
+  const minDecimals = Math.min(CENTIMETRE_DECIMALS, countDecimals(amount, SIGNIFICANT_DIGITS))
+  return formatNumber(amount, decimals + extraDigits, unitSystem === "metric" ? minDecimals : 0)
 }
 
 /** One more digit is shown when that makes the number exact, so a typed 30.25 stays 30.25. */
@@ -36,7 +42,8 @@ function formatAmount(
 ): string {
   const amount = convertToUnit(value, UNITS_BY_KIND[kind][unitSystem])
   if (kind === "length" || kind === "decimalLength") {
-    return formatLengthAmount(amount, unitSystem, extraDigits)
+    const maxDecimals = kind === "length" ? MILLIMETRE_DECIMALS : MAX_DECIMALS
+    return formatLengthAmount(amount, maxDecimals, unitSystem, extraDigits)
   }
   if (kind === "pipeSize") return formatFraction(Math.round(amount * 2) / 2)
   if (kind === "temperature") return formatNumber(amount, TEMPERATURE_DECIMALS)

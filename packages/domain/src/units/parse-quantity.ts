@@ -131,9 +131,7 @@ export function parseQuantity(
   const unit = findUnit(unitText, kind, unitSystem)
   if (!unit) {
     const { symbol } = UNITS_BY_KIND[kind][unitSystem]
-    return rejectInput(
-      `“${unitText}” is not a unit for this value. Use ${symbol || "digits only"}.`,
-    )
+    return rejectInput(`That unit does not fit this value. Use ${symbol || "digits only"}.`)
   }
 
   const results = amounts.map((amount) =>
