@@ -1,6 +1,6 @@
 import { getStoredInput, type PlacedComponent, type RuleFlag } from "../project"
 import { filterByTrait, type Network } from "../systems"
-import { createQuantity } from "../units"
+import { createMessage, createQuantity } from "../units"
 import { createFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 
@@ -14,16 +14,11 @@ function flagDrains(drainage: Network): RuleFlag[] {
     const inletDiameterMm = Math.max(0, ...inlets.map(getDiameterMm))
     if (inletDiameterMm <= getDiameterMm(drain)) return []
     const inletSize = createQuantity(inletDiameterMm, "pipeSize")
+    const outletSize = createQuantity(getDiameterMm(drain), "pipeSize")
     return createFlag("drain-narrows", drain, {
       severity: "error",
-      message: [
-        "The drain narrows from ",
-        inletSize,
-        " to ",
-        createQuantity(getDiameterMm(drain), "pipeSize"),
-        " here, where solids would catch.",
-      ],
-      remedy: ["Make this pipe at least ", inletSize, "."],
+      message: createMessage`The drain narrows from ${inletSize} to ${outletSize} here, where solids would catch.`,
+      remedy: createMessage`Make this pipe at least ${inletSize}.`,
       action: { type: "openCard" },
       dueStep: null,
     })

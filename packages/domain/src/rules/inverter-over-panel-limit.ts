@@ -7,7 +7,7 @@ import {
   groupValues,
   type Network,
 } from "../systems"
-import { createQuantity, isAtMost } from "../units"
+import { createMessage, createQuantity, isAtMost } from "../units"
 import { createFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 
@@ -25,20 +25,13 @@ function flagInverters(solar: Network, sharedInputsById: DerivedInputsById): Rul
     const limitKw = getMaxInverterKw(panelRatingA)
     const totalKw = inverters.reduce((sumKw, inverter) => sumKw + getOutputKw(inverter), 0)
     if (isAtMost(totalKw, limitKw)) return []
+    const output = createQuantity(totalKw, "power")
+    const limit = createQuantity(limitKw, "power")
+    const rating = createQuantity(panelRatingA, "current")
     return createFlag("inverter-over-panel-limit", lastInverter, {
       severity: "error",
-      message: [
-        "Inverter output of ",
-        createQuantity(totalKw, "power"),
-        " is over the 120% limit of this ",
-        createQuantity(panelRatingA, "current"),
-        " panel, whose busbar could overheat.",
-      ],
-      remedy: [
-        "Feed the panel at most ",
-        createQuantity(limitKw, "power"),
-        ", or use a larger or a second panel.",
-      ],
+      message: createMessage`Inverter output of ${output} is over the 120% limit of the ${rating} panel, whose busbar could overheat.`,
+      remedy: createMessage`Feed the panel at most ${limit}, or use a larger or a second panel.`,
       action: { type: "openCard" },
       dueStep: null,
     })

@@ -19,7 +19,7 @@ const components = [airHandler, trunk, ...branches, ...registers, room]
 test("a room is shared among its registers", () => {
   expect(findDerivedInput(branches[0], "areaServedM2", components)).toEqual({
     value: 12,
-    source: "From the 24 m² kitchen area, shared among 2 registers",
+    source: "From the kitchen area of 24 m², shared among 2 registers",
   })
 })
 

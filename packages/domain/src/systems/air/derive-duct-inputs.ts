@@ -23,9 +23,8 @@ function describeShares(shares: readonly RoomShare[]): Message {
   if (!share || shares.length > 1)
     return [`From the rooms of ${formatCount(shares.length, "register")}`]
   return [
-    "From the ",
+    `From the ${getSelectedOption(share.room, "use")} area of `,
     createQuantity(getArea(share.room), "area"),
-    ` ${getSelectedOption(share.room, "use")} area`,
     share.registerCount > 1 ? `, shared among ${share.registerCount} registers` : "",
   ]
 }
