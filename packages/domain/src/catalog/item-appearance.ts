@@ -28,6 +28,7 @@ export type ShapeKind =
   | "model"
   | "paving"
   | "pipe"
+  | "post"
   | "rafters"
   | "rails"
   | "ridgeVent"
@@ -151,4 +152,6 @@ export interface ItemAppearance {
   readonly material?: ItemMaterial
   /** The object that the `model` kind draws. On any other kind, a close-up for the item's picture. */
   readonly model?: ModelName
+  /** Work of this kind buries or removes the item, which is then no longer drawn. */
+  readonly coveredBy?: ShapeKind
 }

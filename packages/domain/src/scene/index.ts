@@ -1,5 +1,15 @@
-export { getDisciplineColor, isItemVisible, SCENE_PALETTES } from "./common"
+export {
+  formatEllipse,
+  formatPolygon,
+  formatPolyline,
+  getDisciplineColor,
+  isItemVisible,
+  SCENE_PALETTES,
+} from "./common"
 export { formatViewBox, renderSceneSvg } from "./render-scene-svg"
 export { sceneSchema } from "./scene-schema"
 export type * from "./types"
-export * from "./plan"
+export { buildPlanScene } from "./plan"
+export * from "./view"
+export { buildIsometricScene, projectPoint } from "./isometric"
+export * from "./pictures"

@@ -1,4 +1,5 @@
 import { z } from "zod"
+
 import type { Scene, ScenePath } from "./types"
 
 const scenePathSchema: z.ZodType<ScenePath> = z.object({

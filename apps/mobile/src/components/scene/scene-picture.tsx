@@ -2,6 +2,7 @@ import { formatViewBox, type Scene } from "@housewright/domain/scene"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { Svg } from "react-native-svg"
+
 import { ScenePaths } from "./scene-paths"
 
 interface ScenePictureProps {

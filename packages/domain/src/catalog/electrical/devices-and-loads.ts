@@ -74,7 +74,7 @@ export const electricalDevicesAndLoadsItems = defineGroup("electrical", "Devices
     connections: [{ kind: "power", targets: ["appliance-circuit-240v"] }],
     conflictClass: "equipment",
     traits: ["electricalLoad", "fixedAppliance"],
-    inputSchema: [defineDeviceLoad("Nameplate load", 8000, 20_000)],
+    inputSchema: [defineDeviceLoad("Demand load", 8000, 20_000)],
     optionSchema: [facingOption],
     shape: "range",
     appearance: { kind: "model", model: "range" },

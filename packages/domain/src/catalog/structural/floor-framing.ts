@@ -44,7 +44,7 @@ export const structuralFloorFramingItems = defineGroup("structural", "Floor fram
     traits: ["post", "lumber"],
     inputSchema: [postSizeInput],
     shape: "member",
-    appearance: { kind: "block" },
+    appearance: { kind: "post" },
     body: {
       width: { inputName: "widthM" },
       depth: { inputName: "widthM" },

@@ -1,0 +1,36 @@
+import { clampValue } from "../../geometry"
+import type { IsometricOptions } from "../types"
+import type { View } from "./drawing"
+
+/** The drawing changes only when the scale passes a doubling of `MIN_SCALE`, in points per metre. */
+const MIN_SCALE = 6
+const MAX_SCALE = 192
+/** Features smaller than this on screen are omitted. */
+const RESOLUTION_PT = 2.6
+/** The whole house is drawn at any zoom, so a larger floor area stops at coarser detail. */
+const MIN_RESOLUTION_M_PER_M2 = 0.00009
+
+let latestView: View | null = null
+
+/** Returns the previous object for an equal view, since drawings are cached by view. */
+export function getCanvasView(options: IsometricOptions): View {
+  const { widthM, depthM, storeys } = options.settings
+  const doublingCount = Math.round(
+    Math.log2(clampValue(options.scale, MIN_SCALE, MAX_SCALE) / MIN_SCALE),
+  )
+  const scale = MIN_SCALE * 2 ** doublingCount
+  const view: View = {
+    widthM,
+    depthM,
+    rotation: options.rotation,
+    theme: options.theme,
+    scale,
+    resolutionM: Math.max(
+      RESOLUTION_PT / scale,
+      widthM * depthM * storeys * MIN_RESOLUTION_M_PER_M2,
+    ),
+    hasOpaqueSkins: false,
+  }
+  if (!latestView || JSON.stringify(latestView) !== JSON.stringify(view)) latestView = view
+  return latestView
+}

@@ -1,0 +1,5 @@
+export { buildIsometricHighlight } from "./build-isometric-highlight"
+export { buildIsometricScene } from "./build-isometric-scene"
+export { projectPoint } from "./drawing"
+export { findIsometricComponentsAt } from "./find-isometric-components-at"
+export { getIsometricBounds, getSiteRectangle } from "./get-isometric-bounds"

@@ -1,0 +1,6 @@
+export * from "./gables"
+export * from "./get-shape-kind"
+export * from "./house-layout"
+export * from "./openings"
+export * from "./runs"
+export * from "./walls"

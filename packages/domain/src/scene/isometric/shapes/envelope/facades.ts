@@ -1,0 +1,144 @@
+import {
+  getCenter,
+  getFloorLevelM,
+  getZoneDatumM,
+  intersectIntervals,
+  subtractIntervals,
+} from "../../../../geometry"
+import { type ComponentDraft, getElevationRange } from "../../../../project"
+import {
+  createAxisFrame,
+  createPart,
+  createRangeBox,
+  LAYERS,
+  type Painter,
+  type Part,
+  type Range,
+  type Sign,
+  type Vector3,
+} from "../../drawing"
+import {
+  findHoles,
+  findOutwardSide,
+  type Gable,
+  getRoofHeightM,
+  getRuns,
+  type HouseLayout,
+  type Opening,
+  type Run,
+  WALL_REACH_M,
+} from "../../layout"
+import { expandRange, getIntervalRange } from "../plan-ranges"
+import { createRoofPart, getGableRanges } from "../roof/roof-parts"
+import { splitRange } from "../split-at-floors"
+
+/** One straight stretch of a layer on the outside of a wall. */
+export interface Facade extends Run {
+  readonly outwardSide: Sign
+  readonly holes: readonly Opening[]
+  /** The roof whose end stands on this stretch. */
+  readonly gable: Gable | null
+}
+
+export interface WallPanel {
+  readonly x: Range
+  readonly z: Range
+}
+
+/** A facade in its own frame: y points outward and z is the height above the storey's floor. */
+export interface FacadePlane extends WallPanel {
+  readonly y: number
+}
+
+function isGableEnd(gable: Gable, run: Run, storey: number): boolean {
+  const span = {
+    startM: gable.ridgeOffsetM - gable.halfSpanM,
+    endM: gable.ridgeOffsetM + gable.halfSpanM,
+  }
+  return (
+    gable.ridgeAxis !== run.axis &&
+    gable.plateLevelM === getZoneDatumM("roof", storey) &&
+    intersectIntervals(span, run) !== null &&
+    getGableRanges(gable).x.some((endM) => Math.abs(endM - run.offsetM) <= WALL_REACH_M)
+  )
+}
+
+export function readFacades(draft: ComponentDraft, layout: HouseLayout): Facade[] {
+  const perimeter = layout.getWalls(draft.storey).filter((wall) => wall.isExterior)
+  return getRuns(draft).map((run) => ({
+    ...run,
+    outwardSide: findOutwardSide(run, perimeter, getCenter(layout.footprint)),
+    holes: findHoles(run, layout.getOpenings(draft.storey), true),
+    gable: layout.gables.find((gable) => isGableEnd(gable, run, draft.storey)) ?? null,
+  }))
+}
+
+/** The plane extends past each end by its distance from the centre line, which closes corners. */
+function getFacadePlane(draft: ComponentDraft, facade: Facade): FacadePlane {
+  const { minZ, maxZ } = getElevationRange(draft)
+  const floorM = getFloorLevelM(draft.storey)
+  const y = facade.widthM / 2
+  return { x: expandRange(getIntervalRange(facade), y), y, z: [minZ - floorM, maxZ - floorM] }
+}
+
+/** The box has no thickness, so a wall's layers sort by position from either side. */
+export function createFacadePart(
+  draft: ComponentDraft,
+  facade: Facade,
+  draw: (painter: Painter, plane: FacadePlane) => void,
+): Part {
+  const plane = getFacadePlane(draft, facade)
+  const frame = createAxisFrame(
+    facade.axis,
+    facade.offsetM,
+    facade.outwardSide,
+    getFloorLevelM(draft.storey),
+  )
+  return createPart(
+    frame,
+    createRangeBox(plane.x, [plane.y, plane.y], plane.z),
+    LAYERS.skin,
+    (painter) => draw(painter, plane),
+  )
+}
+
+/** The triangle between a facade and its roof, or nothing when the facade is not a gable end. */
+export function createGableParts(
+  draft: ComponentDraft,
+  facade: Facade,
+  layer: number,
+  draw: (painter: Painter, plane: FacadePlane, gable: Gable) => void,
+): Part[] {
+  const { gable } = facade
+  if (!gable) return []
+  const wall = createFacadePart(draft, facade, (painter, plane) => draw(painter, plane, gable))
+  return [
+    { ...createRoofPart(gable, layer, wall.draw), frame: wall.frame, outward: wall.frame.yAxis },
+  ]
+}
+
+export function getGableOutline({ x, y, z }: FacadePlane, gable: Gable): Vector3[] {
+  const profile = [x[0], ...splitRange(x, [gable.ridgeOffsetM]).map((piece) => piece[1])]
+  return [
+    [x[0], y, z[1]],
+    ...profile.map((positionM): Vector3 => [
+      positionM,
+      y,
+      z[1] + getRoofHeightM(gable, positionM - gable.ridgeOffsetM),
+    ]),
+    [x[1], y, z[1]],
+  ]
+}
+
+/** Rectangles that together cover `panel` except for `holes`. */
+export function cutHoles({ x, z }: WallPanel, holes: readonly Opening[]): WallPanel[] {
+  const piers = subtractIntervals({ startM: x[0], endM: x[1] }, holes).map((interval) => ({
+    x: getIntervalRange(interval),
+    z,
+  }))
+  const spandrels = holes.flatMap((hole): WallPanel[] => [
+    { x: getIntervalRange(hole), z: [z[0], hole.sillM] },
+    { x: getIntervalRange(hole), z: [hole.headM, z[1]] },
+  ])
+  return [...piers, ...spandrels.filter((panel) => panel.z[1] > panel.z[0])]
+}

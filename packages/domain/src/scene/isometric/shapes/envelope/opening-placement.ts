@@ -1,0 +1,52 @@
+import { getCenter, getCrossAxis, getFloorLevelM, type StraightRun } from "../../../../geometry"
+import { type ComponentDraft, getElevationRange } from "../../../../project"
+import {
+  createAxisFrame,
+  createPart,
+  createRangeBox,
+  getRangeEnd,
+  LAYERS,
+  type Painter,
+  type Part,
+  type Range,
+  type Sign,
+} from "../../drawing"
+import { findOpeningWall, getOpeningRun, getWallFaceM, type HouseLayout } from "../../layout"
+import { getIntervalRange } from "../plan-ranges"
+import type { FacadePlane } from "./facades"
+
+export const CASING_WIDTH_M = 0.08
+/** How far a casing stands out from the wall's finished face. */
+const CASING_PROJECTION_M = 0.02
+
+export interface OpeningPlacement extends StraightRun {
+  readonly outwardSide: Sign
+  /** The inner and outer casing planes, measured outward from the wall's centre line. */
+  readonly faces: Range
+}
+
+export function readOpeningPlacement(draft: ComponentDraft, layout: HouseLayout): OpeningPlacement {
+  const wall = findOpeningWall(draft, layout.getWalls(draft.storey))
+  const run = getOpeningRun(draft, wall)
+  const isPastCenter = run.offsetM >= getCenter(layout.footprint)[getCrossAxis(run.axis)]
+  const outwardSide = wall?.outwardSide ?? (isPastCenter ? 1 : -1)
+  const getFaceM = (side: number): number =>
+    (wall ? getWallFaceM(wall, side) : 0) + CASING_PROJECTION_M
+  return { ...run, outwardSide, faces: [-getFaceM(-outwardSide), getFaceM(outwardSide)] }
+}
+
+/** The box passes through the wall, and `draw` paints the side that faces the camera over it. */
+export function createOpeningPart(
+  draft: ComponentDraft,
+  placement: OpeningPlacement,
+  draw: (painter: Painter, plane: FacadePlane) => void,
+): Part {
+  const floorM = getFloorLevelM(draft.storey)
+  const { minZ, maxZ } = getElevationRange(draft)
+  const x = getIntervalRange(placement)
+  const z: Range = [minZ - floorM, maxZ - floorM]
+  const frame = createAxisFrame(placement.axis, placement.offsetM, placement.outwardSide, floorM)
+  return createPart(frame, createRangeBox(x, placement.faces, z), LAYERS.opening, (painter) =>
+    draw(painter, { x, y: getRangeEnd(placement.faces, painter.toCamera.y), z }),
+  )
+}

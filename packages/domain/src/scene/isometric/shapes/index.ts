@@ -1,0 +1,6 @@
+export { getParts } from "./get-parts"
+export { createSitePart, SITE_DEPTH_M } from "./site/ground"
+export { subtractRectangles } from "./plan-ranges"
+export { createModelPart } from "./services/model"
+export { listTubes } from "./services/service-runs"
+export { createBoxPart } from "./structure/block"

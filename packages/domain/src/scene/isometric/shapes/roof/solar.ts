@@ -1,0 +1,92 @@
+import {
+  closeOutline,
+  distributePositions,
+  divideRange,
+  getItemColor,
+  getShade,
+  LAYERS,
+  type Painter,
+} from "../../drawing"
+import { defineContextualShape } from "../define-shape"
+import { interpolateRange, type PlanRanges } from "../plan-ranges"
+import {
+  createRoofPart,
+  createSlope,
+  getRoofCourse,
+  getRoofProfile,
+  getRoofVertex,
+  readRoofPatches,
+  type RoofPatch,
+  splitAtRidge,
+} from "./roof-parts"
+
+const MODULE = { widthM: 1.1, lengthM: 1.7, gapM: 0.07, liftM: 0.14, cellM: 0.26 }
+const RAIL = { spacingM: MODULE.lengthM / 2, liftM: 0.1, widthM: 0.06, mountSpacingM: 1.2 }
+
+function listModules({ x, y }: RoofPatch): PlanRanges[] {
+  const columns = divideRange(x, MODULE.widthM, MODULE.gapM)
+  return splitAtRidge(y)
+    .flatMap((slope) => divideRange(slope, MODULE.lengthM, MODULE.gapM))
+    .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
+}
+
+function drawModules(painter: Painter, patch: RoofPatch, color: string): void {
+  const { gable } = patch
+  const modules = listModules(patch)
+  const outlines = modules.map(({ x, y }) => createSlope(gable, x, y, MODULE.liftM))
+  for (const slope of splitAtRidge(patch.y))
+    painter.fillPolygon(createSlope(gable, patch.x, slope), "#000000", 0.3)
+  for (const outline of outlines) painter.fillPolygon(outline, getShade(color, -0.7))
+  for (const { x, y } of painter.canResolve(MODULE.cellM) ? modules : []) {
+    const cellLines = [
+      ...distributePositions(x, MODULE.cellM)
+        .slice(1, -1)
+        .map((cellX) => getRoofProfile(gable, cellX, y, MODULE.liftM)),
+      ...distributePositions(y, MODULE.cellM)
+        .slice(1, -1)
+        .map((cellY) => getRoofCourse(gable, x, cellY, MODULE.liftM)),
+    ]
+    for (const line of cellLines) painter.strokeLine(line, getShade(color, -0.52))
+  }
+  for (const outline of outlines)
+    painter.strokeLine(
+      closeOutline(outline),
+      getShade(color, -0.1),
+      painter.getLineWidth(0.03, 0.6),
+    )
+}
+
+export const solarArrayShape = defineContextualShape(readRoofPatches, (draft, patches) =>
+  patches.map((patch) =>
+    createRoofPart(patch.gable, LAYERS.roofEquipment, (painter) =>
+      drawModules(painter, patch, getItemColor(draft.itemId)),
+    ),
+  ),
+)
+
+function drawRails(painter: Painter, { gable, x, y }: RoofPatch, color: string): void {
+  const width = painter.getLineWidth(RAIL.widthM, 0.7)
+  const railPositions = divideRange(y, RAIL.spacingM).map((row) => interpolateRange(row, 0.5))
+  const mountPositions = divideRange(x, RAIL.mountSpacingM).map((cell) =>
+    interpolateRange(cell, 0.5),
+  )
+  for (const railY of railPositions) {
+    for (const mountX of mountPositions) {
+      const mount = [
+        getRoofVertex(gable, mountX, railY),
+        getRoofVertex(gable, mountX, railY, RAIL.liftM),
+      ]
+      painter.strokeLine(mount, getShade(color, -0.4), 1.5 * width)
+    }
+  }
+  for (const railY of railPositions)
+    painter.strokeLine(getRoofCourse(gable, x, railY, RAIL.liftM), color, width)
+}
+
+export const railsShape = defineContextualShape(readRoofPatches, (draft, patches) =>
+  patches.map((patch) =>
+    createRoofPart(patch.gable, LAYERS.roofTrim, (painter) =>
+      drawRails(painter, patch, getItemColor(draft.itemId)),
+    ),
+  ),
+)

@@ -1,0 +1,91 @@
+import { getCatalogItem } from "../../../../catalog"
+import { type Box, getCenter, getCrossAxis, type Point, UNIT_VECTORS } from "../../../../geometry"
+import { type ComponentDraft, getElevationRange, getFacing } from "../../../../project"
+import {
+  createCenteredRange,
+  createFacingFrame,
+  createPart,
+  createRangeBox,
+  drawBoxes,
+  type Frame,
+  getItemColor,
+  getLongestSideM,
+  LAYERS,
+  type Painter,
+  type Part,
+} from "../../drawing"
+import {
+  findWall,
+  getWallFaceM,
+  type HouseLayout,
+  isOutdoorEquipment,
+  WALL_REACH_M,
+} from "../../layout"
+import { drawModel, getModelBox, type Model, MODELS_BY_NAME } from "../../models"
+import { defineContextualShape } from "../define-shape"
+
+/** A model is drawn in full once this share of its longest side is resolved. */
+const FULL_DETAIL_RATIO = 0.55
+const MARKER_SIZE_PT = 1.7
+
+function getModel(draft: ComponentDraft): Model {
+  const { model } = getCatalogItem(draft.itemId).appearance
+  if (!model) throw new RangeError(`appearance.model must be set for item "${draft.itemId}"`)
+  return MODELS_BY_NAME[model]
+}
+
+/** The model's origin: the item's centre, moved out of the wall behind it onto that wall's face. */
+function readOrigin(draft: ComponentDraft, layout: HouseLayout): Point {
+  const center = getCenter(draft)
+  if (!getCatalogItem(draft.itemId).optionSchema.some((option) => option.name === "facing"))
+    return center
+  const front = UNIT_VECTORS[getFacing(draft)]
+  const axis = front.x === 0 ? "y" : "x"
+  const backDepthM = -getModelBox(getModel(draft)).minY
+  const walls = isOutdoorEquipment(draft) ? layout.foundationWalls : layout.getWalls(draft.storey)
+  const wall = findWall(walls, center, getCrossAxis(axis), Math.max(WALL_REACH_M, backDepthM))
+  if (!wall) return center
+  return {
+    ...center,
+    [axis]: wall.offsetM + front[axis] * (getWallFaceM(wall, front[axis]) + backDepthM),
+  }
+}
+
+/** A plain block that is large enough to see, in place of a model that is too small to read. */
+function drawMarker(painter: Painter, box: Box, color: string): void {
+  const getSize = (min: number, max: number): number =>
+    painter.getLineWidth(max - min, MARKER_SIZE_PT)
+  const marker = createRangeBox(
+    createCenteredRange(0, getSize(box.minX, box.maxX)),
+    [box.minY, box.minY + getSize(box.minY, box.maxY)],
+    [box.minZ, box.minZ + getSize(box.minZ, box.maxZ)],
+  )
+  drawBoxes(painter, [marker], color)
+}
+
+export function createModelPart(frame: Frame, model: Model, layer: number, color: string): Part {
+  const box = getModelBox(model)
+  return createPart(frame, box, layer, (painter) => {
+    if (painter.canResolve(getLongestSideM(box) * FULL_DETAIL_RATIO))
+      drawModel(painter, model, color)
+    else drawMarker(painter, box, color)
+  })
+}
+
+/** Equipment, fixtures and devices. */
+export const modelShape = defineContextualShape(readOrigin, (draft, origin) => {
+  const model = getModel(draft)
+  const color = getItemColor(draft.itemId)
+  const frame = createFacingFrame(origin, getFacing(draft), getElevationRange(draft).minZ)
+  const recessedSolids = model.filter((solid) => solid.isRecessed)
+  if (recessedSolids.length === 0) return [createModelPart(frame, model, LAYERS.object, color)]
+  return [
+    createModelPart(frame, recessedSolids, LAYERS.service, color),
+    createModelPart(
+      frame,
+      model.filter((solid) => !solid.isRecessed),
+      LAYERS.object,
+      color,
+    ),
+  ]
+})

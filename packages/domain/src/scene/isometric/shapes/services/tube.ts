@@ -1,0 +1,67 @@
+import type { Box } from "../../../../geometry"
+import {
+  createCenteredRange,
+  createPart,
+  createRangeBox,
+  DIAMETER_SCALE,
+  drawCylinder,
+  drawSphere,
+  type FaceAxis,
+  getShade,
+  HOUSE_FRAME,
+  LAYERS,
+  type Painter,
+  type Part,
+  type Range,
+  type Vector3,
+} from "../../drawing"
+
+const MINIMUM_WIDTH_PT = 1.3
+/** From this diameter on screen a tube has a shaded edge, and from the next it is a cylinder. */
+const SHADED_DIAMETER_PT = 1.5
+const CYLINDER_DIAMETER_PT = 8
+const HIGHLIGHT_WIDTH_RATIO = 0.55
+
+/** A straight pipe along one axis. */
+export interface Tube {
+  readonly start: Vector3
+  readonly end: Vector3
+  readonly diameterM: number
+  /** The ends at which the run turns. */
+  readonly elbows?: readonly Vector3[]
+  readonly color: string
+}
+
+function getTubeAxis({ start, end }: Tube): FaceAxis {
+  if (start[0] !== end[0]) return "x"
+  return start[1] === end[1] ? "z" : "y"
+}
+
+export function getTubeBox({ start, end, diameterM }: Tube): Box {
+  const getRange = (index: 0 | 1 | 2): Range =>
+    start[index] === end[index]
+      ? createCenteredRange(start[index], diameterM)
+      : [Math.min(start[index], end[index]), Math.max(start[index], end[index])]
+  return createRangeBox(getRange(0), getRange(1), getRange(2))
+}
+
+export function drawTube(painter: Painter, tube: Tube): void {
+  const { start, end, diameterM, color } = tube
+  const diameterPt = diameterM * painter.view.scale
+  const width = painter.getLineWidth(diameterM * DIAMETER_SCALE, MINIMUM_WIDTH_PT)
+  if (diameterPt >= CYLINDER_DIAMETER_PT) {
+    drawCylinder(painter, getTubeBox(tube), getTubeAxis(tube), color)
+    for (const elbow of tube.elbows ?? []) drawSphere(painter, elbow, diameterM, color)
+  } else if (diameterPt >= SHADED_DIAMETER_PT) {
+    painter.strokeLine([start, end], getShade(color, -0.25), width)
+    painter.strokeLine([start, end], getShade(color, 0.12), width * HIGHLIGHT_WIDTH_RATIO)
+  } else {
+    painter.strokeLine([start, end], color, width)
+  }
+}
+
+export function createTubePart(tube: Tube): Part {
+  return createPart(HOUSE_FRAME, getTubeBox(tube), LAYERS.service, (painter) =>
+    drawTube(painter, tube),
+  )
+}

@@ -1,0 +1,117 @@
+import { hasTrait } from "../../../../catalog"
+import {
+  containsPoint,
+  createBox,
+  createCenteredRectangle,
+  expandRectangle,
+  getCenter,
+  getDistanceToRectangle,
+  intersectRectangles,
+  type Point,
+  type Rectangle,
+  uniteRectangles,
+} from "../../../../geometry"
+import type { ComponentDraft } from "../../../../project"
+import {
+  createPart,
+  createSheet,
+  divideRange,
+  drawSphere,
+  getShade,
+  GRASS_COLORS,
+  HOUSE_FRAME,
+  LAYERS,
+  type Painter,
+  type Part,
+} from "../../drawing"
+import { getShapeKind, type HouseLayout, isOutdoorEquipment, WALL_REACH_M } from "../../layout"
+import { defineContextualShape } from "../define-shape"
+import { getPlanRanges, interpolateRange } from "../plan-ranges"
+import { createGroundPart, drawPaving, fillGround } from "./ground"
+
+const MOWING_STRIPE_WIDTH_M = 1.1
+const WALKWAY = { widthM: 1.2, thicknessM: 0.03 }
+const SHRUB = { diameterM: 0.8, spacingM: 1.15, wallDistanceM: 0.85, clearanceM: 0.95 }
+/** Spheres from the shaded body of a shrub to its highlight, as shares of its diameter. */
+const SHRUB_SPHERES = [
+  { color: "#46602a", size: 1, height: 0.45 },
+  { color: "#5f7f35", size: 0.8, height: 0.56 },
+  { color: "#7d9c47", size: 0.42, height: 0.74 },
+]
+
+interface Landscaping {
+  readonly shrubs: readonly Point[]
+  readonly walkways: readonly Rectangle[]
+}
+
+/** Shrubs along the front and back walls, and a walkway from each front door to the street. */
+function readLandscaping(lawn: ComponentDraft, { footprint, sources }: HouseLayout): Landscaping {
+  const house = uniteRectangles([
+    footprint,
+    ...sources.filter((source) => hasTrait(source.itemId, "wall")),
+  ])
+  const doors = sources.filter(
+    (source) => source.storey === 1 && hasTrait(source.itemId, "exteriorDoor"),
+  )
+  const obstacles = [
+    ...doors.map((door) => expandRectangle(door, WALL_REACH_M)),
+    ...sources.filter(
+      (source) =>
+        getShapeKind(source) === "paving" ||
+        (isOutdoorEquipment(source) && !intersectRectangles(source, house)),
+    ),
+  ]
+  const { x, y } = getPlanRanges(house)
+  const shrubs = [y[0] - SHRUB.wallDistanceM, y[1] + SHRUB.wallDistanceM]
+    .flatMap((rowY) =>
+      divideRange(x, SHRUB.spacingM).map((cell) => ({ x: interpolateRange(cell, 0.5), y: rowY })),
+    )
+    .filter(
+      (shrub) =>
+        containsPoint(lawn, shrub) &&
+        obstacles.every((obstacle) => getDistanceToRectangle(shrub, obstacle) > SHRUB.clearanceM),
+    )
+  const walkways = doors
+    .map(getCenter)
+    .filter((door) => Math.abs(door.y - y[1]) <= WALL_REACH_M)
+    .flatMap(
+      (door) =>
+        intersectRectangles(lawn, {
+          x: door.x - WALKWAY.widthM / 2,
+          y: door.y,
+          w: WALKWAY.widthM,
+          h: lawn.h,
+        }) ?? [],
+    )
+  return { shrubs, walkways }
+}
+
+function createShrubPart(position: Point): Part {
+  const { diameterM } = SHRUB
+  const box = createBox(createCenteredRectangle(position, diameterM, diameterM), 0, diameterM)
+  return createPart(HOUSE_FRAME, box, LAYERS.object, (painter) => {
+    for (const { color, size, height } of SHRUB_SPHERES) {
+      drawSphere(painter, [position.x, position.y, height * diameterM], size * diameterM, color)
+    }
+  })
+}
+
+function drawTurf(painter: Painter, lawn: Rectangle): void {
+  const { x, y } = getPlanRanges(lawn)
+  const grassColor = GRASS_COLORS[painter.view.theme]
+  fillGround(painter, lawn, grassColor)
+  if (!painter.canResolve(MOWING_STRIPE_WIDTH_M / 2)) return
+  const stripes = divideRange(x, MOWING_STRIPE_WIDTH_M).filter((_, index) => index % 2 === 0)
+  for (const stripe of stripes)
+    painter.fillPolygon(createSheet(stripe, y, 0), getShade(grassColor, 0.05))
+}
+
+export const lawnShape = defineContextualShape(readLandscaping, (draft, { shrubs, walkways }) => [
+  createGroundPart(draft, LAYERS.lawn, (painter) => drawTurf(painter, draft)),
+  ...walkways.map((walkway) =>
+    createGroundPart(walkway, LAYERS.paving, (painter) =>
+      drawPaving(painter, walkway, WALKWAY.thicknessM),
+    ),
+  ),
+  ...shrubs.map(createShrubPart),
+])

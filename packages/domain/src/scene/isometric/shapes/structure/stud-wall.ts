@@ -1,0 +1,228 @@
+import { hasTrait } from "../../../../catalog"
+import {
+  type Box,
+  getFloorLevelM,
+  getIntervalCenter,
+  getRunPoint,
+  type Interval,
+  isNearInterval,
+  subtractIntervals,
+} from "../../../../geometry"
+import {
+  type ComponentDraft,
+  getBodySize,
+  getElevationRange,
+  getStoredInput,
+} from "../../../../project"
+import { mixColors } from "../../../common"
+import {
+  createAxisFrame,
+  createCenteredRange,
+  createPart,
+  createRangeBox,
+  drawFaces,
+  getItemColor,
+  LAYERS,
+  MATERIAL_COLORS,
+  type Painter,
+  type Range,
+} from "../../drawing"
+import {
+  findHoles,
+  findWall,
+  getRuns,
+  type HouseLayout,
+  joinRun,
+  type Opening,
+  type Run,
+} from "../../layout"
+import { defineContextualShape } from "../define-shape"
+import { expandRange, getIntervalRange, listMultiples } from "../plan-ranges"
+import { createRunPart } from "./block"
+import { getDrawnThickness, listStudBays } from "./lumber"
+
+/** Below this resolved size a stud is one line instead of a lit box. */
+const SOLID_STUD_DETAIL_M = 0.25
+/** Share of lumber colour in blocking, which otherwise takes its discipline's colour. */
+const BLOCKING_LUMBER_RATIO = 0.45
+
+interface FramedRun extends Run {
+  readonly holes: readonly Opening[]
+}
+
+interface WallFraming {
+  readonly bottomPlates: readonly Box[]
+  readonly studs: readonly Box[]
+  /** Top plates, sills and the heads of openings. */
+  readonly rails: readonly Box[]
+}
+
+/** The stretches of a line item inside stud walls, jointed at corners, with their holes. */
+export function readFramedRuns(draft: ComponentDraft, layout: HouseLayout): FramedRun[] {
+  const isExterior = hasTrait(draft.itemId, "exteriorWall") || !hasTrait(draft.itemId, "wall")
+  return getRuns(draft).flatMap((run) =>
+    joinRun(run, layout.getWalls(draft.storey)).map((interval) => {
+      const piece = { ...run, ...interval }
+      return { ...piece, holes: findHoles(piece, layout.getOpenings(draft.storey), isExterior) }
+    }),
+  )
+}
+
+function listFraming(
+  run: FramedRun,
+  heightM: number,
+  spacingM: number,
+  thicknessM: number,
+): WallFraming {
+  const y = createCenteredRange(0, run.widthM)
+  const studTopM = heightM - 2 * thicknessM
+  const createStud = (positionM: number, z: Range): Box =>
+    createRangeBox(createCenteredRange(positionM, thicknessM), y, z)
+  const createRail = (interval: Interval, z: Range): Box =>
+    createRangeBox(getIntervalRange(interval), y, z)
+
+  const ends = expandRange(getIntervalRange(run), -thicknessM / 2)
+  const jambs = run.holes.flatMap((hole) => expandRange(getIntervalRange(hole), thicknessM / 2))
+  const studs = [...ends, ...jambs].map((positionM) =>
+    createStud(positionM, [thicknessM, studTopM]),
+  )
+  for (const positionM of listMultiples(expandRange(ends, -run.widthM), spacingM)) {
+    const hole = run.holes.find((candidate) =>
+      isNearInterval(positionM, candidate, thicknessM + run.widthM),
+    )
+    if (!hole) {
+      studs.push(createStud(positionM, [thicknessM, studTopM]))
+    } else if (isNearInterval(positionM, hole, -thicknessM)) {
+      studs.push(createStud(positionM, [hole.headM + thicknessM, studTopM]))
+      if (hole.sillM > thicknessM)
+        studs.push(createStud(positionM, [thicknessM, hole.sillM - thicknessM]))
+    }
+  }
+
+  const windows = run.holes.filter((hole) => hole.sillM > thicknessM)
+  const doorways = run.holes.filter((hole) => hole.sillM <= thicknessM)
+  return {
+    bottomPlates: subtractIntervals(run, doorways).map((interval) =>
+      createRail(interval, [0, thicknessM]),
+    ),
+    studs,
+    rails: [
+      createRail(run, [studTopM, heightM]),
+      ...windows.map((hole) => createRail(hole, [hole.sillM - thicknessM, hole.sillM])),
+      ...run.holes.map((hole) => createRail(hole, [hole.headM, hole.headM + thicknessM])),
+    ],
+  }
+}
+
+function drawSolidFraming(
+  painter: Painter,
+  { bottomPlates, studs, rails }: WallFraming,
+  color: string,
+): void {
+  const members = [...studs, ...rails]
+  const cutStuds = studs.filter((stud) => stud.maxZ > painter.clip.maxZ)
+  drawFaces(painter, bottomPlates, "z", color)
+  drawFaces(painter, [...bottomPlates, ...studs, ...rails.slice(0, 1)], "x", color)
+  drawFaces(painter, [...rails, ...cutStuds], "z", color)
+  drawFaces(painter, [...bottomPlates, ...members], "y", color)
+}
+
+function drawLineFraming(
+  painter: Painter,
+  { bottomPlates, studs, rails }: WallFraming,
+  color: string,
+): void {
+  const width = painter.getLineWidth(0, 0.9)
+  const studColor = painter.getFaceColor(color, "y")
+  const railColor = painter.getFaceColor(color, "z")
+  for (const { minX, minZ, maxZ } of studs)
+    painter.strokeLine(
+      [
+        [minX, 0, minZ],
+        [minX, 0, maxZ],
+      ],
+      studColor,
+      width,
+    )
+  for (const { minX, maxX, maxZ } of [...bottomPlates, ...rails])
+    painter.strokeLine(
+      [
+        [minX, 0, maxZ],
+        [maxX, 0, maxZ],
+      ],
+      railColor,
+      width,
+    )
+}
+
+export const studWallShape = defineContextualShape(readFramedRuns, (draft, runs) => {
+  const { heightM } = getBodySize(draft)
+  return runs.map((run) => {
+    const frame = createAxisFrame(run.axis, run.offsetM, 1, getFloorLevelM(draft.storey))
+    const box = createRangeBox(getIntervalRange(run), createCenteredRange(0, run.widthM), [
+      0,
+      heightM,
+    ])
+    return createPart(frame, box, LAYERS.framing, (painter) => {
+      const spacingM = painter.getDrawnSpacing(getStoredInput(draft, "spacingM"))
+      const isSolid = painter.canResolve(SOLID_STUD_DETAIL_M)
+      const framing = listFraming(run, heightM, spacingM, isSolid ? getDrawnThickness(painter) : 0)
+      const drawFraming = isSolid ? drawSolidFraming : drawLineFraming
+      drawFraming(painter, framing, getItemColor(draft.itemId))
+    })
+  })
+})
+
+/** A header fills the width of its wall. Without a wall it stands on its own jack studs. */
+export const headerShape = defineContextualShape(
+  (draft, layout) =>
+    getRuns(draft).map((run) => {
+      const center = getRunPoint(run, getIntervalCenter(run))
+      return { run, wallWidthM: findWall(layout.getWalls(draft.storey), center, run.axis)?.widthM }
+    }),
+  (draft, headers) => {
+    const { minZ, maxZ } = getElevationRange(draft)
+    const color = getItemColor(draft.itemId)
+    return headers.flatMap(({ run, wallWidthM }) => {
+      const header = createRunPart(
+        { ...run, widthM: wallWidthM ?? run.widthM },
+        [minZ, maxZ],
+        LAYERS.blocking,
+        color,
+      )
+      const jackStartsM = wallWidthM ? [] : [run.startM, run.endM - run.widthM]
+      const jacks = jackStartsM.map((startM) =>
+        createRunPart(
+          { ...run, startM, endM: startM + run.widthM },
+          [getFloorLevelM(draft.storey), minZ],
+          LAYERS.framing,
+          color,
+        ),
+      )
+      return [header, ...jacks]
+    })
+  },
+)
+
+/** A row of blocks between studs, which stops at openings. */
+export const blockingShape = defineContextualShape(readFramedRuns, (draft, runs) => {
+  const { minZ, maxZ } = getElevationRange(draft)
+  const color = mixColors(
+    getItemColor(draft.itemId),
+    MATERIAL_COLORS.paleLumber,
+    BLOCKING_LUMBER_RATIO,
+  )
+  return runs.map((run) => {
+    const y = createCenteredRange(0, run.widthM)
+    const box = createRangeBox(getIntervalRange(run), y, [minZ, maxZ])
+    return createPart(createAxisFrame(run.axis, run.offsetM), box, LAYERS.blocking, (painter) => {
+      if (!painter.canResolve(SOLID_STUD_DETAIL_M)) return
+      const bays = subtractIntervals(run, run.holes).flatMap((interval) =>
+        listStudBays(painter, getIntervalRange(interval)),
+      )
+      const blocks = bays.map((bay) => createRangeBox(bay, y, [minZ, maxZ]))
+      drawFaces(painter, blocks, "z", color)
+      drawFaces(painter, blocks, "y", color)
+    })
+  })
+})

@@ -1,0 +1,109 @@
+import { getCatalogItem, type ItemId, type ShapeKind } from "../../../catalog"
+import {
+  getComponentIndex,
+  memoizeByReference,
+  type PlacedComponent,
+  selectByItemIds,
+} from "../../../project"
+import { isItemDimmed, isItemVisible } from "../../common"
+import type { IsometricOptions } from "../../types"
+import { isGroundLayer, type Part, type View } from "../drawing"
+import { getHouseLayout, getShapeKind, type HouseLayout } from "../layout"
+import { createViewPart } from "../rendering"
+import { getParts } from "../shapes"
+import { type ClipPart, createCutaway, isAboveStorey } from "./cutaway"
+import { removeHiddenParts } from "./remove-hidden-parts"
+import type { ScenePart } from "./scene-part"
+import { ROLES_BY_KIND } from "./shape-roles"
+
+export interface VisibleParts {
+  readonly solidParts: readonly ScenePart[]
+  /** Parts that X-ray or an active discipline fades. */
+  readonly fadedParts: readonly ScenePart[]
+}
+
+const getScenePartCache = memoizeByReference<View, WeakMap<Part, ScenePart>>(() => new WeakMap())
+
+function getKind(itemId: ItemId): ShapeKind {
+  return getCatalogItem(itemId).appearance.kind
+}
+
+/** True when X-ray or an active discipline lets the learner see through the ground and the house. */
+export function isSeeThrough({ isXray, activeDisciplineId }: IsometricOptions): boolean {
+  return isXray || activeDisciplineId !== null
+}
+
+function isItemFaded(itemId: ItemId, options: IsometricOptions): boolean {
+  if (options.activeDisciplineId) return isItemDimmed(itemId, options)
+  return options.isXray && ROLES_BY_KIND[getKind(itemId)] !== "service"
+}
+
+/** Reuses a part's object while its clip is unchanged, which keeps its path data cached. */
+function listSceneParts(
+  components: readonly PlacedComponent[],
+  layout: HouseLayout,
+  view: View,
+  clipPart: ClipPart,
+): ScenePart[] {
+  const cache = getScenePartCache(view)
+  const sceneParts: ScenePart[] = []
+  for (const component of components) {
+    for (const part of getParts(component, layout)) {
+      const clip = clipPart(part)
+      if (!clip) continue
+      let scenePart = cache.get(part)
+      if (scenePart?.clip.minZ !== clip.minZ || scenePart.clip.maxZ !== clip.maxZ) {
+        scenePart = {
+          ...createViewPart(part, view, clip),
+          component,
+          kind: getShapeKind(component),
+        }
+        cache.set(part, scenePart)
+      }
+      sceneParts.push(scenePart)
+    }
+  }
+  return sceneParts
+}
+
+export function listVisibleParts(options: IsometricOptions, view: View): VisibleParts {
+  const { components, settings, storey } = options
+  const index = getComponentIndex(components)
+  const visibleItemIds = [...index.componentsByItemId.keys()].filter((itemId) =>
+    isItemVisible(itemId, options),
+  )
+  const visibleKinds = new Set(visibleItemIds.map(getKind))
+
+  const isCovered = (itemId: ItemId): boolean => {
+    const { appearance, disciplineId } = getCatalogItem(itemId)
+    const isRevealed =
+      disciplineId === options.activeDisciplineId ||
+      (options.isXray && ROLES_BY_KIND[appearance.kind] === "service")
+    return (
+      appearance.coveredBy !== undefined && visibleKinds.has(appearance.coveredBy) && !isRevealed
+    )
+  }
+  const selectComponents = (isSelected: (itemId: ItemId) => boolean): PlacedComponent[] =>
+    selectByItemIds(
+      index,
+      visibleItemIds.filter((itemId) => isSelected(itemId) && !isCovered(itemId)),
+    ).filter((component) => storey === "all" || !isAboveStorey(component, storey))
+  const solidComponents = selectComponents((itemId) => !isItemFaded(itemId, options))
+  const fadedComponents = selectComponents(
+    (itemId) => isItemFaded(itemId, options) && ROLES_BY_KIND[getKind(itemId)] !== "infill",
+  )
+
+  // The foundation stays in view until the house is clad or the lawn is laid.
+  const isGroundClosed =
+    visibleKinds.has("lawn") || (visibleKinds.has("backfill") && visibleKinds.has("siding"))
+  const minZ = isGroundClosed && !isSeeThrough(options) ? 0 : -Infinity
+  const clipPart = createCutaway(solidComponents, storey, minZ, view)
+  const layout = getHouseLayout(settings, components)
+  const solidParts = listSceneParts(solidComponents, layout, view, clipPart)
+  return {
+    solidParts: options.isXray
+      ? solidParts.filter(({ layer }) => !isGroundLayer(layer))
+      : removeHiddenParts(solidParts),
+    fadedParts: listSceneParts(fadedComponents, layout, view, clipPart),
+  }
+}

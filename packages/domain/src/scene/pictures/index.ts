@@ -1,0 +1,3 @@
+export { buildConflictScene } from "./build-conflict-scene"
+export { buildItemPicture } from "./build-item-picture"
+export { buildProjectThumbnail } from "./build-project-thumbnail"
