@@ -79,6 +79,17 @@ test("an array is traced through its inverter to the panel", () => {
   ])
 })
 
+test("a register is traced to the air handler with the airflow at each step", () => {
+  const itemIds = ["supply-register", "supply-branch-duct", "supply-trunk-duct", "air-handler"]
+  expect(traceChain(...itemIds)).toEqual([
+    {
+      destination: "airHandler",
+      steps: itemIds.map((itemId) => `${itemId} 50.8 L/s`),
+      breakText: null,
+    },
+  ])
+})
+
 test("a register's trace names the duct at which it stops", () => {
   expect(traceChain("supply-register", "supply-branch-duct", "supply-trunk-duct")).toMatchObject([
     {

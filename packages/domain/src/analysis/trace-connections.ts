@@ -49,8 +49,11 @@ const ROUTES: readonly Route[] = [
   },
 ]
 
-/** Reads the value from the component's result or, when it has no check, from its own input. */
+/** Reads the value from the airflow model, the component's result or its own input. */
 function describeValue(analysis: HouseAnalysis, route: Route, component: PlacedComponent): Message {
+  const airflowM3PerS = analysis.model.airflow.airflowsByComponent.get(component)
+  if (route.connectionKind === "air" && airflowM3PerS)
+    return [createQuantity(airflowM3PerS, "airflow")]
   const entry = route.values.find(([trait]) => hasTrait(component.itemId, trait))
   if (!entry) return []
   const [, valueName, kind] = entry

@@ -7,13 +7,16 @@ import {
 } from "./interval"
 import { getCrossAxis, getSegmentAxis, getSegments } from "./paths"
 import { EPSILON_M } from "./points"
-import type { Axis, Point, Segment } from "./types"
+import { getBoundingRectangle } from "./rectangles"
+import type { Axis, Point, Rectangle, Segment } from "./types"
 
 /** A straight centre line. The interval lies along `axis` and `offsetM` is the other coordinate. */
 export interface StraightRun extends Interval {
   readonly axis: Axis
   readonly offsetM: number
 }
+
+type ExtendableRun = Omit<StraightRun, "endM"> & { endM: number }
 
 export function createRun(start: Point, end: Point): StraightRun {
   const axis = getSegmentAxis({ start, end })
@@ -31,6 +34,10 @@ export function getRunPoint(run: StraightRun, positionM: number): Point {
 
 export function getRunEnds(run: StraightRun): Point[] {
   return [getRunPoint(run, run.startM), getRunPoint(run, run.endM)]
+}
+
+export function getRunBounds(run: StraightRun): Rectangle {
+  return getBoundingRectangle(getRunEnds(run))
 }
 
 export function getRunSegment(run: StraightRun): Segment {
@@ -62,15 +69,18 @@ export function doRunsCross(first: StraightRun, second: StraightRun, toleranceM:
 
 /** Joins runs that are in line and that overlap or touch within `toleranceM`. */
 export function mergeRuns(runs: readonly StraightRun[], toleranceM: number): StraightRun[] {
-  const mergedRuns: StraightRun[] = []
+  const mergedRuns: ExtendableRun[] = []
+  let openRuns: ExtendableRun[] = []
   for (const run of [...runs].sort(compareIntervals)) {
-    const matchIndex = mergedRuns.findIndex(
-      (merged) =>
-        areRunsInLine(merged, run, toleranceM) && isNearInterval(run.startM, merged, toleranceM),
-    )
-    const match = mergedRuns[matchIndex]
-    if (match) mergedRuns[matchIndex] = { ...match, endM: Math.max(match.endM, run.endM) }
-    else mergedRuns.push(run)
+    openRuns = openRuns.filter((openRun) => isNearInterval(run.startM, openRun, toleranceM))
+    const match = openRuns.find((openRun) => areRunsInLine(openRun, run, toleranceM))
+    if (match) {
+      match.endM = Math.max(match.endM, run.endM)
+    } else {
+      const newRun = { ...run }
+      mergedRuns.push(newRun)
+      openRuns.push(newRun)
+    }
   }
   return mergedRuns
 }

@@ -1,7 +1,7 @@
 import type { ConnectionKind } from "../catalog"
 import type { CheckType } from "../checks"
 import { type ComponentIndex, type HouseSettings, selectByItemIds, selectByTrait } from "../project"
-import { deriveDuctInputs } from "./air/derive-duct-inputs"
+import { type Airflow, analyzeAirflow } from "./air/analyze-airflow"
 import { shareRoomAreas } from "./air/share-room-areas"
 import type { CallMemoized } from "./common/call-cache"
 import type { DerivedInputsById } from "./common/derived-input"
@@ -18,6 +18,7 @@ export interface HouseModel {
   readonly settings: HouseSettings
   readonly index: ComponentIndex
   readonly structure: Structure
+  readonly airflow: Airflow
   readonly networks: Readonly<Record<ConnectionKind, Network>>
   readonly derivedInputsByCheckType: Readonly<Record<CheckType, DerivedInputsById>>
 }
@@ -67,17 +68,19 @@ export function buildHouseModel(
     selectByTrait(index, "room"),
     selectByTrait(index, "register"),
   )
+  const airflow = callMemoized(analyzeAirflow, networks.air, roomShares, settings)
   return {
     settings,
     index,
     structure,
+    airflow,
     networks,
     derivedInputsByCheckType: {
       footing: structure.derivedInputsById,
       beam: structure.derivedInputsById,
       serviceLoad: callMemoized(derivePanelInputs, networks.power, settings),
       branchCircuit: callMemoized(deriveCircuitInputs, networks.power),
-      duct: callMemoized(deriveDuctInputs, networks.air, roomShares, settings),
+      duct: airflow.derivedInputsById,
       plumbing: callMemoized(deriveDrainInputs, networks.drain),
       rValue: NO_DERIVED_INPUTS_BY_ID,
       solar: callMemoized(deriveSolarInputs, networks.solar),

@@ -1,13 +1,12 @@
 import {
   areRunsInLine,
-  type Axis,
   createRun,
-  doRunsCross,
   EPSILON_M,
   findNearestPoint,
   getBoundingRectangle,
   getDistanceToRun,
   getIntervalLength,
+  getRunBounds,
   getRunEnds,
   getRunSegment,
   mergeRuns,
@@ -17,6 +16,7 @@ import {
   type StraightRun,
   subtractIntervals,
 } from "../../geometry"
+import { createPlanIndex } from "../common/plan-index"
 
 const CLOSURE_TOLERANCE_M = 0.15
 /** Bounds the search for links. Walls that need more links than this are measured against an outline. */
@@ -26,20 +26,26 @@ const MIN_OUTLINE_SIDE_M = 1
 
 /** Merged runs meet only at right angles, so every cycle among their crossings encloses an area. */
 function hasClosedLoop(runs: readonly StraightRun[]): boolean {
-  const groupIndexes: number[] = []
-  const mergedRuns = mergeRuns(runs, CLOSURE_TOLERANCE_M)
-  return mergedRuns.some((run, runIndex) => {
-    const crossedGroups = groupIndexes.filter((_, earlierIndex) => {
-      const earlierRun = mergedRuns[earlierIndex]
-      return earlierRun !== undefined && doRunsCross(run, earlierRun, CLOSURE_TOLERANCE_M)
-    })
-    const joinedGroups = new Set(crossedGroups)
-    groupIndexes.forEach((groupIndex, earlierIndex) => {
-      if (joinedGroups.has(groupIndex)) groupIndexes[earlierIndex] = runIndex
-    })
-    groupIndexes.push(runIndex)
-    return joinedGroups.size < crossedGroups.length
-  })
+  const walls = mergeRuns(runs, CLOSURE_TOLERANCE_M)
+  const searchNorthSouthWalls = createPlanIndex(
+    walls.filter((wall) => wall.axis === "y"),
+    getRunBounds,
+  )
+  const parentsByWall = new Map<StraightRun, StraightRun>()
+  function findRoot(wall: StraightRun): StraightRun {
+    let root = wall
+    for (let parent = parentsByWall.get(root); parent; parent = parentsByWall.get(root))
+      root = parent
+    return root
+  }
+  for (const wall of walls.filter(({ axis }) => axis === "x")) {
+    for (const crossedWall of searchNorthSouthWalls(getRunBounds(wall), CLOSURE_TOLERANCE_M)) {
+      const root = findRoot(crossedWall)
+      if (root === wall) return true
+      parentsByWall.set(root, wall)
+    }
+  }
+  return false
 }
 
 function sumLengths(runs: readonly StraightRun[]): number {
@@ -72,11 +78,16 @@ function chooseOutline(walls: readonly StraightRun[], footprint: Rectangle): Str
 }
 
 /** A loose end can link to any wall end that it lines up with, or run straight on into a wall. */
-function listLinksFrom(end: Point, axis: Axis, otherWalls: readonly StraightRun[]): StraightRun[] {
+function listLinksFrom(
+  end: Point,
+  wall: StraightRun,
+  alignedWalls: readonly StraightRun[],
+): StraightRun[] {
   const reachM = CLOSURE_TOLERANCE_M + EPSILON_M
+  const otherWalls = alignedWalls.filter((other) => other !== wall)
   if (otherWalls.some((other) => getDistanceToRun(end, other) <= reachM)) return []
   const pointsAhead = otherWalls
-    .filter((other) => other.axis !== axis)
+    .filter((other) => other.axis !== wall.axis)
     .map((other) => findNearestPoint(end, getRunSegment(other)))
   return [...otherWalls.flatMap(getRunEnds), ...pointsAhead]
     .filter(({ x, y }) => Math.min(Math.abs(x - end.x), Math.abs(y - end.y)) <= reachM)
@@ -85,10 +96,16 @@ function listLinksFrom(end: Point, axis: Axis, otherWalls: readonly StraightRun[
 
 /** Lists the shortest straight links from loose wall ends, shortest first. */
 function listCandidateLinks(walls: readonly StraightRun[]): StraightRun[] {
-  const links = walls.flatMap((wall) => {
-    const otherWalls = walls.filter((other) => other !== wall)
-    return getRunEnds(wall).flatMap((end) => listLinksFrom(end, wall.axis, otherWalls))
-  })
+  const searchWalls = createPlanIndex(walls, getRunBounds)
+  const bounds = getBoundingRectangle(walls.flatMap(getRunEnds))
+  const links = walls.flatMap((wall) =>
+    getRunEnds(wall).flatMap((end) =>
+      listLinksFrom(end, wall, [
+        ...searchWalls({ ...bounds, y: end.y, h: 0 }, CLOSURE_TOLERANCE_M),
+        ...searchWalls({ ...bounds, x: end.x, w: 0 }, CLOSURE_TOLERANCE_M),
+      ]),
+    ),
+  )
   return links
     .sort((first, second) => getIntervalLength(first) - getIntervalLength(second))
     .slice(0, MAX_LINK_COUNT)

@@ -19,6 +19,8 @@ import type { Member } from "./types"
 const SUPPORT_GAP_SOURCE = "The largest gap between its supports"
 
 function describeOrigins(members: readonly Member[]): string {
+  if (members[0]?.kind === "header")
+    return "From the wall above and what it carries at this opening"
   const origins = [...new Set(members.flatMap((member) => member.origins))]
   const floorCount = origins.filter((origin) => typeof origin === "number").length
   const phrases = [

@@ -111,7 +111,6 @@ function transferMemberLoads(member: Member): void {
 function collectHeaderLoads(header: Member): void {
   for (const { support: wall, startM, endM } of header.bearings) {
     header.loads.push(...clipLoads(wall.loads, startM, endM))
-    for (const origin of wall.origins) addOrigin(header, origin)
   }
   header.totalKn = sumLoads(header.loads)
 }

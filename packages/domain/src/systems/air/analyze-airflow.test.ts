@@ -74,3 +74,18 @@ test("extending a trunk with an empty one adds no air", () => {
     findDerivedInput(trunk, "airflowM3PerS", components),
   )
 })
+
+test("a chain of 2,400 trunks passes its airflow to the first", () => {
+  const chain = Array.from({ length: 2400 }, (_, index) => ({
+    ...trunk,
+    id: `trunk-${index}`,
+    connectedTo: [`trunk-${index - 1}`],
+  }))
+  const branch = createTestComponent("supply-branch-duct", {
+    connectedTo: ["trunk-2399"],
+    inputs: { airflowM3PerS: 0.1 },
+  })
+  expect(findDerivedInput(chain[0], "airflowM3PerS", [...chain, airHandler, branch]).value).toBe(
+    0.1,
+  )
+})
