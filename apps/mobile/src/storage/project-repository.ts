@@ -1,5 +1,6 @@
 import type { ProjectDocument } from "@housewright/domain/commands"
 import {
+  MAX_VALUE_LENGTH,
   parseStoredProject,
   restoreDocument,
   serializeProject,
@@ -9,12 +10,6 @@ import {
 import type { Services } from "@/services/services"
 
 import { findOwnerId, getDirtyKey, getProjectKey, getUndoKey } from "./storage-keys"
-
-/**
- * Android writes a value of over 2 MB and then cannot read it. Stored text is ASCII apart from the
- * project name, so its length stands for its size in bytes.
- */
-const MAX_VALUE_LENGTH = 1_800_000
 
 export type ReadFailure = "unreadable" | "newer"
 

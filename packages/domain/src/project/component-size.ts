@@ -43,6 +43,7 @@ export function getBodySize(component: ComponentDraft): BodySize {
   const heightM = resolveDimension(component, body.height)
   const section = findStandardSection(component)
   if (!section) return { widthM, depthM, heightM }
+  if (placementKind === "area") return { widthM, depthM, heightM: section.heightM }
   // A riser stands upright, so its cross-section lies in the plan.
   return placementKind === "riser"
     ? { widthM: section.widthM, depthM: section.heightM, heightM }
