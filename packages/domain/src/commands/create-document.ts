@@ -12,7 +12,7 @@ import { createResult } from "./check-results"
 import type { ResultTimestamps } from "./check-results"
 import { retestAllConflicts } from "./conflict-records"
 import type { DocumentContent } from "./document-change"
-import type { ProjectDocument } from "./types"
+import type { ProjectDocument, ProjectFields } from "./types"
 import { EMPTY_HISTORY } from "./undo-history"
 import { TUTORIAL_STEP_COUNT } from "./validate-project"
 
@@ -51,7 +51,7 @@ export function assembleDocument(
 /** Makes a new project from `content`: a new id, and checks and conflicts run afresh. */
 export function createDocumentFromContent(
   content: Omit<DocumentContent, "project"> & {
-    readonly project: Omit<Project, "id" | "createdAt" | "updatedAt">
+    readonly project: ProjectFields
   },
   context: DomainContext,
 ): ProjectDocument {

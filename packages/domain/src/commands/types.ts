@@ -22,7 +22,10 @@ export interface ProjectDocument {
   readonly analysis: HouseAnalysis
 }
 
-export type ProjectChanges = Partial<Omit<Project, "id" | "createdAt" | "updatedAt">>
+/** A project without its identity and times. */
+export type ProjectFields = Omit<Project, "id" | "createdAt" | "updatedAt">
+
+export type ProjectChanges = Partial<ProjectFields>
 
 export interface ComponentEdit {
   readonly componentId: string

@@ -59,6 +59,11 @@ test.each([
   ["a file without a version", replaceFields({ schemaVersion: undefined }), "no format version"],
   ["a file over 5 MB", FILE_TEXT + " ".repeat(MAX_FILE_BYTES), "larger than 5 MB"],
   ["too many components", replaceFields({ components: tooManyComponents }), "holds up to 2,500"],
+  [
+    "too much data to store",
+    replaceFields({ components: [{ ...footing, generatorKey: "k".repeat(2_000_000) }] }),
+    "more data than a project can hold",
+  ],
   ["a repeated id", replaceFields({ components: [footing, footing] }), "id is used twice"],
   [
     "a missing field",

@@ -7,15 +7,17 @@ import {
   findSettingsError,
   MAX_COMPONENT_COUNT,
   type ProjectDocument,
+  type ProjectFields,
   TUTORIAL_STEP_COUNT,
   validateProjectName,
 } from "../commands"
-import { type DomainContext, fitBounds, type PlacedComponent, type Project } from "../project"
+import { type DomainContext, fitBounds, type PlacedComponent } from "../project"
 import { formatMessage, formatNumber } from "../units"
 import { FILE_FORMAT } from "./export-project-file"
 import { migrateToCurrentVersion } from "./format-version"
 import { parseJson } from "./parse-json"
 import { componentSchema, conflictSchema, projectSchema } from "./record-schemas"
+import { MAX_VALUE_LENGTH, serializeProject } from "./stored-project"
 
 const BYTES_PER_MEGABYTE = 1_000_000
 export const MAX_FILE_BYTES = 5 * BYTES_PER_MEGABYTE
@@ -28,7 +30,7 @@ const NEWER_FILE_REASON =
 const formatSchema = z.object({ format: z.literal(FILE_FORMAT) })
 
 const projectFileSchema = z.object({
-  project: projectSchema,
+  project: projectSchema.omit({ id: true, createdAt: true, updatedAt: true }),
   components: z.array(componentSchema),
   conflicts: z.array(conflictSchema),
 })
@@ -43,7 +45,7 @@ function explainSyntaxError(text: string): string {
     return "This file was saved in another text encoding. Save it as UTF-8 and try again."
   }
   if (!text.startsWith("{") && !text.includes(FILE_FORMAT)) return FOREIGN_FILE_REASON
-  return "This file is cut off or damaged. Ask for it to be shared again."
+  return "This file is cut off, or an edit has broken its JSON. Ask for it to be shared again."
 }
 
 function explainSchemaIssue({ path, input }: z.core.$ZodIssue): string {
@@ -55,7 +57,7 @@ function explainSchemaIssue({ path, input }: z.core.$ZodIssue): string {
   return `This file is damaged: “${z.core.toDotPath(path)}” ${problem}.`
 }
 
-function findProjectProblem(project: Project): string | null {
+function findProjectProblem(project: ProjectFields): string | null {
   const settingsError = findSettingsError(project)
   if (settingsError) return formatMessage(settingsError, project.units)
   const stepCount = project.stepStatuses.length
@@ -66,7 +68,7 @@ function findProjectProblem(project: Project): string | null {
 
 function findComponentProblem(
   components: readonly PlacedComponent[],
-  project: Project,
+  project: ProjectFields,
 ): string | null {
   if (components.length > MAX_COMPONENT_COUNT) {
     const [count, limit] = [components.length, MAX_COMPONENT_COUNT].map((value) =>
@@ -122,5 +124,9 @@ export function importProjectFile(fileText: string, context: DomainContext): Imp
     components: components.map(fitBounds),
     conflicts,
   }
-  return { isValid: true, document: createDocumentFromContent(content, context) }
+  const document = createDocumentFromContent(content, context)
+  if (serializeProject(document).length > MAX_VALUE_LENGTH) {
+    return rejectFile("This file has more data than a project can hold.")
+  }
+  return { isValid: true, document }
 }

@@ -11,6 +11,12 @@ import { migrateToCurrentVersion, SCHEMA_VERSION } from "./format-version"
 import { parseJson } from "./parse-json"
 import { componentSchema, conflictSchema, projectSchema, undoEntrySchema } from "./record-schemas"
 
+/**
+ * Android writes a value of over 2 MB and then cannot read it. Stored text is ASCII apart from the
+ * project name, so its length stands for its size in bytes.
+ */
+export const MAX_VALUE_LENGTH = 1_800_000
+
 const storedProjectSchema = z.object({
   revision: z.int().nonnegative(),
   project: projectSchema,
