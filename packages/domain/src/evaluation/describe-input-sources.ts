@@ -1,5 +1,6 @@
 import { getCatalogItem, type InputDefinition } from "../catalog"
 import type { ComponentDraft, DerivedInputs, HouseSettings } from "../project"
+import { getClimateZone } from "../reference"
 import { createMessage, createQuantity, isAtLeast, isAtMost, type Message } from "../units"
 import { type ResolvedInput, resolveInputs } from "./resolve-inputs"
 
@@ -9,12 +10,17 @@ export interface InputSource {
   readonly isChangedGiven: boolean
 }
 
-function describeSource(definition: InputDefinition, input: ResolvedInput): InputSource | null {
-  if (input.source) return { message: input.source, isChangedGiven: false }
-  const baseline = input.modelValue ?? definition.default
-  const isUnchanged = isAtMost(input.value, baseline) && isAtLeast(input.value, baseline)
-  if (definition.role !== "given" || isUnchanged) return null
-  const baselineName = input.modelValue === null ? "the default of" : "the model’s"
+function describeSource(
+  definition: InputDefinition,
+  input: ResolvedInput,
+  modelValue: number | null,
+): InputSource | null {
+  const baseline = modelValue ?? definition.default
+  const isAtBaseline = isAtMost(input.value, baseline) && isAtLeast(input.value, baseline)
+  if (definition.role !== "given" || input.origin === "design" || isAtBaseline) {
+    return input.source && { message: input.source, isChangedGiven: false }
+  }
+  const baselineName = modelValue === null ? "the default of" : "the model’s"
   return {
     message: createMessage`Changed from ${baselineName} ${createQuantity(baseline, definition.unit)}`,
     isChangedGiven: true,
@@ -34,7 +40,12 @@ export function describeInputSources(
   }
   for (const definition of getCatalogItem(draft.itemId).inputSchema) {
     const input = inputsByName[definition.name]
-    const source = input && describeSource(definition, input)
+    // Derived sun hours are a value typed on a connected component, so they are no baseline.
+    const modelValue =
+      definition.name === "peakSunHours"
+        ? getClimateZone(settings.climateZone).peakSunHours
+        : input?.modelValue
+    const source = input && describeSource(definition, input, modelValue ?? null)
     if (source) sourcesByName[definition.name] = source
   }
   return sourcesByName

@@ -71,6 +71,18 @@ describe("describeInputSources", () => {
     ])
   })
 
+  test("says when sun hours were changed on a connected inverter", () => {
+    const derivedInputs = { peakSunHours: { value: 8, source: ["From the inverter"] } }
+    const sources = describeInputSources(
+      createTestComponent("solar-array"),
+      derivedInputs,
+      TEST_SETTINGS,
+    )
+    expect(formatMessage(sources.peakSunHours.message, "metric")).toBe(
+      "Changed from the model’s 4.4 h",
+    )
+  })
+
   test("names the source of a model value", () => {
     expect(describeFootingSources({}, MODEL_LOAD)).toEqual(["From the wall above"])
   })

@@ -1,3 +1,4 @@
+import type { CheckEvaluation } from "../../checks"
 import type { ComponentDraft, DerivedInputs, HouseSettings } from "../../project"
 import type { UnitSystem } from "../../units"
 import { evaluateComponent } from "../evaluate-component"
@@ -16,14 +17,12 @@ import type { Hint } from "./types"
  * would. It never changes a given. Null unless the check fails. `unitSystem` selects the round
  * number that a free dimension is set to.
  */
-export function findHint(
+export function findHintForEvaluation(
   draft: ComponentDraft,
-  derivedInputs: DerivedInputs,
-  settings: HouseSettings,
-  unitSystem: UnitSystem = "metric",
+  evaluation: CheckEvaluation,
+  unitSystem: UnitSystem,
 ): Hint | null {
-  const evaluation = evaluateComponent(draft, derivedInputs, settings)
-  if (evaluation?.outcome !== "fail") return null
+  if (evaluation.outcome === "pass") return null
   switch (evaluation.checkType) {
     case "footing":
       return findFootingHint(draft, evaluation, unitSystem)
@@ -42,4 +41,15 @@ export function findHint(
     case "solar":
       return findSolarHint(draft, evaluation)
   }
+}
+
+/** Evaluates `draft` and returns the result of `findHintForEvaluation`. */
+export function findHint(
+  draft: ComponentDraft,
+  derivedInputs: DerivedInputs,
+  settings: HouseSettings,
+  unitSystem: UnitSystem = "metric",
+): Hint | null {
+  const evaluation = evaluateComponent(draft, derivedInputs, settings)
+  return evaluation && findHintForEvaluation(draft, evaluation, unitSystem)
 }

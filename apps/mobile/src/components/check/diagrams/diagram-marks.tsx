@@ -1,4 +1,5 @@
 import type { Point } from "@housewright/domain/geometry"
+import { formatPolyline } from "@housewright/domain/scene"
 import type { ReactElement } from "react"
 import { Path, Rect, Text } from "react-native-svg"
 
@@ -70,11 +71,11 @@ export function LimitLine({ path }: Pick<StrokeProps, "path">): ReactElement {
 /** Path data of an arrow with an open head at `tip`. */
 export function formatArrow(tail: Point, tip: Point): string {
   const backwardAngle = Math.atan2(tail.y - tip.y, tail.x - tip.x)
-  const formatBarb = (angle: number): string =>
-    `M${tip.x} ${tip.y}L${tip.x + ARROW_HEAD_LENGTH * Math.cos(angle)} ${tip.y + ARROW_HEAD_LENGTH * Math.sin(angle)}`
-  const head =
-    formatBarb(backwardAngle - ARROW_HEAD_ANGLE) + formatBarb(backwardAngle + ARROW_HEAD_ANGLE)
-  return `M${tail.x} ${tail.y}L${tip.x} ${tip.y}${head}`
+  const getBarb = (side: 1 | -1): Point => ({
+    x: tip.x + ARROW_HEAD_LENGTH * Math.cos(backwardAngle + side * ARROW_HEAD_ANGLE),
+    y: tip.y + ARROW_HEAD_LENGTH * Math.sin(backwardAngle + side * ARROW_HEAD_ANGLE),
+  })
+  return formatPolyline([tail, tip]) + formatPolyline([getBarb(-1), tip, getBarb(1)])
 }
 
 /** `count` evenly spaced values from `start` to `end`, both included. */

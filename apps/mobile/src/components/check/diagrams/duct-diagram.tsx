@@ -5,6 +5,7 @@ import {
 } from "@housewright/domain/checks"
 import type { Point } from "@housewright/domain/geometry"
 import { getDuctSize } from "@housewright/domain/reference"
+import { formatEllipse } from "@housewright/domain/scene"
 import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { Circle, Path } from "react-native-svg"
@@ -29,11 +30,9 @@ const DIAL_RADIUS = 66
 const DIAL_RANGE = 1.5
 
 function formatSection(isRound: boolean, width: number, aspectRatio: number): string {
-  const left = SECTION_CENTER.x - width / 2
+  if (isRound) return formatEllipse(SECTION_CENTER, width / 2)
   const height = width / aspectRatio
-  if (!isRound) return `M${left} ${SECTION_CENTER.y - height / 2}h${width}v${height}h${-width}Z`
-  const arc = `a${width / 2} ${width / 2} 0 0 1`
-  return `M${left} ${SECTION_CENTER.y}${arc} ${width} 0${arc} ${-width} 0Z`
+  return `M${SECTION_CENTER.x - width / 2} ${SECTION_CENTER.y - height / 2}h${width}v${height}h${-width}Z`
 }
 
 /** The duct's opening, with the opening that the airflow needs dashed at the same scale. */

@@ -5,6 +5,7 @@ import {
   type ThermalLayer,
 } from "@housewright/domain/checks"
 import { getClimateZone, getLayerMaterial, type LayerCategory } from "@housewright/domain/reference"
+import { formatPolyline } from "@housewright/domain/scene"
 import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { Circle, G, Path, Rect } from "react-native-svg"
@@ -67,7 +68,7 @@ function TemperatureSection({ evaluation, unitSystem }: RValueDiagramProps): Rea
       return { x: band.x + band.width, y: INSIDE_Y + dropFraction * (OUTSIDE_Y - INSIDE_Y) }
     }),
   ]
-  const profile = `M${CONTENT_LEFT} ${INSIDE_Y}${points.map(({ x, y }) => `L${x} ${y}`).join("")}V${OUTSIDE_Y}H${CONTENT_RIGHT}`
+  const profile = `${formatPolyline([{ x: CONTENT_LEFT, y: INSIDE_Y }, ...points])}V${OUTSIDE_Y}H${CONTENT_RIGHT}`
   return (
     <>
       <Label

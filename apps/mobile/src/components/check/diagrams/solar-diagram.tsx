@@ -5,6 +5,7 @@ import {
   type SolarEvaluation,
 } from "@housewright/domain/checks"
 import { clampValue } from "@housewright/domain/geometry"
+import { formatPolyline } from "@housewright/domain/scene"
 import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { Circle, Path, Rect } from "react-native-svg"
@@ -104,12 +105,12 @@ export function SolarDiagram({ evaluation, unitSystem }: SolarDiagramProps): Rea
   const getPowerY = (powerKw: number): number =>
     CHART_BOTTOM - ((CHART_BOTTOM - CHART_TOP) * powerKw) / Math.max(arrayKwDc, inverterKwAc)
   const formatCurve = (maxKw: number): string =>
-    `M${spreadEvenly(-HALF_DAY_HOURS, HALF_DAY_HOURS, SAMPLE_COUNT)
-      .map(
-        (hours) =>
-          `${getHourX(hours)} ${getPowerY(Math.min(computeSolarOutputKw(inputs, hours), maxKw))}`,
-      )
-      .join("L")}`
+    formatPolyline(
+      spreadEvenly(-HALF_DAY_HOURS, HALF_DAY_HOURS, SAMPLE_COUNT).map((hours) => ({
+        x: getHourX(hours),
+        y: getPowerY(Math.min(computeSolarOutputKw(inputs, hours), maxKw)),
+      })),
+    )
   const deliveredCurve = formatCurve(inverterKwAc)
   const isClipped = computeSolarOutputKw(inputs, 0) > inverterKwAc
   const arrayY = getPowerY(arrayKwDc)
