@@ -1,4 +1,4 @@
-import { type BeamSection, beamSections, soilPresets } from "../../reference"
+import { type BeamSection, beamSections, SAWN_MATERIALS, soilPresets } from "../../reference"
 import type { InputDefinition, OptionDefinition } from "../types"
 import {
   defineDemand,
@@ -7,8 +7,6 @@ import {
   defineStandardSize,
   defineThickness,
 } from "./common-inputs"
-
-const SAWN_MATERIALS = new Set(["spf", "dfl", "hf"])
 
 const soilPressureInput: InputDefinition = {
   name: "allowablePressureKpa",
@@ -92,7 +90,7 @@ export function defineBeamSection(defaultId: string): OptionDefinition {
 
 export function defineJoistSection(defaultId: string): OptionDefinition {
   const sections = beamSections.filter(
-    (section) => section.plyCount === 1 && SAWN_MATERIALS.has(section.material),
+    (section) => section.plyCount === 1 && SAWN_MATERIALS.includes(section.material),
   )
   return defineSection(sections, defaultId)
 }

@@ -27,6 +27,15 @@ export function sumLoads(loads: readonly Load[]): number {
   return totalKn
 }
 
+/** Adds `load` to `loads`, combined with a load of the same extent so that the list stays short. */
+export function addLoad(loads: Load[], load: Load): void {
+  const { startM, endM } = load
+  const matchIndex = loads.findIndex((other) => other.startM === startM && other.endM === endM)
+  if (matchIndex < 0) loads.push(load)
+  else
+    loads[matchIndex] = { startM, endM, totalKn: load.totalKn + (loads[matchIndex]?.totalKn ?? 0) }
+}
+
 function isPointLoad(load: Load): boolean {
   return load.endM - load.startM < EPSILON_M
 }

@@ -10,6 +10,7 @@ import { FOUNDATION_WALL_WEIGHT_KN_PER_M, STUD_WALL_WEIGHT_KN_PER_M } from "./as
 import { getAreaRun } from "./create-members"
 import { createImposedLoad, getAreaLoadKpa, listLoadedStrips } from "./framing"
 import {
+  addLoad,
   clipLoads,
   createPointLoad,
   createUniformLoad,
@@ -42,7 +43,7 @@ function projectLoad(load: Load, run: StraightRun, supportRun: StraightRun): Loa
 function applyReaction(member: Member, bearing: Bearing, run: StraightRun, load: Load): void {
   const { support } = bearing
   if (support.kind === "framing") support.imposedLoads.push(createImposedLoad(support, run, load))
-  else support.loads.push(projectLoad(load, run, support.run))
+  else addLoad(support.loads, projectLoad(load, run, support.run))
   for (const origin of member.origins) addOrigin(support, origin)
   bearing.reactionKn = (bearing.reactionKn ?? 0) + load.totalKn
 }
@@ -88,7 +89,7 @@ function transferBeamLoads(beam: Member): void {
 
 function transferWallLoads(wall: Member, origin: LoadOrigin, weightKnPerM: number): void {
   addOrigin(wall, origin)
-  wall.loads.push(createUniformLoad(wall.run, weightKnPerM))
+  addLoad(wall.loads, createUniformLoad(wall.run, weightKnPerM))
   transferRunLoads(wall, wall.loads)
 }
 
