@@ -1,0 +1,7 @@
+export * from "./house-builder"
+export * from "./locations"
+export * from "./orientation"
+export * from "./round-geometry"
+export * from "./route-run"
+export * from "./size-components"
+export * from "./wall-faces"

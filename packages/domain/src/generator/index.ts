@@ -1,0 +1,1 @@
+export { generateHouse } from "./generate-house"

@@ -1,0 +1,6 @@
+export { createFloorPlan } from "./create-floor-plan"
+export * from "./edges"
+export { MAX_AIR_SYSTEM_AREA_M2 } from "./plan-cells"
+export { MIN_SINK_OFFSET_M } from "./plan-facades"
+export * from "./plan-queries"
+export type * from "./types"
