@@ -1,4 +1,4 @@
-import { clampValue, type Point, type Rectangle } from "../geometry"
+import { clampValue, createCenteredRectangle, type Point, type Rectangle } from "../geometry"
 
 // The "worklet" directives let the app call these functions on the UI thread. A worklet is not
 // hoisted, so each one is declared before its callers.
@@ -25,6 +25,7 @@ export interface ViewportInsets {
 export const MIN_SCALE = 4
 export const MAX_SCALE = 320
 const MIN_FIT_EXTENT_PT = 120
+const OVERSCAN_RATIO = 1.5
 const DETAIL_LEVELS_PER_DOUBLING = 3
 
 export function convertToScenePoint(camera: Camera, viewport: Viewport, screenPoint: Point): Point {
@@ -107,4 +108,10 @@ export function fitCamera(
 export function quantizeScale(scale: number): number {
   const level = Math.floor(Math.log2(scale) * DETAIL_LEVELS_PER_DOUBLING)
   return 2 ** (level / DETAIL_LEVELS_PER_DOUBLING)
+}
+
+/** The scene region to draw: the viewport and a margin that a gesture can uncover. */
+export function getDrawnRegion(camera: Camera, { width, height }: Viewport): Rectangle {
+  const metersPerPoint = OVERSCAN_RATIO / camera.scale
+  return createCenteredRectangle(camera, width * metersPerPoint, height * metersPerPoint)
 }

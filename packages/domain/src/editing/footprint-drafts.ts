@@ -1,9 +1,10 @@
 import { getCatalogItem, type ItemId, type ItemShape, type ItemTrait } from "../catalog"
-import { expandRectangle, getCorners, getSegments, type Rectangle } from "../geometry"
+import { expandRectangle, getCorners, getSegments, type Rectangle, snapToGrid } from "../geometry"
 import {
   type ComponentDraft,
   getFootprint,
   type HouseSettings,
+  positionAt,
   withPath,
   withRectangle,
 } from "../project"
@@ -53,4 +54,12 @@ export function createFootprintDraft(
   settings: HouseSettings,
 ): ComponentDraft {
   return withRectangle(draft, getOutline(draft, settings))
+}
+
+/** Centres `draft` on the grid point nearest to the middle of the footprint. */
+export function createCenteredDraft(
+  draft: ComponentDraft,
+  { widthM, depthM }: HouseSettings,
+): ComponentDraft {
+  return positionAt(draft, { x: snapToGrid(widthM / 2), y: snapToGrid(depthM / 2) })
 }

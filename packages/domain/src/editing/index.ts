@@ -1,7 +1,12 @@
 export * from "./camera"
 export { describeExtent } from "./describe-extent"
-export { canFollowPerimeter, createFootprintDraft, createPerimeterDrafts } from "./footprint-drafts"
+export {
+  canFollowPerimeter,
+  createCenteredDraft,
+  createFootprintDraft,
+  createPerimeterDrafts,
+} from "./footprint-drafts"
 export { hasExtent } from "./move-draft"
 export { createDragDraft, createTapDraft, moveDraftToStorey } from "./place-draft"
-export { applyEditDrag, getResizeHandles, HANDLE_REACH_PT } from "./resize-draft"
+export { applyEditDrag, getResizeHandles, TOUCH_REACH_PT } from "./resize-draft"
 export type { EditingContext } from "./types"

@@ -15,7 +15,7 @@ import { constrainToCanvas, snapPoint } from "./snap-point"
 import type { EditingContext } from "./types"
 
 /** Half of a 44 pt target. */
-export const HANDLE_REACH_PT = 22
+export const TOUCH_REACH_PT = 22
 /** Leaves the middle of a short component free for moving it. */
 const MAX_HANDLE_REACH_RATIO = 1 / 3
 
@@ -86,7 +86,7 @@ export function applyEditDrag(
 ): ComponentDraft {
   const offset = { x: endPoint.x - startPoint.x, y: endPoint.y - startPoint.y }
   const reachM = Math.min(
-    HANDLE_REACH_PT / context.scale,
+    TOUCH_REACH_PT / context.scale,
     Math.max(draft.w, draft.h) * MAX_HANDLE_REACH_RATIO,
   )
   const getHandleDistance = ({ position }: ResizeHandle): number =>

@@ -18,7 +18,7 @@ const SYMBOL_CLEARANCE_PT = 5
 /** Candidate label centres as shares of a room's size, best first. */
 const LABEL_POSITION_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74]
 
-export function getRoomName(room: ComponentDraft): string {
+function getRoomName(room: ComponentDraft): string {
   const { name, optionSchema } = getCatalogItem(room.itemId)
   const useId = getSelectedOption(room, "use")
   const choices = optionSchema.flatMap((option) => option.choices)

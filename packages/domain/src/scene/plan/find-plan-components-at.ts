@@ -1,11 +1,11 @@
 import { getCatalogItem } from "../../catalog"
+import { TOUCH_REACH_PT } from "../../editing"
 import { containsPoint, getArea, getDistanceToRectangle, type Point } from "../../geometry"
 import { getPlanRectangles, type PlacedComponent } from "../../project"
+import { isItemDimmed } from "../common"
 import type { PlanOptions } from "../types"
 import { listPlanEntries, type PlanEntry } from "./list-plan-entries"
 
-/** Half of a 44 pt target. */
-export const TAP_REACH_PT = 22
 /** Within this distance the finger is on the drawn part itself. */
 const DIRECT_HIT_PT = 7
 
@@ -51,11 +51,12 @@ function selectHits(hits: readonly Hit[]): readonly Hit[] {
  * lines around it, and surfaces count only when no exposed part is in reach.
  */
 export function findPlanComponentsAt(options: PlanOptions, point: Point): PlacedComponent[] {
-  const reachM = TAP_REACH_PT / options.scale
+  const reachM = TOUCH_REACH_PT / options.scale
   const hits = listPlanEntries(options)
     .filter(({ component }) => containsPoint(component, point, reachM))
+    .filter(({ component }) => !isItemDimmed(component.itemId, options))
     .map((entry) => measureHit(entry, point, options.scale))
-    .filter(({ distancePt }) => distancePt <= TAP_REACH_PT)
+    .filter(({ distancePt }) => distancePt <= TOUCH_REACH_PT)
     .sort(compareHits)
   return selectHits(hits).map(({ component }) => component)
 }

@@ -1,6 +1,4 @@
 export { buildPlanHighlight } from "./build-plan-highlight"
 export { buildPlanScene } from "./build-plan-scene"
-export { getRoomName } from "./create-room-labels"
 export { getPlanBounds } from "./draw-footprint"
-export { findPlanComponentsAt, TAP_REACH_PT } from "./find-plan-components-at"
-export { listVisibleComponents } from "./list-plan-entries"
+export { findPlanComponentsAt } from "./find-plan-components-at"

@@ -1,0 +1,38 @@
+import type { Project } from "@housewright/domain/project"
+import { formatFootprint } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+
+import { getProjectKind, PROJECT_KIND_LABELS } from "@/components/project/project-labels"
+import { IconButton } from "@/components/ui/icon-button"
+import { ScreenHeader } from "@/components/ui/screen-header"
+import { useAppNavigation } from "@/hooks/use-app-navigation"
+import { useCloseRoute } from "@/hooks/use-close-route"
+import { useDocument } from "@/hooks/use-document"
+import { useProjects } from "@/hooks/use-stores"
+
+function describeProject(project: Project): string {
+  const { widthM, depthM, units, climateZone } = project
+  const kindLabel = PROJECT_KIND_LABELS[getProjectKind(project)]
+  return `${kindLabel} · ${formatFootprint(widthM, depthM, units)} · Zone ${climateZone}`
+}
+
+export function BuildHeader(): ReactElement {
+  const navigation = useAppNavigation()
+  const closeRoute = useCloseRoute()
+  const { project } = useDocument()
+  const isSaving = useProjects((state) => state.isSaving)
+  return (
+    <ScreenHeader
+      title={project.name}
+      subtitle={isSaving ? "Saving…" : describeProject(project)}
+      onBack={closeRoute}
+      action={
+        <IconButton
+          icon="more-horizontal"
+          accessibilityLabel="Project menu"
+          onPress={() => navigation.navigate("ProjectMenu")}
+        />
+      }
+    />
+  )
+}

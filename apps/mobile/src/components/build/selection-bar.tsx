@@ -1,0 +1,115 @@
+import { traceComponent } from "@housewright/domain/analysis"
+import { getCatalogItem, getDiscipline } from "@housewright/domain/catalog"
+import { summarizeCheck } from "@housewright/domain/checks"
+import type { PlacedComponent } from "@housewright/domain/project"
+import { formatMessage } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { DisciplineIcon } from "@/components/ui/discipline-icon"
+import { Icon, type IconName } from "@/components/ui/icon"
+import { IconButton } from "@/components/ui/icon-button"
+import { OutcomeBadge } from "@/components/ui/outcome-badge"
+import { Pressable } from "@/components/ui/pressable"
+import { Text } from "@/components/ui/text"
+import { useAppNavigation } from "@/hooks/use-app-navigation"
+import { useDocument } from "@/hooks/use-document"
+import { useRunCommand } from "@/hooks/use-run-command"
+import { useCanvasView } from "@/hooks/use-stores"
+
+import { CanvasPanel } from "./canvas-panel"
+
+interface SelectionActionProps {
+  readonly icon: IconName
+  readonly label: string
+  readonly disabled?: boolean
+  readonly onPress: () => void
+}
+
+function SelectionAction({ icon, label, ...pressableProps }: SelectionActionProps): ReactElement {
+  return (
+    <Pressable
+      ignoresDoubleTap
+      accessibilityLabel={label}
+      className="min-h-14 min-w-11 grow items-center justify-center gap-1 py-2"
+      {...pressableProps}
+    >
+      <Icon name={icon} />
+      <Text variant="caption">{label}</Text>
+    </Pressable>
+  )
+}
+
+export function SelectionBar({ component }: { readonly component: PlacedComponent }): ReactElement {
+  const navigation = useAppNavigation()
+  const runCommand = useRunCommand()
+  const { project, analysis, resultsByComponentId } = useDocument()
+  const setTool = useCanvasView((view) => view.setTool)
+  const selectComponent = useCanvasView((view) => view.selectComponent)
+  const componentId = component.id
+  const { name, disciplineId, connections } = getCatalogItem(component.itemId)
+  const result = resultsByComponentId.get(componentId)
+
+  function duplicateComponent(): void {
+    const outcome = runCommand({ type: "duplicate", componentId })
+    if (outcome.status === "applied") selectComponent(outcome.componentIds[0] ?? null)
+  }
+
+  return (
+    <CanvasPanel
+      title={name}
+      subtitle={
+        result
+          ? formatMessage(summarizeCheck(result), project.units)
+          : getDiscipline(disciplineId).name
+      }
+      leading={<DisciplineIcon disciplineId={disciplineId} />}
+      trailing={
+        <View className="flex-row items-center">
+          {result && (
+            <Pressable
+              accessibilityLabel={`Check result: ${result.outcome.toUpperCase()}`}
+              className="min-h-11 justify-center"
+              onPress={() => navigation.navigate("CheckResult", { componentId })}
+            >
+              <OutcomeBadge outcome={result.outcome} />
+            </Pressable>
+          )}
+          <IconButton
+            icon="x"
+            tone="mutedForeground"
+            accessibilityLabel="Deselect"
+            className="-mr-1.5"
+            onPress={() => selectComponent(null)}
+          />
+        </View>
+      }
+    >
+      <View className="mx-2 flex-row flex-wrap border-t border-border">
+        <SelectionAction
+          icon="file-text"
+          label="Card"
+          onPress={() => navigation.navigate("EngineeringCard", { componentId })}
+        />
+        <SelectionAction
+          icon="link"
+          label="Connect"
+          disabled={connections.length === 0}
+          onPress={() => setTool({ type: "connecting", componentId })}
+        />
+        <SelectionAction
+          icon="git-branch"
+          label="Trace"
+          disabled={traceComponent(analysis, componentId).length === 0}
+          onPress={() => setTool({ type: "tracing", componentId })}
+        />
+        <SelectionAction icon="copy" label="Duplicate" onPress={duplicateComponent} />
+        <SelectionAction
+          icon="trash-2"
+          label="Delete"
+          onPress={() => runCommand({ type: "delete", componentId })}
+        />
+      </View>
+    </CanvasPanel>
+  )
+}

@@ -1,0 +1,97 @@
+import { quantizeScale, type Viewport, type ViewportInsets } from "@housewright/domain/editing"
+import { getCanvasBounds, getComponentIndex } from "@housewright/domain/project"
+import {
+  getComponentBounds,
+  getViewBounds,
+  isInView,
+  type SceneView,
+} from "@housewright/domain/scene"
+import { type ReactElement, useEffect, useEffectEvent } from "react"
+import { View } from "react-native"
+import { GestureDetector } from "react-native-gesture-handler"
+
+import { useCanvasView } from "@/hooks/use-stores"
+
+import { CameraControls } from "./camera-controls"
+import { CameraTransform } from "./camera-transform"
+import { CrossFade } from "./cross-fade"
+import { HouseLayer } from "./house-layer"
+import { ToolLayer } from "./tool-layer"
+import { useActiveTool } from "./use-active-tool"
+import { type CameraController, useCamera } from "./use-camera"
+import { useCanvasGesture } from "./use-canvas-gesture"
+import { useCanvasTool } from "./use-canvas-tool"
+import { useSceneView } from "./use-scene-view"
+
+interface HouseCanvasProps {
+  readonly viewport: Viewport
+  readonly insets: ViewportInsets
+}
+
+function describeView(view: SceneView): string {
+  const shownCount = view.components.filter((component) => isInView(view, component)).length
+  const viewName = view.viewMode === "plan" ? "Plan" : "3D view"
+  return `${viewName} showing ${shownCount} of ${view.components.length} components`
+}
+
+function getContentKey(view: SceneView): string {
+  const projectionKey = view.viewMode === "isometric" ? [view.rotation, view.isXray] : []
+  return [view.lastStage, view.storey, ...projectionKey].join()
+}
+
+function usePendingFocus(view: SceneView, { focusBounds }: CameraController): void {
+  const pendingFocusId = useCanvasView((state) => state.pendingFocusId)
+  const clearPendingFocus = useCanvasView((state) => state.clearPendingFocus)
+  const zoomToComponent = useEffectEvent((componentId: string) => {
+    const component = getComponentIndex(view.components).componentsById.get(componentId)
+    if (component) focusBounds(getComponentBounds(view, component))
+    clearPendingFocus()
+  })
+  useEffect(() => {
+    if (pendingFocusId !== null) zoomToComponent(pendingFocusId)
+  }, [pendingFocusId])
+}
+
+/** The drawing with its camera and gestures. Mount one for each view mode. */
+export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElement {
+  const homeBounds = getViewBounds(useSceneView())
+  const cameraController = useCamera(homeBounds, viewport, insets)
+  const { camera, fitView, zoomView } = cameraController
+  const view = useSceneView(quantizeScale(camera.scale))
+  const tool = useActiveTool()
+  const { toolHandlers, dragPreview } = useCanvasTool(view, tool)
+  const panBounds = view.viewMode === "plan" ? getCanvasBounds(view.settings) : homeBounds
+  const gesture = useCanvasGesture({ cameraController, viewport, panBounds, toolHandlers })
+  usePendingFocus(view, cameraController)
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={describeView(view)}
+          collapsable={false}
+          className="absolute inset-0 overflow-hidden"
+        >
+          <CameraTransform cameraController={cameraController}>
+            <CrossFade
+              contentKey={getContentKey(view)}
+              isDimmed={tool.type === "connecting" || tool.type === "tracing"}
+            >
+              <HouseLayer view={view} camera={camera} viewport={viewport} />
+            </CrossFade>
+            <ToolLayer
+              view={view}
+              tool={tool}
+              dragPreview={dragPreview}
+              camera={camera}
+              viewport={viewport}
+            />
+          </CameraTransform>
+        </View>
+      </GestureDetector>
+      <CameraControls fitView={fitView} zoomView={zoomView} />
+    </>
+  )
+}

@@ -1,0 +1,142 @@
+import {
+  applyEditDrag,
+  createDragDraft,
+  createTapDraft,
+  type EditingContext,
+  TOUCH_REACH_PT,
+} from "@housewright/domain/editing"
+import { expandRectangle, type Point, type Rectangle } from "@housewright/domain/geometry"
+import {
+  type ComponentDraft,
+  getCanvasBounds,
+  getPlanRectangles,
+} from "@housewright/domain/project"
+import { findComponentsAt, isInView, type SceneView } from "@housewright/domain/scene"
+import { useRef, useState } from "react"
+
+import { useAppNavigation } from "@/hooks/use-app-navigation"
+import { useDocument } from "@/hooks/use-document"
+import { useHaptics } from "@/hooks/use-haptics"
+import { useRunCommand } from "@/hooks/use-run-command"
+import { useCanvasView } from "@/hooks/use-stores"
+
+import type { ActiveTool } from "./use-active-tool"
+import type { ToolHandlers } from "./use-canvas-gesture"
+import { usePlaceDrafts } from "./use-place-drafts"
+
+/** The result of the drag in progress. It reaches the document at release. */
+export interface DragPreview {
+  readonly draft: ComponentDraft
+  readonly fingerPoint: Point
+}
+
+function getDragRegions(view: SceneView, tool: ActiveTool): Rectangle[] {
+  if (view.viewMode !== "plan") return []
+  const reachM = TOUCH_REACH_PT / view.scale
+  if (tool.type === "placing") return [expandRectangle(getCanvasBounds(view.settings), reachM)]
+  if (tool.type !== "editing") return []
+  return getPlanRectangles(tool.component).map((rectangle) => expandRectangle(rectangle, reachM))
+}
+
+function createEditingContext(view: SceneView, editedDraft: ComponentDraft): EditingContext {
+  const neighbors = view.components.filter(
+    (component) => component !== editedDraft && isInView(view, component),
+  )
+  return { settings: view.settings, neighbors, scale: view.scale }
+}
+
+function applyDrag(
+  view: SceneView,
+  tool: ActiveTool,
+  startPoint: Point,
+  point: Point,
+): ComponentDraft | null {
+  if (tool.type === "placing") {
+    return createDragDraft(tool.draft, startPoint, point, createEditingContext(view, tool.draft))
+  }
+  if (tool.type !== "editing") return null
+  return applyEditDrag(
+    tool.component,
+    startPoint,
+    point,
+    createEditingContext(view, tool.component),
+  )
+}
+
+/** Turns taps and drags into selections, drag previews and commands. */
+export function useCanvasTool(
+  view: SceneView,
+  tool: ActiveTool,
+): { toolHandlers: ToolHandlers; dragPreview: DragPreview | null } {
+  const navigation = useAppNavigation()
+  const { project } = useDocument()
+  const selectComponent = useCanvasView((state) => state.selectComponent)
+  const runCommand = useRunCommand()
+  const placeDrafts = usePlaceDrafts()
+  const playHaptic = useHaptics()
+  const [dragPreview, setDragPreview] = useState<DragPreview | null>(null)
+  const previewBoundsKey = useRef<string | null>(null)
+
+  function placeDraft(draft: ComponentDraft): void {
+    const [componentId] = placeDrafts([draft])
+    // The selection bar would replace the banner that leads through a tutorial or a challenge.
+    if (componentId && project.mode === "free" && !project.challenge) selectComponent(componentId)
+  }
+
+  function selectAt(point: Point): void {
+    const components = findComponentsAt(view, point)
+    const componentIds = components.map(({ id }) => id)
+    if (componentIds.length < 2) selectComponent(componentIds[0] ?? null)
+    else if (tool.type === "editing" && !components.includes(tool.component)) selectComponent(null)
+    else navigation.navigate("ComponentChooser", { componentIds })
+  }
+
+  function handleTap(point: Point): void {
+    if (!navigation.isFocused()) return
+    if (tool.type === "placing") {
+      placeDraft(createTapDraft(tool.draft, point, createEditingContext(view, tool.draft)))
+    } else if (tool.type === "connecting") {
+      const [target] = findComponentsAt(
+        { ...view, components: tool.targets, activeDisciplineId: null },
+        point,
+      )
+      if (!target) return
+      selectComponent(tool.component.id)
+      runCommand({ type: "connect", componentId: tool.component.id, targetId: target.id })
+    } else {
+      selectAt(point)
+    }
+  }
+
+  function handleDragUpdate(startPoint: Point, fingerPoint: Point): void {
+    const draft = applyDrag(view, tool, startPoint, fingerPoint)
+    if (!draft) return
+    const boundsKey = [draft.x, draft.y, draft.w, draft.h].join()
+    if (boundsKey === previewBoundsKey.current) return
+    previewBoundsKey.current = boundsKey
+    playHaptic("light")
+    setDragPreview({ draft, fingerPoint })
+  }
+
+  function clearDragPreview(): void {
+    previewBoundsKey.current = null
+    setDragPreview(null)
+  }
+
+  function handleDragEnd(startPoint: Point, endPoint: Point): void {
+    clearDragPreview()
+    const draft = applyDrag(view, tool, startPoint, endPoint)
+    if (!draft) return
+    if (tool.type !== "editing") placeDraft(draft)
+    else runCommand({ type: "edit", edits: [{ componentId: tool.component.id, draft }] })
+  }
+
+  const toolHandlers = {
+    dragRegions: getDragRegions(view, tool),
+    onTap: handleTap,
+    onDragUpdate: handleDragUpdate,
+    onDragEnd: handleDragEnd,
+    onDragCancel: clearDragPreview,
+  }
+  return { toolHandlers, dragPreview }
+}

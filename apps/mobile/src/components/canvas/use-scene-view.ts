@@ -1,0 +1,37 @@
+import { getCatalogItem } from "@housewright/domain/catalog"
+import type { SceneView } from "@housewright/domain/scene"
+
+import { useDocument } from "@/hooks/use-document"
+import { useCanvasView } from "@/hooks/use-stores"
+import { useTheme } from "@/lib/theme"
+
+export function useSceneView(scale = 1): SceneView {
+  const { project, components } = useDocument()
+  // Every command makes a new project record. Reading single fields keeps the view unchanged.
+  const { widthM, depthM, storeys, climateZone } = project
+  const theme = useTheme().name
+  const viewMode = useCanvasView((view) => view.viewMode)
+  const storey = useCanvasView((view) => Math.min(view.storey, storeys))
+  const showsAllStoreys = useCanvasView((view) => view.showsAllStoreys)
+  const rotation = useCanvasView((view) => view.rotation)
+  const isXray = useCanvasView((view) => view.isXray || view.timelineStage === "roughIn")
+  const lastStage = useCanvasView((view) => view.timelineStage ?? "complete")
+  const hiddenDisciplineIds = useCanvasView((view) => view.hiddenDisciplineIds)
+  const activeDisciplineId = useCanvasView(({ tool, isolatedDisciplineId }) =>
+    tool.type === "placing" ? getCatalogItem(tool.draft.itemId).disciplineId : isolatedDisciplineId,
+  )
+
+  const settings = { widthM, depthM, storeys, climateZone }
+  const options = {
+    settings,
+    components,
+    theme,
+    lastStage,
+    hiddenDisciplineIds,
+    activeDisciplineId,
+    scale,
+  }
+  return viewMode === "plan"
+    ? { ...options, viewMode, storey }
+    : { ...options, viewMode, storey: showsAllStoreys ? "all" : storey, rotation, isXray }
+}

@@ -1,0 +1,62 @@
+import { GRID_STEP_M, type Rectangle } from "../../geometry"
+import { formatPolyline, SCENE_PALETTES } from "../common"
+import type { ScenePath } from "../types"
+import type { SceneView } from "./scene-view"
+
+const GRID_STEPS_M = [GRID_STEP_M, 1, 5, 25]
+const MIN_LINE_SPACING_PT = 11
+/** For the finest step that is shown and the one above it. */
+const LINE_OPACITIES = [0.045, 0.055]
+/** The screen slope of a ground axis in the isometric view. */
+const ISOMETRIC_SLOPE = Math.tan(Math.PI / 6)
+
+function listMultiples(stepM: number, minM: number, maxM: number): number[] {
+  const firstIndex = Math.ceil(minM / stepM)
+  const length = Math.floor(maxM / stepM) - firstIndex + 1
+  return Array.from({ length }, (_, index) => (firstIndex + index) * stepM)
+}
+
+function formatSquareGrid({ x, y, w, h }: Rectangle, stepM: number): string {
+  return [
+    ...listMultiples(stepM, x, x + w).map((lineX) =>
+      formatPolyline([
+        { x: lineX, y },
+        { x: lineX, y: y + h },
+      ]),
+    ),
+    ...listMultiples(stepM, y, y + h).map((lineY) =>
+      formatPolyline([
+        { x, y: lineY },
+        { x: x + w, y: lineY },
+      ]),
+    ),
+  ].join("")
+}
+
+function formatIsometricGrid({ x, y, w, h }: Rectangle, stepM: number): string {
+  const formatLines = (slope: number): string[] => {
+    const [leftRiseM, rightRiseM] = [slope * x, slope * (x + w)]
+    const minInterceptM = y - Math.max(leftRiseM, rightRiseM)
+    const maxInterceptM = y + h - Math.min(leftRiseM, rightRiseM)
+    return listMultiples(stepM, minInterceptM, maxInterceptM).map((interceptM) =>
+      formatPolyline([
+        { x, y: interceptM + leftRiseM },
+        { x: x + w, y: interceptM + rightRiseM },
+      ]),
+    )
+  }
+  return [ISOMETRIC_SLOPE, -ISOMETRIC_SLOPE].flatMap(formatLines).join("")
+}
+
+/** The ground grid over `region`, as one path of minor lines and one of major lines. */
+export function buildGrid({ viewMode, theme, scale }: SceneView, region: Rectangle): ScenePath[] {
+  const formatGrid = viewMode === "plan" ? formatSquareGrid : formatIsometricGrid
+  return GRID_STEPS_M.filter((stepM) => stepM * scale >= MIN_LINE_SPACING_PT)
+    .slice(0, LINE_OPACITIES.length)
+    .map((stepM, index) => ({
+      d: formatGrid(region, stepM),
+      stroke: SCENE_PALETTES[theme].foreground,
+      strokeOpacity: LINE_OPACITIES[index],
+      strokeWidth: 1 / scale,
+    }))
+}

@@ -1,0 +1,55 @@
+import { TOUCH_REACH_PT } from "../../editing"
+import type { Point, Rectangle } from "../../geometry"
+import { type ComponentDraft, isOnStorey, type PlacedComponent } from "../../project"
+import { isItemDimmed, isItemVisible, SCENE_PALETTES } from "../common"
+import {
+  buildIsometricHighlight,
+  buildIsometricScene,
+  findIsometricComponentsAt,
+  getIsometricBounds,
+} from "../isometric"
+import { buildPlanHighlight, buildPlanScene, findPlanComponentsAt, getPlanBounds } from "../plan"
+import type { IsometricOptions, PlanOptions, Scene } from "../types"
+
+/** What the canvas shows. The functions here give both projections one interface. */
+export type SceneView =
+  | (PlanOptions & { readonly viewMode: "plan" })
+  | (IsometricOptions & { readonly viewMode: "isometric" })
+
+export function buildViewScene(view: SceneView, textScale: number): Scene {
+  return view.viewMode === "plan" ? buildPlanScene(view, textScale) : buildIsometricScene(view)
+}
+
+/** The region that "fit" frames. It does not depend on `view.scale`. */
+export function getViewBounds(view: SceneView): Rectangle {
+  return view.viewMode === "plan" ? getPlanBounds(view.settings) : getIsometricBounds(view)
+}
+
+export function buildViewHighlight(
+  view: SceneView,
+  drafts: readonly ComponentDraft[],
+  color: string,
+): Scene {
+  return view.viewMode === "plan"
+    ? buildPlanHighlight(view, drafts, color)
+    : buildIsometricHighlight(view, drafts, color)
+}
+
+/** The scene region that `component` is drawn in. */
+export function getComponentBounds(view: SceneView, component: ComponentDraft): Rectangle {
+  return buildViewHighlight(view, [component], SCENE_PALETTES[view.theme].foreground).bounds
+}
+
+export function isInView(view: SceneView, component: ComponentDraft): boolean {
+  if (!isItemVisible(component.itemId, view)) return false
+  if (view.viewMode === "plan") return isOnStorey(component, view.storey)
+  return view.storey === "all" || component.storey <= view.storey
+}
+
+/** The components that a tap may mean, most likely first. Dimmed disciplines take no taps. */
+export function findComponentsAt(view: SceneView, point: Point): PlacedComponent[] {
+  if (view.viewMode === "plan") return findPlanComponentsAt(view, point)
+  const components = findIsometricComponentsAt(view, point, TOUCH_REACH_PT / view.scale)
+  const activeComponents = components.filter(({ itemId }) => !isItemDimmed(itemId, view))
+  return view.isXray ? activeComponents : activeComponents.slice(0, 1)
+}
