@@ -3,7 +3,7 @@ import fc from "fast-check"
 import { commandFactoryArbitrary } from "../../test/command-factory-arbitrary"
 import { createTestEditor } from "../../test/create-test-editor"
 import { analyzeHouse } from "../analysis"
-import { findConflicts } from "../conflicts"
+import { findConflicts, type Overlap } from "../conflicts"
 
 const commandFactories = fc.array(commandFactoryArbitrary, { minLength: 25, maxLength: 45 })
 
@@ -24,7 +24,7 @@ function expectForAnySequence(checkSequence) {
   fc.assert(property, { seed: 50, numRuns: 30 })
 }
 
-function listPairKeys(pairs) {
+function listPairKeys(pairs: readonly Overlap[]) {
   return pairs.map((pair) => [pair.componentAId, pair.componentBId].sort().join()).sort()
 }
 

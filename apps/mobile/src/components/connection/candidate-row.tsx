@@ -18,6 +18,7 @@ const DISTANCE_STEP_M = 0.1
 interface CandidateRowProps {
   readonly component: PlacedComponent
   readonly candidate: ConnectionCandidate
+  readonly isReadOnly?: boolean
   readonly onConnected?: () => void
 }
 
@@ -25,6 +26,7 @@ interface CandidateRowProps {
 export function CandidateRow({
   component,
   candidate,
+  isReadOnly = false,
   onConnected,
 }: CandidateRowProps): ReactElement {
   const { project } = useDocument()
@@ -60,14 +62,16 @@ export function CandidateRow({
         )
       }
       trailing={
-        <Button
-          size="small"
-          variant="secondary"
-          label={isConnected ? "Disconnect" : "Connect"}
-          accessibilityLabel={`${isConnected ? "Disconnect from" : "Connect to"} ${getItemNoun(item.id)}`}
-          accessibilityHint={subtitle}
-          onPress={toggleConnection}
-        />
+        !isReadOnly && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={isConnected ? "Disconnect" : "Connect"}
+            accessibilityLabel={`${isConnected ? "Disconnect from" : "Connect to"} ${getItemNoun(item.id)}`}
+            accessibilityHint={subtitle}
+            onPress={toggleConnection}
+          />
+        )
       }
     />
   )

@@ -16,12 +16,17 @@ import { PlaceTargetButton } from "./place-target-button"
 
 const NEAREST_CANDIDATE_COUNT = 2
 
+interface ConnectionListProps {
+  readonly componentId: string
+  /** Shows only what is connected, with no buttons. */
+  readonly isReadOnly: boolean
+}
+
 /** The Connections section of a card. It draws nothing for an item that needs no connection. */
 export function ConnectionList({
   componentId,
-}: {
-  readonly componentId: string
-}): ReactElement | null {
+  isReadOnly,
+}: ConnectionListProps): ReactElement | null {
   const document = useDocument()
   const component = document.analysis.index.componentsById.get(componentId)
   const connections = component ? listConnections(document, component) : []
@@ -35,6 +40,7 @@ export function ConnectionList({
           key={connection.definition.kind}
           component={component}
           connection={connection}
+          isReadOnly={isReadOnly}
         />
       ))}
     </View>
@@ -44,15 +50,20 @@ export function ConnectionList({
 interface ConnectionGroupProps {
   readonly component: PlacedComponent
   readonly connection: ComponentConnection
+  readonly isReadOnly: boolean
 }
 
-function ConnectionGroup({ component, connection }: ConnectionGroupProps): ReactElement {
+function ConnectionGroup({
+  component,
+  connection,
+  isReadOnly,
+}: ConnectionGroupProps): ReactElement {
   const navigation = useAppNavigation()
   const { definition, connectedTarget, candidates } = connection
   const { name } = CONNECTION_LABELS[definition.kind]
   const listedCandidates = candidates.filter(
     (candidate, index) =>
-      index < NEAREST_CANDIDATE_COUNT || candidate.component === connectedTarget,
+      (!isReadOnly && index < NEAREST_CANDIDATE_COUNT) || candidate.component === connectedTarget,
   )
 
   return (
@@ -62,16 +73,21 @@ function ConnectionGroup({ component, connection }: ConnectionGroupProps): React
         {!connectedTarget && <Badge tone="warning" label="Not connected" />}
       </View>
       {listedCandidates.map((candidate) => (
-        <CandidateRow key={candidate.component.id} component={component} candidate={candidate} />
+        <CandidateRow
+          key={candidate.component.id}
+          component={component}
+          candidate={candidate}
+          isReadOnly={isReadOnly}
+        />
       ))}
-      {candidates.length === 0 && (
+      {!isReadOnly && candidates.length === 0 && (
         <PlaceTargetButton
           component={component}
           definition={definition}
           className="mt-2 max-w-full self-start"
         />
       )}
-      {candidates.length > listedCandidates.length && (
+      {!isReadOnly && candidates.length > listedCandidates.length && (
         <ListRow
           hasChevron
           title={`Show all ${candidates.length}`}

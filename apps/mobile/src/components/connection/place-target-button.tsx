@@ -1,7 +1,7 @@
+import { getIndefiniteNoun } from "@housewright/domain/card"
 import { type ConnectionDefinition, getCatalogItem } from "@housewright/domain/catalog"
 import { createTargetDraft, findBlockedMove } from "@housewright/domain/commands"
 import type { ComponentDraft, PlacedComponent } from "@housewright/domain/project"
-import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 
 import { Button } from "@/components/ui/button"
@@ -41,13 +41,12 @@ export function PlaceTargetButton({
     }
   }
 
-  const noun = getItemNoun(targetDraft.itemId)
   return (
     <Button
       size="small"
       variant="secondary"
       icon="plus"
-      label={`Place ${/^[aeiou]/i.test(noun) ? "an" : "a"} ${noun} and connect`}
+      label={`Place ${getIndefiniteNoun(targetDraft.itemId)} and connect`}
       className={className}
       onPress={() => placeTarget(targetDraft)}
     />
