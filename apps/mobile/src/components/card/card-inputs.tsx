@@ -1,0 +1,97 @@
+import type { CatalogItem } from "@housewright/domain/catalog"
+import { formatPercentUsed } from "@housewright/domain/checks"
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+
+import { OutcomeBadge } from "@/components/ui/outcome-badge"
+import { SectionLabel } from "@/components/ui/section-label"
+import { Text } from "@/components/ui/text"
+
+import { CardNotice } from "./card-notice"
+import { FieldList } from "./field-list"
+import { LayerEditor } from "./layer-editor"
+import { UnitToggle } from "./unit-toggle"
+import type { CardForm } from "./use-card-form"
+
+interface CardInputsProps {
+  readonly item: CatalogItem
+  readonly form: CardForm
+  readonly isReadOnly: boolean
+}
+
+export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactElement {
+  const { fields, evaluation, unitSystem } = form
+  const { layers } = form.hostDraft ?? form.draft
+  const listProps = {
+    unitSystem,
+    isReadOnly,
+    onChange: form.changeDraft,
+    onValidityChange: form.setFieldValidity,
+  }
+
+  return (
+    <View className="gap-3">
+      <SectionLabel
+        label="Inputs"
+        className="-mb-1.5 flex-wrap gap-y-1"
+        trailing={
+          evaluation && (
+            <View aria-live="polite" className="max-w-full">
+              <OutcomeBadge
+                outcome={evaluation.outcome}
+                detail={`${formatPercentUsed(evaluation)} of limit`}
+              />
+            </View>
+          )
+        }
+      />
+      {(fields.design.length > 0 || layers) && (
+        <InputGroup title="Your design">
+          <FieldList fields={fields.design} {...listProps} />
+          {item.assembly && layers && (
+            <LayerEditor
+              assembly={item.assembly}
+              layers={layers}
+              unitSystem={unitSystem}
+              isReadOnly={isReadOnly}
+              onChange={form.changeLayers}
+            />
+          )}
+        </InputGroup>
+      )}
+      {fields.given.length > 0 && (
+        <InputGroup title="Given">
+          <FieldList fields={fields.given} {...listProps} />
+        </InputGroup>
+      )}
+      <Text>{item.card.inputs}</Text>
+      {item.assembly && !layers && (
+        <CardNotice
+          icon="layers"
+          message={`Place it in a ${item.assembly} assembly to edit that assembly’s layers here.`}
+        />
+      )}
+      <UnitToggle unitSystem={unitSystem} />
+    </View>
+  )
+}
+
+function InputGroup({
+  title,
+  children,
+}: {
+  readonly title: string
+  readonly children: ReactNode
+}): ReactElement {
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Text role="heading" variant="secondary" tone="foreground" className="font-semibold">
+          {title}
+        </Text>
+        <View className="h-px flex-1 bg-border" />
+      </View>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Icon, type IconName } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+
+interface CardNoticeProps {
+  readonly icon: IconName
+  readonly message: string
+}
+
+export function CardNotice({ icon, message }: CardNoticeProps): ReactElement {
+  return (
+    <View className="flex-row items-center gap-3 rounded-2xl bg-muted px-4 py-3">
+      <Icon name={icon} size={18} tone="mutedForeground" />
+      <Text variant="secondary" tone="foreground" className="flex-1">
+        {message}
+      </Text>
+    </View>
+  )
+}

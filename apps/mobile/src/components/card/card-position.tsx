@@ -1,0 +1,45 @@
+import { hasExtent } from "@housewright/domain/editing"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/button"
+import { SectionLabel } from "@/components/ui/section-label"
+import { Text } from "@/components/ui/text"
+
+import { FieldList } from "./field-list"
+import type { CardForm } from "./use-card-form"
+
+interface CardPositionProps {
+  readonly form: CardForm
+  readonly isPlaced: boolean
+  readonly isReadOnly: boolean
+}
+
+export function CardPosition({ form, isPlaced, isReadOnly }: CardPositionProps): ReactElement {
+  const { draft, fields, unitSystem, hasPosition } = form
+  const listProps = { unitSystem, isReadOnly, onValidityChange: form.setFieldValidity }
+  return (
+    <View className="gap-3">
+      <SectionLabel label={hasExtent(draft) ? "Size and position" : "Position"} />
+      <FieldList fields={fields.layout} onChange={form.changeDraft} {...listProps} />
+      <FieldList fields={fields.coordinates} onChange={form.changePosition} {...listProps} />
+      {!isPlaced && (
+        <Text variant="secondary">
+          {hasPosition
+            ? "Place puts it at this position."
+            : "Type a position to place it there, or leave these as they are and choose on the plan."}
+        </Text>
+      )}
+      {!isPlaced && hasPosition && (
+        <Button
+          size="small"
+          variant="secondary"
+          icon="crosshair"
+          label="Choose on the plan instead"
+          className="max-w-full self-start"
+          onPress={form.clearPosition}
+        />
+      )}
+    </View>
+  )
+}

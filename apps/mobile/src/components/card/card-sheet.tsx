@@ -1,0 +1,140 @@
+import { getCatalogItem, getStageIndex, STAGE_LABELS } from "@housewright/domain/catalog"
+import type { ComponentDraft } from "@housewright/domain/project"
+import { type ReactElement, useState } from "react"
+import { View } from "react-native"
+
+import { CheckWorking } from "@/components/check/check-working"
+import { Button } from "@/components/ui/button"
+import { DisciplineBadge } from "@/components/ui/discipline-badge"
+import { FieldError } from "@/components/ui/field-error"
+import { Sheet } from "@/components/ui/sheet"
+import { Text } from "@/components/ui/text"
+import { useCanvasView } from "@/hooks/use-stores"
+
+import { CardBody } from "./card-body"
+import { PlaceButton } from "./place-button"
+import { PlacedActions } from "./placed-actions"
+import { type CardForm, useCardForm } from "./use-card-form"
+
+interface CardSheetProps {
+  /** The placed component, or the default draft of an item that is not placed yet. */
+  readonly savedDraft: ComponentDraft
+  readonly componentId?: string
+}
+
+export function CardSheet({ savedDraft, componentId }: CardSheetProps): ReactElement {
+  const item = getCatalogItem(savedDraft.itemId)
+  const form = useCardForm(savedDraft, componentId)
+  const [showsWorking, setShowsWorking] = useState(false)
+  const isReadOnly = useCanvasView(
+    ({ timelineStage }) =>
+      componentId !== undefined &&
+      timelineStage !== null &&
+      getStageIndex(item.stage) > getStageIndex(timelineStage),
+  )
+
+  // A draft has no stored result for the Check Result route, so the card shows the working itself.
+  if (showsWorking && form.evaluation) {
+    return (
+      <Sheet
+        key="working"
+        isTall
+        title="Check result"
+        subtitle={`${item.name} · not placed yet`}
+        hasUnsavedChanges={form.hasChanges}
+        footer={
+          <>
+            <Button
+              variant="secondary"
+              label="Adjust inputs"
+              className="flex-1"
+              onPress={() => setShowsWorking(false)}
+            />
+            <PlaceButton form={form} />
+          </>
+        }
+      >
+        <CheckWorking
+          evaluation={form.evaluation}
+          draft={form.draft}
+          derivedInputs={form.derivedInputs}
+          onApplyHint={form.changeDraft}
+        />
+      </Sheet>
+    )
+  }
+
+  return (
+    <Sheet
+      key="card"
+      isTall
+      title={item.name}
+      hasUnsavedChanges={form.hasChanges}
+      overline={
+        <View className="flex-row items-center gap-2">
+          <DisciplineBadge disciplineId={item.disciplineId} />
+          <Text variant="caption" numberOfLines={1} className="flex-1">
+            {`${item.parentGroup} · ${STAGE_LABELS[item.stage]} stage`}
+          </Text>
+        </View>
+      }
+      footer={
+        <View className="flex-1 gap-2">
+          {form.error !== null && <FieldError message={form.error} />}
+          <View className="flex-row flex-wrap gap-2">
+            <CardActions
+              componentId={componentId}
+              form={form}
+              isReadOnly={isReadOnly}
+              onShowWorking={() => setShowsWorking(true)}
+            />
+          </View>
+        </View>
+      }
+    >
+      <CardBody item={item} componentId={componentId} form={form} isReadOnly={isReadOnly} />
+    </Sheet>
+  )
+}
+
+interface CardActionsProps {
+  readonly componentId: string | undefined
+  readonly form: CardForm
+  readonly isReadOnly: boolean
+  readonly onShowWorking: () => void
+}
+
+function CardActions({
+  componentId,
+  form,
+  isReadOnly,
+  onShowWorking,
+}: CardActionsProps): ReactElement {
+  const revealItem = useCanvasView((view) => view.revealItem)
+  if (isReadOnly) {
+    return (
+      <Button
+        variant="secondary"
+        icon="eye"
+        label="Show it to edit"
+        className="flex-1"
+        onPress={() => revealItem(form.draft.itemId)}
+      />
+    )
+  }
+  if (componentId !== undefined) return <PlacedActions componentId={componentId} form={form} />
+  return (
+    <>
+      {form.evaluation && (
+        <Button
+          variant="secondary"
+          label="Run check"
+          className="flex-1"
+          disabled={form.error !== null}
+          onPress={onShowWorking}
+        />
+      )}
+      <PlaceButton form={form} />
+    </>
+  )
+}

@@ -1,0 +1,72 @@
+import * as Accordion from "@rn-primitives/accordion"
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+
+import { Icon } from "@/components/ui/icon"
+import { Text } from "@/components/ui/text"
+import { mergeClassNames } from "@/lib/merge-class-names"
+
+interface AccordionSectionProps {
+  /** The section's value in the enclosing `Accordion.Root`. */
+  readonly id: string
+  readonly title: string
+  /** A top-level section has an icon tile and a count. A group inside one has neither. */
+  readonly icon?: ReactElement
+  readonly itemCount?: number
+  /** Mounted only while the section is expanded. */
+  readonly children: ReactNode
+}
+
+export function AccordionSection({
+  id,
+  children,
+  ...headerProps
+}: AccordionSectionProps): ReactElement {
+  return (
+    <Accordion.Item value={id}>
+      <SectionTrigger {...headerProps} />
+      <Accordion.Content>{children}</Accordion.Content>
+    </Accordion.Item>
+  )
+}
+
+function SectionTrigger({
+  title,
+  icon,
+  itemCount,
+}: Omit<AccordionSectionProps, "id" | "children">): ReactElement {
+  const { isExpanded } = Accordion.useItemContext()
+  return (
+    <Accordion.Trigger
+      aria-label={title}
+      accessibilityHint={itemCount === undefined ? undefined : `${itemCount} components`}
+      className="active:opacity-70"
+    >
+      <View
+        className={mergeClassNames(
+          "flex-row items-center gap-3",
+          icon ? "py-2" : "min-h-11 py-1 pl-3",
+        )}
+      >
+        {icon}
+        <Text
+          variant={icon ? "body" : "secondary"}
+          tone={icon || isExpanded ? "foreground" : "mutedForeground"}
+          className="flex-1 font-semibold"
+        >
+          {title}
+        </Text>
+        {itemCount !== undefined && (
+          <Text variant="secondary" className="tabular-nums">
+            {itemCount}
+          </Text>
+        )}
+        <Icon
+          name={isExpanded ? "chevron-up" : "chevron-down"}
+          size={icon ? 20 : 18}
+          tone="mutedForeground"
+        />
+      </View>
+    </Accordion.Trigger>
+  )
+}

@@ -1,0 +1,74 @@
+import { screen } from "@testing-library/react-native"
+
+import { armPlacement, fillCard, openCatalog, openItemCard, searchCatalogFor } from "../card-driver"
+import { createTestDocument, pressButton, renderBuild } from "../render-app"
+import { createDocumentWith } from "./render-placed-card"
+
+function renderTutorial() {
+  return renderBuild(createTestDocument({ mode: "tutorial" }))
+}
+
+test("a group mounts its items when it is expanded, with a count or the check's name", async () => {
+  await renderBuild(createDocumentWith({ "strip-footing": {} }))
+  await openCatalog()
+  await pressButton("Structural")
+  expect(screen.queryByText("Pad footing", { includeHiddenElements: true })).toBeNull()
+
+  await pressButton("Foundations")
+  expect(screen.getByRole("button", { name: "Strip footing" })).toHaveTextContent(/1 placed/)
+  expect(screen.getByRole("button", { name: "Pad footing" })).toHaveTextContent(
+    /Footing bearing capacity/,
+  )
+})
+
+test("expanded groups remain after a search and after the catalog is closed", async () => {
+  await renderBuild()
+  await openCatalog()
+  for (const name of ["Plumbing", "Fixtures"]) await pressButton(name)
+  await searchCatalogFor("girder")
+  expect(screen.getByRole("button", { name: "Beam (girder)" })).toBeOnTheScreen()
+
+  for (const name of ["Clear search", "Close catalog", "Catalog"]) await pressButton(name)
+  expect(screen.getByRole("button", { name: "Toilet" })).toBeOnTheScreen()
+})
+
+test("a search without results says so", async () => {
+  await renderBuild()
+  await searchCatalogFor("helicopter")
+  expect(screen.getByText("No matches")).toBeOnTheScreen()
+})
+
+test("the tutorial lists its step's items first and marks later ones with their step", async () => {
+  await renderTutorial()
+  await openCatalog()
+  expect(screen.getByRole("button", { name: "Lot boundary and setbacks" })).toBeOnTheScreen()
+  await searchCatalogFor("WC")
+  expect(screen.getByRole("button", { name: "Toilet" })).toHaveTextContent(/Step 8/)
+})
+
+describe("a blocked move", () => {
+  test("highlights the prerequisite, with the chain back to a placeable item", async () => {
+    const services = await renderTutorial()
+    await armPlacement("floor-joist")
+    expect(
+      screen.getByText(/^Floor joist needs a foundation wall or sill plate\./),
+    ).toBeOnTheScreen()
+    expect(services.haptics.playPattern).toHaveBeenLastCalledWith("error")
+
+    await pressButton("Show prerequisite")
+    expect(screen.getByLabelText("Highlighted: Foundation wall")).toBeOnTheScreen()
+    await pressButton("Start here: Lot boundary and setbacks")
+    expect(screen.getByRole("heading", { name: "Lot boundary and setbacks" })).toBeOnTheScreen()
+  })
+
+  test("names the step of a locked item, and returns to the card as it was typed", async () => {
+    await renderTutorial()
+    await openItemCard("drain-stack")
+    fillCard({ "Fixture units": "12" })
+    await pressButton("Place")
+    expect(screen.getByText(/^Drain stack unlocks at step 8/)).toBeOnTheScreen()
+
+    await pressButton("OK")
+    expect(screen.getByLabelText("Fixture units")).toHaveDisplayValue("12")
+  })
+})

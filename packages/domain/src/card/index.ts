@@ -1,0 +1,6 @@
+export { describeBlockedMove, getIndefiniteNoun } from "./describe-blocked-move"
+export * from "./edit-layers"
+export { type CardFields, listCardFields } from "./list-card-fields"
+export { listPrerequisiteChain } from "./list-prerequisite-chain"
+export { type DraftPreview, previewDraft } from "./preview-draft"
+export type { CardField, ChoiceField, NumericField } from "./types"

@@ -1,0 +1,68 @@
+import { getCatalogItem, type InputDefinition } from "../catalog"
+import { type ResolvedInput, resolveInputs } from "../evaluation"
+import { withInputs, withoutInput } from "../project"
+import { createQuantity, formatRange, type Message, type UnitSystem } from "../units"
+import type { CardField, FieldContext } from "./types"
+
+function describeSource(
+  definition: InputDefinition,
+  { origin, source }: ResolvedInput,
+  unitSystem: UnitSystem,
+): Message {
+  if (source) return source
+  if (origin === "typed") return [definition.options ? "Chosen by you" : "Entered by you"]
+  if (definition.options) return ["Default"]
+  return [`Default · ${formatRange(definition, definition.unit, unitSystem)}`]
+}
+
+function createInputField(
+  definition: InputDefinition,
+  input: ResolvedInput,
+  { draft, project }: FieldContext,
+): CardField {
+  const { name, label, unit, min, max, step, options, presets, isDemand } = definition
+  const isLocked = project.lockedInputs.includes(name)
+  const source = isDemand || input.modelValue !== null ? "model" : "default"
+  const base = {
+    id: name,
+    label,
+    isLocked,
+    hint: describeSource(definition, input, project.units),
+    reset:
+      input.origin === "typed" && !isLocked
+        ? ({ source, draft: withoutInput(draft, name) } as const)
+        : undefined,
+  }
+  const applyValue = (value: number): typeof draft => withInputs(draft, { [name]: value })
+
+  if (!options) {
+    return {
+      ...base,
+      type: "numeric",
+      value: input.value,
+      unit,
+      min,
+      max,
+      step,
+      presets,
+      applyValue,
+    }
+  }
+  return {
+    ...base,
+    type: "choice",
+    choices: options.map((value) => ({ id: String(value), label: [createQuantity(value, unit)] })),
+    selectedId: String(input.value),
+    applyChoice: (choiceId) => applyValue(Number(choiceId)),
+  }
+}
+
+/** One field for each input of the item's schema that has `role`. */
+export function listInputFields(context: FieldContext, role: InputDefinition["role"]): CardField[] {
+  const { draft, derivedInputs, project } = context
+  const inputsByName = resolveInputs(draft, derivedInputs, project)
+  return getCatalogItem(draft.itemId).inputSchema.flatMap((definition) => {
+    const input = inputsByName[definition.name]
+    return input && definition.role === role ? [createInputField(definition, input, context)] : []
+  })
+}
