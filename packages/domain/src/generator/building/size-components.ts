@@ -1,5 +1,5 @@
 import { analyzeHouse } from "../../analysis"
-import { getCatalogItem, hasTrait, type ItemId } from "../../catalog"
+import { getCatalogItem, type ItemId } from "../../catalog"
 import { evaluateComponent } from "../../evaluation"
 import {
   type ComponentDraft,
@@ -11,6 +11,7 @@ import {
   withOptions,
 } from "../../project"
 import { ductSizes } from "../../reference"
+import { filterByTrait } from "../../systems"
 import { roundToMillimeters } from "../layout"
 
 /** Either an option with its choices in order, or an input that grows from its current value. */
@@ -107,17 +108,18 @@ export function selectPassingSize<Draft extends ComponentDraft>(
   return sizedDraft
 }
 
-/** The components that the tutorial places before some of their load, such as footings. */
+/**
+ * The components that the tutorial places before some of their load. Only these store a design
+ * demand, because the figure of such a component no longer falls when a learner removes load.
+ */
 function findIdsLoadedLater(components: readonly PlacedComponent[]): Set<string> {
   const getStep = ({ itemId }: PlacedComponent): number => getCatalogItem(itemId).tutorialStep
   const stepsById = new Map(components.map((component) => [component.id, getStep(component)]))
-  return new Set(
-    components.flatMap((component) =>
-      hasTrait(component.itemId, "footing")
-        ? [component.id]
-        : component.connectedTo.filter((id) => (stepsById.get(id) ?? 0) < getStep(component)),
-    ),
+  const footingIds = filterByTrait(components, "footing").map(({ id }) => id)
+  const circuitIds = filterByTrait(components, "electricalLoad").flatMap((load) =>
+    load.connectedTo.filter((id) => (stepsById.get(id) ?? 0) < getStep(load)),
   )
+  return new Set([...footingIds, ...circuitIds])
 }
 
 function withDesignInputs(

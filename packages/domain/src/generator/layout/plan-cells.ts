@@ -6,6 +6,8 @@ import type { Cell, CellKind, Wing, WingCells } from "./types"
 export const MAX_AIR_SYSTEM_AREA_M2 = 150
 const AREA_PER_BATHROOM_M2 = 90
 const MAX_BATHROOM_CELL_COUNT = 2
+/** Bathrooms are spread over this western fraction of the band, among the bedrooms. */
+const BATHROOM_ORDER_RANGE = 0.75
 /** A smaller footprint has one open room on each storey. */
 const MIN_DIVIDED_AREA_M2 = 30
 /** In a shallower band, the drains of a bathroom would meet the ducts of a utility room below it. */
@@ -69,7 +71,7 @@ function requestBathrooms(wing: Wing, options: CellOptions): CellRequest[] {
     kind: "bathroom",
     minWidthM: isShallow ? 2.3 : 1.8,
     preferredWidthM: isShallow ? 2.4 : 1.9,
-    order: (0.75 * (index + 1)) / (count + 1),
+    order: (BATHROOM_ORDER_RANGE * (index + 1)) / (count + 1),
   }))
 }
 

@@ -8,6 +8,7 @@ import { divideInterval, divideIntervalByLength, getEdge } from "./edges"
 import type { Cell, FloorPlan, WingCells } from "./types"
 
 const MAX_BAY_WIDTH_M = 5.2
+const MAX_SIDE_HALL_BAY_WIDTH_M = 3.4
 /** The distance from the start of a kitchen wall to its window's centre that leaves a range clear. */
 export const MIN_SINK_OFFSET_M = 1.6
 
@@ -27,7 +28,7 @@ function listLongSideBays(
 ): Interval[] {
   if (side === wing.serviceSide) return serviceCells.flatMap(listServiceBays)
   if (wing.style === "sideHall") {
-    return serviceCells.flatMap((cell) => divideIntervalByLength(cell, MAX_BAY_WIDTH_M * 0.65))
+    return serviceCells.flatMap((cell) => divideIntervalByLength(cell, MAX_SIDE_HALL_BAY_WIDTH_M))
   }
   const cells = wing.style === "studio" ? [getEdge(footprint, side)] : frontCells
   const bays = cells.flatMap((cell) => divideIntervalByLength(cell, MAX_BAY_WIDTH_M))
@@ -45,7 +46,7 @@ export function planFacades(
   const listBays = (side: "north" | "south", wings: readonly WingCells[]): Interval[] =>
     wings.flatMap((cells) => listLongSideBays(footprint, cells, side, streetSide))
   const gableBays = cellsByWing
-    .flatMap(({ wing }) => [wing.serviceBand, wing.hallBand, wing.frontBand])
+    .flatMap(({ wing }) => [wing.serviceBand, wing.isMain ? wing.hallBand : null, wing.frontBand])
     .filter((band) => band !== null)
   return {
     north: listBays("north", cellsByWing.slice(0, 1)),

@@ -25,6 +25,9 @@ const FRONT_DOOR_WIDTH_M = 0.95
 const ROOM_DOOR_WIDTH_M = 0.8
 const BATHROOM_DOOR_WIDTH_M = 0.7
 const APPROACH_DEPTH_M = 0.6
+const DOOR_CORNER_OFFSET_M = 0.6
+/** Leaves space for an air handler between the door and the west wall. */
+const UTILITY_DOOR_OFFSET_M = 1.1
 const ENTRANCE_CORNER_CLEARANCE_M = 0.2
 /** A shallower bathroom has no space for a side door beside its fixtures. */
 const MIN_EN_SUITE_DEPTH_M = 3.2
@@ -97,8 +100,10 @@ function listHallFaces(room: Room, wingRooms: readonly Room[]): WallFace[] {
 function getDoorTarget(plan: FloorPlan, room: Room): Point {
   const y = getIntervalCenter(room.wing.hallBand)
   if (room.use === "bathroom") return { x: room.x + room.w, y }
-  if (room.use === "utility") return { x: Math.max(getCenter(room).x, room.x + 1.1), y }
-  return { x: getCenter(room).x < plan.footprint.w / 2 ? room.x + room.w - 0.6 : room.x + 0.6, y }
+  if (room.use === "utility")
+    return { x: Math.max(getCenter(room).x, room.x + UTILITY_DOOR_OFFSET_M), y }
+  const isInWestHalf = getCenter(room).x < plan.footprint.w / 2
+  return { x: room.x + (isInWestHalf ? room.w - DOOR_CORNER_OFFSET_M : DOOR_CORNER_OFFSET_M), y }
 }
 
 function addRoomDoor(house: HouseBuilder, room: Room): void {

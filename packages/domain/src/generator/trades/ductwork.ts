@@ -32,7 +32,7 @@ const CRAWLSPACE_ELEVATION_M = -0.4
 /** Puts a trunk against the subfloor, above the sprinkler pipes. */
 const UPPER_TRUNK_ELEVATION_M = 0.02
 const DIP_HALF_LENGTH_M = 0.22
-const REGISTER_WALL_DISTANCE_M = 0.3
+const REGISTER_WALL_DISTANCE_M = 0.35
 const MIN_BRANCH_LENGTH_M = 0.15
 const SEARCH_STEP_M = 0.25
 /** Half of the widest trunk and half of a post. */

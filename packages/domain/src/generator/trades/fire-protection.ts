@@ -26,7 +26,7 @@ const MAX_HEAD_SPACING_M = 6.4
 /** Puts the pipe on the ceiling, below the ducts and drains between the joists. */
 const PIPE_ELEVATION_M = -0.1
 /** Keeps the heads beside the lights. */
-const LINE_OFFSET_M = -0.38
+const LINE_OFFSET_M = -0.28
 const MIN_PIPE_LENGTH_M = 0.1
 
 interface HeadPosition extends Point {

@@ -15,6 +15,7 @@ import {
   getEdgePath,
   isCollinear,
   isSamePosition,
+  type Wing,
 } from "../layout"
 
 const MAX_CRAWLSPACE_SPAN_M = 2.4

@@ -6,7 +6,9 @@ const SIDE_YARD_WIDTH_M = 3
 const GRADING_INSET_M = 0.3
 const SILT_FENCE_INSET_M = 0.15
 const STAKEOUT_MARGIN_M = 1.2
-export const EXCAVATION_MARGIN_M = 0.7
+const EXCAVATION_MARGIN_M = 0.7
+const UTILITY_CORRIDOR_WIDTH_M = 4.5
+const TEST_PIT_DISTANCE_M = 2
 const DRIVEWAY_WIDTH_M = 2.5
 /** The driveway continues this far beside the house, to the EV charger. */
 export const DRIVEWAY_OVERLAP_M = 1.3
@@ -21,7 +23,7 @@ export function addSite(house: HouseBuilder): void {
   const utilityCorridor: Rectangle = {
     x: -SIDE_YARD_WIDTH_M / 2,
     y: footprint.h + STAKEOUT_MARGIN_M,
-    w: SIDE_YARD_WIDTH_M * 1.5,
+    w: UTILITY_CORRIDOR_WIDTH_M,
     h: FRONT_YARD_DEPTH_M - STAKEOUT_MARGIN_M,
   }
   const driveway: Rectangle = {
@@ -42,7 +44,7 @@ export function addSite(house: HouseBuilder): void {
   for (const [itemId, area] of areas)
     house.addArea(itemId, SITE_LOCATION, orientRectangle(plan, area))
 
-  const testPit = { x: footprint.w + SIDE_YARD_WIDTH_M - 1, y: footprint.h / 3 }
+  const testPit = { x: footprint.w + TEST_PIT_DISTANCE_M, y: footprint.h / 3 }
   house.addPoint("soil-test-pit", SITE_LOCATION, orientPoint(plan, testPit))
 
   // The fence leaves the future driveway open as the site entrance.

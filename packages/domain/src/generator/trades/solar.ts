@@ -13,6 +13,7 @@ import { type FloorPlan, getFirst } from "../layout"
 
 const FOOTPRINT_PER_MODULE_M2 = 5
 const MAX_MODULE_COUNT = 20
+const MAX_COLUMN_COUNT = 10
 const MODULE_WIDTH_M = 1.1
 /** The length of a module as the plan shows it, foreshortened by the roof's slope. */
 const MODULE_PLAN_LENGTH_M = 1.55
@@ -40,7 +41,10 @@ export function designSolar({ footprint, mainWing }: FloorPlan, climateZone: num
     MAX_MODULE_COUNT,
     Math.floor(getArea(footprint) / FOOTPRINT_PER_MODULE_M2),
   )
-  const maxColumnCount = Math.floor((footprint.w - 2 * RAKE_CLEARANCE_M) / MODULE_WIDTH_M)
+  const maxColumnCount = Math.min(
+    MAX_COLUMN_COUNT,
+    Math.floor((footprint.w - 2 * RAKE_CLEARANCE_M) / MODULE_WIDTH_M),
+  )
   const maxRowCount = Math.floor(getIntervalLength(slope) / MODULE_PLAN_LENGTH_M)
   const rowCount = Math.min(maxRowCount, Math.ceil(targetCount / maxColumnCount))
   const columnCount = Math.min(maxColumnCount, Math.floor(targetCount / rowCount))

@@ -1,16 +1,32 @@
 import { getCenter } from "../../geometry"
+import type { PlacedComponent } from "../../project"
+import { addAgainstWall, type HouseBuilder, type WallPreference } from "../building"
 import {
-  addAgainstWall,
-  generateWallCandidates,
-  getOutsideFace,
-  type HouseBuilder,
-  type WallPreference,
-} from "../building"
-import { getEdge, type Room, selectEquipmentRooms, sortSidesByDistance } from "../layout"
+  getEdge,
+  getEdgePoint,
+  getFirst,
+  getPassage,
+  type Room,
+  selectEquipmentRooms,
+  sortSidesByDistance,
+} from "../layout"
 
 function getOuterCorner(room: Room, side: "west" | "east"): WallPreference {
   const target = { x: getEdge(room, side).lineM, y: getEdge(room, room.outerSide).lineM }
   return { sides: [room.outerSide, side], target }
+}
+
+/** Through the exterior wall that is nearest to the dryer. */
+function addDryerVent(house: HouseBuilder, dryer: PlacedComponent): void {
+  const { footprint } = house.plan
+  const center = getCenter(dryer)
+  const facing = getFirst(sortSidesByDistance(footprint, center), "sides")
+  const wall = getEdge(footprint, facing)
+  const location = { storey: dryer.storey, label: "laundry" }
+  const vent = house.addPoint("dryer-vent", location, getEdgePoint(wall, center[wall.axis]), {
+    selectedOptions: { facing },
+  })
+  house.connectComponents([dryer], vent)
 }
 
 /** The washer, the dryer with its vent, and the water heater. */
@@ -29,19 +45,9 @@ export function addUtilityAppliances(house: HouseBuilder): void {
   addAgainstWall(
     house,
     "water-heater",
-    [...equipmentRooms, ...plan.rooms.filter(({ cellKind }) => cellKind !== "stair")],
+    [...equipmentRooms, getPassage(plan, plan.mainWing, plan.topStorey)],
     (room) => getOuterCorner(room, "east"),
   )
 
-  const dryerCenter = getCenter(dryer)
-  const faces = sortSidesByDistance(plan.footprint, dryerCenter).map((side) => ({
-    ...getOutsideFace(plan, side),
-    offsetM: null,
-  }))
-  const candidates = generateWallCandidates(
-    house.createDraft("dryer-vent", dryer.storey),
-    faces,
-    dryerCenter,
-  )
-  house.connectComponents([dryer], house.addFirstClear(candidates, "laundry"))
+  addDryerVent(house, dryer)
 }
