@@ -61,15 +61,11 @@ describe("CheckDiagram", () => {
   test.each([
     [4, 1],
     [6, 0],
-  ])(
-    "with a %d kW inverter on 6 kW, has %d legend entries for clipping",
-    (inverterKwAc, expectedCount) => {
-      renderDiagram("solar-array", { inputs: { inverterKwAc } })
-      expect(screen.queryAllByText("Clipped", { includeHiddenElements: true })).toHaveLength(
-        expectedCount,
-      )
-    },
-  )
+  ])("with a %d kW inverter on 6 kW, draws %d clipped regions", (inverterKwAc, expectedCount) => {
+    renderDiagram("solar-array", { inputs: { inverterKwAc } })
+    const paths = screen.UNSAFE_getAllByType(Path)
+    expect(paths.filter(({ props }) => props.fillRule === "evenodd")).toHaveLength(expectedCount)
+  })
 
   test.each(checkedItems)("draws $id with finite coordinates at the ends of its ranges", (item) => {
     for (const [givenBound, designBound] of [

@@ -106,6 +106,11 @@ describe("a footing hint", () => {
 })
 
 describe("a beam hint", () => {
+  test("turns to LVL before a header outgrows its wall", () => {
+    const { draft } = readHint("header", { inputs: { loadKnPerM: 40 } })
+    expect(draft.selectedOptions.section).toBe("lvl-2-9.25")
+  })
+
   test.each([
     [8, "spf-3-2x12"],
     [12, "lvl-2-11.25"],

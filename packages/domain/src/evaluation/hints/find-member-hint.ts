@@ -18,6 +18,8 @@ import type { Hint } from "./types"
 const MAX_FLUSH_DEPTH_M = 0.31
 /** A replacement in another material keeps a bearing at least as wide as a 2×4 wall. */
 const MIN_BEARING_WIDTH_M = 0.0889
+/** A header has to fit inside a 2×6 wall. */
+const MAX_HEADER_WIDTH_M = 0.14
 /** The order in which a builder turns to other materials. */
 const MATERIAL_ORDER: readonly BeamMaterial[] = ["lvl", "glulam", "steel", "dfl", "spf", "hf"]
 
@@ -44,8 +46,13 @@ function findBeamHint(
   current: BeamSection,
   { inputs }: BeamEvaluation,
 ): Hint | null {
+  const maxWidthM = hasTrait(draft.itemId, "header")
+    ? Math.max(current.widthM, MAX_HEADER_WIDTH_M)
+    : Infinity
   const section = listReplacements(current).find(
-    (candidate) => checkMember(candidate, inputs.spanM, inputs).outcome === "pass",
+    (candidate) =>
+      candidate.widthM <= maxWidthM &&
+      checkMember(candidate, inputs.spanM, inputs).outcome === "pass",
   )
   if (!section) return null
   return {

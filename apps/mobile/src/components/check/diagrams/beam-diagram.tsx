@@ -12,7 +12,7 @@ import { formatCriterion } from "./format-criterion"
 
 type BeamDiagramProps = DiagramProps<BeamEvaluation>
 
-const HEIGHT = 240
+const HEIGHT = 222
 const SPAN_LEFT = 26
 const SPAN_WIDTH = 236
 const SPAN_RIGHT = SPAN_LEFT + SPAN_WIDTH
@@ -24,11 +24,11 @@ const BEAM_TOP = 50
 const BEAM_BOTTOM = 63
 /** The sag is exaggerated so that the deflection limit is always this deep. */
 const LIMIT_SAG = 16
-const MAX_SAG = 32
-const DIMENSION_Y = 132
-const MOMENT_AXIS_Y = 152
+const MAX_SAG = 29
+const DIMENSION_Y = 128
+const MOMENT_AXIS_Y = 146
 const LIMIT_MOMENT_DEPTH = 36
-const MAX_MOMENT_DEPTH = 58
+const MAX_MOMENT_DEPTH = 48
 
 /** A parabola over the span whose middle lies `depth` below `y`. */
 function formatParabola(y: number, depth: number): string {
@@ -57,12 +57,12 @@ function Reading({ name, criterion, y, unitSystem }: ReadingProps): ReactElement
   return (
     <>
       <Label
-        x={MIDSPAN_X + 6}
+        x={MIDSPAN_X + 18}
         y={y}
         anchor="end"
         color={palette[criterion.outcome]}
       >{`${name} ${valueText}`}</Label>
-      <Label x={MIDSPAN_X + 14} y={y} anchor="start">{`limit ${limitText}`}</Label>
+      <Label x={MIDSPAN_X + 26} y={y} anchor="start">{`limit ${limitText}`}</Label>
     </>
   )
 }
@@ -137,7 +137,7 @@ export function BeamDiagram({ evaluation, unitSystem }: BeamDiagramProps): React
     formatArrow({ x: MIDSPAN_X - 60, y: DIMENSION_Y }, { x: SPAN_LEFT, y: DIMENSION_Y }) +
     formatArrow({ x: MIDSPAN_X + 60, y: DIMENSION_Y }, { x: SPAN_RIGHT, y: DIMENSION_Y })
   return (
-    <DiagramFrame height={HEIGHT}>
+    <DiagramFrame height={HEIGHT} legend={[{ label: "Limits. The sag is exaggerated." }]}>
       <LoadedBeam evaluation={evaluation} unitSystem={unitSystem} />
       <Stroke path={dimensionLines} color={palette.outline} width={1} />
       <Label

@@ -111,16 +111,16 @@ export function BranchCircuitDiagram({
   const loading = getCriterion(evaluation, "circuitLoad")
   const { valueText, limitText } = formatCriterion(loading, unitSystem)
   const ratingVa = breakerRatingA * voltageV
-  const loadWidth = Math.min((RATING_WIDTH * loadVa) / ratingVa, CONTENT_WIDTH)
+  const widthPerVa = Math.min(RATING_WIDTH / ratingVa, CONTENT_WIDTH / loadVa)
   const loads = [
     { name: "Connected", color: palette.electric, partVa: loadVa - otherLoadVa },
     { name: "Other", color: palette.appliance, partVa: otherLoadVa },
   ]
-    .filter(({ partVa }) => partVa > 0)
+
     .map(({ name, color, partVa }) => ({
       color,
       label: `${name} ${formatQuantity(partVa, "apparentPower", unitSystem)}`,
-      width: (loadWidth * partVa) / loadVa,
+      width: partVa * widthPerVa,
     }))
   const capacityX = CONTENT_LEFT + CAPACITY_WIDTH
   const ratingX = CONTENT_LEFT + RATING_WIDTH

@@ -27,6 +27,7 @@ interface LegendEntry {
 
 interface DiagramFrameProps {
   readonly height: number
+  /** Keep the entries the same for every input, so that the fields below do not move. */
   readonly legend?: readonly LegendEntry[]
   readonly children: ReactNode
 }

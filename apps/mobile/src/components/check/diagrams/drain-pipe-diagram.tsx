@@ -17,7 +17,7 @@ import { formatCriterion } from "./format-criterion"
 
 type DrainDiagramProps = DiagramProps<DrainPipeEvaluation>
 
-const HEIGHT = 204
+const HEIGHT = 198
 const COLUMN_WIDTH = 82
 const FIRST_COLUMN_X = 52
 const PIPE_CENTER_Y = 52
@@ -70,7 +70,7 @@ function PipeSection({
       )}
       <Path
         d={formatWater(centerX, radius, fill)}
-        fill={outcome === "pass" ? palette.water : palette.fail}
+        fill={outcome === "pass" ? palette.water : palette.failFill}
         fillOpacity={isSelected ? 0.9 : 0.4}
       />
       <Circle
@@ -106,7 +106,7 @@ export function DrainPipeDiagram({ evaluation, unitSystem }: DrainDiagramProps):
   const segments = [
     { color: palette.water, width: cellWidth * Math.min(loading.value, loading.limit) },
     {
-      color: isOverloaded ? palette.fail : palette.track,
+      color: isOverloaded ? palette.failFill : palette.track,
       width: cellWidth * Math.abs(loading.value - loading.limit),
     },
   ]
@@ -117,7 +117,7 @@ export function DrainPipeDiagram({ evaluation, unitSystem }: DrainDiagramProps):
   )
 
   return (
-    <DiagramFrame height={HEIGHT}>
+    <DiagramFrame height={HEIGHT} legend={[{ label: "Capacity, at which a drain runs half full" }]}>
       {DRAIN_DIAMETERS_MM.map((nominalDiameterMm, index) => (
         <PipeSection
           key={nominalDiameterMm}

@@ -93,8 +93,8 @@ export function DuctDiagram({ evaluation, unitSystem }: DuctDiagramProps): React
       color: palette.outline,
       path: formatDialArc(0, OVERSIZED_DUCT_UTILIZATION),
     },
-    { label: "Quiet", color: palette.pass, path: formatDialArc(OVERSIZED_DUCT_UTILIZATION, 1) },
-    { label: "Noisy", color: palette.fail, path: formatDialArc(1, DIAL_RANGE) },
+    { label: "Quiet", color: palette.passFill, path: formatDialArc(OVERSIZED_DUCT_UTILIZATION, 1) },
+    { label: "Noisy", color: palette.failFill, path: formatDialArc(1, DIAL_RANGE) },
   ]
   const limitStart = getDialPoint(1, DIAL_RADIUS - 16)
   const limitEnd = getDialPoint(1, DIAL_RADIUS + 20)

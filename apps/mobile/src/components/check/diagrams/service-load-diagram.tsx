@@ -97,7 +97,7 @@ export function ServiceLoadDiagram({
       color: palette.air,
       width: climateControlVa,
     },
-  ].filter((load) => load.width > 0)
+  ]
   const panelX = getX(panelVa)
 
   return (
@@ -126,7 +126,7 @@ export function ServiceLoadDiagram({
           y={DEMAND_BOTTOM + 2}
           width={getX(computed.demandVa) - panelX}
           height={4}
-          fill={palette.fail}
+          fill={palette.failFill}
         />
       )}
       <LimitLine path={`M${panelX} ${DEMAND_TOP - 8}V${DEMAND_BOTTOM + 22}`} />

@@ -77,7 +77,7 @@ function RatioGauge({ evaluation, unitSystem }: SolarDiagramProps): ReactElement
         y={GAUGE_Y - 4}
         width={getRatioX(max) - getRatioX(min)}
         height={8}
-        fill={palette.pass}
+        fill={palette.passFill}
         fillOpacity={0.55}
       />
       {[min, max].map((ratio) => (
@@ -118,9 +118,9 @@ export function SolarDiagram({ evaluation, unitSystem }: SolarDiagramProps): Rea
   const legend = [
     {
       color: palette.electric,
-      label: `Output, about ${formatQuantity(computed.annualEnergyKwh, "energy", unitSystem)} a year`,
+      label: `About ${formatQuantity(computed.annualEnergyKwh, "energy", unitSystem)} a year`,
     },
-    ...(isClipped ? [{ color: palette.fail, label: "Clipped" }] : []),
+    { color: palette.failFill, label: "Clipped" },
   ]
 
   return (
@@ -129,7 +129,8 @@ export function SolarDiagram({ evaluation, unitSystem }: SolarDiagramProps): Rea
         <Path
           d={`${formatCurve(Infinity)}Z${deliveredCurve}Z`}
           fillRule="evenodd"
-          fill={palette.fail}
+          fill={palette.failFill}
+          fillOpacity={0.6}
         />
       )}
       <Path
