@@ -17,7 +17,7 @@ export const envelopeMoistureControlItems = defineGroup("envelope", "Moisture co
     verticalZone: "foundation",
     hosts: ["foundation-excavation", "slab-base"],
     shape: "membrane",
-    appearance: { kind: "groundCover", material: "polyethylene" },
+    appearance: { kind: "groundCover", material: "polyethylene", model: "sheetRoll" },
     body: { width: 4, depth: 4, height: 0.005, offsetM: -0.5 },
     ...groundVaporRetarderText,
   },

@@ -15,7 +15,7 @@ export const fireProtectionPassiveProtectionItems = defineGroup(
       hosts: ["exterior-stud-wall", "bearing-wall", "partition-wall"],
       traits: ["lumber"],
       shape: "member",
-      appearance: { kind: "blocking" },
+      appearance: { kind: "blocking", model: "fireblocking" },
       body: { width: 0.14, depth: 4, height: 0.038, offsetM: 1.2 },
       ...fireblockingText,
     },

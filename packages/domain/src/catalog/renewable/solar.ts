@@ -32,7 +32,7 @@ export const renewableSolarItems = defineGroup("renewable", "Solar", [
     verticalZone: "roof",
     hosts: ["roof-truss", "rafter"],
     shape: "rails",
-    appearance: { kind: "rails", material: "steel" },
+    appearance: { kind: "rails", material: "steel", model: "solarRails" },
     body: { width: 5.5, depth: 5.25, height: 0.08, offsetM: 0.04 },
     ...solarRackingText,
   },

@@ -30,7 +30,12 @@ export const siteEarthworkItems = defineGroup("site", "Earthwork", [
     verticalZone: "foundation",
     hosts: ["lot-boundary"],
     shape: "ground",
-    appearance: { kind: "groundCover", material: "soil", coveredBy: "lawn" },
+    appearance: {
+      kind: "groundCover",
+      material: "soil",
+      coveredBy: "backfill",
+      model: "bulldozer",
+    },
     body: { width: 14, depth: 16, height: 0.02, offsetM: 0, isHung: true },
     ...roughGradingText,
   },

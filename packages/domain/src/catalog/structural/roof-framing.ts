@@ -43,7 +43,7 @@ export const structuralRoofFramingItems = defineGroup("structural", "Roof framin
     inputSchema: [defineMemberSpacing(0.4064), ...defineAreaLoads(0.96, 0.48)],
     optionSchema: [defineJoistSection("spf-1-2x8"), spanDirectionOption],
     shape: "joists",
-    appearance: { kind: "joists" },
+    appearance: { kind: "joists", model: "ceilingJoists" },
     body: { width: 4, depth: 3.5, height: 0.184, offsetM: 0, sizedBy: "section" },
     ...ceilingJoistText,
   },

@@ -1,9 +1,15 @@
+import { clampValue } from "../../geometry"
 import type { IsometricOptions, Scene, ScenePath, SceneTheme } from "../types"
-import { getCanvasView } from "./get-canvas-view"
+import type { View } from "./drawing"
+import { getCanvasView, getCoarserView } from "./get-canvas-view"
 import { getIsometricBounds, getSiteRectangle } from "./get-isometric-bounds"
 import { createViewPart, getStyledPaths, paintParts, PathBatcher, type ViewPart } from "./rendering"
 import { createSitePart } from "./shapes"
 import { isSeeThrough, listVisibleParts, ROLES_BY_KIND } from "./visibility"
+
+/** Each path is a native view on a phone. The budget is one per component, within these limits. */
+const PATH_BUDGET = { min: 570, max: 1470 }
+const COARSEST_RESOLUTION_M = 0.8
 
 const FADED_OPACITIES: Readonly<
   Record<SceneTheme, { site: number; surface: number; frame: number }>
@@ -25,27 +31,29 @@ function paintFadedParts(viewParts: readonly ViewPart[], opacity: number): Scene
     )
 }
 
-export function buildIsometricScene(options: IsometricOptions): Scene {
-  const view = getCanvasView(options)
+function paintHouse(options: IsometricOptions, view: View): ScenePath[] {
   const { solidParts, fadedParts } = listVisibleParts(options, view)
-  const site = [
-    createViewPart(createSitePart(getSiteRectangle(options.settings, options.components)), view),
-  ]
+  const siteRectangle = getSiteRectangle(options.settings, options.components)
+  const site = [createViewPart(createSitePart(siteRectangle), view)]
   const opacities = FADED_OPACITIES[options.theme]
-  return {
-    paths: [
-      ...(isSeeThrough(options) ? paintFadedParts(site, opacities.site) : paintParts(site)),
-      ...paintFadedParts(
-        fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] === "surface"),
-        opacities.surface,
-      ),
-      ...paintFadedParts(
-        fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] !== "surface"),
-        opacities.frame,
-      ),
-      ...paintParts(solidParts),
-    ],
-    labels: [],
-    bounds: getIsometricBounds(options),
+  const fadedSurfaces = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] === "surface")
+  const fadedFrame = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] !== "surface")
+  return [
+    ...(isSeeThrough(options) ? paintFadedParts(site, opacities.site) : paintParts(site)),
+    ...paintFadedParts(fadedSurfaces, opacities.surface),
+    ...paintFadedParts(fadedFrame, opacities.frame),
+    ...paintParts(solidParts),
+  ]
+}
+
+/** Draws the house, and halves the detail of a view that would exceed its budget of SVG nodes. */
+export function buildIsometricScene(options: IsometricOptions): Scene {
+  const maxPathCount = clampValue(options.components.length, PATH_BUDGET.min, PATH_BUDGET.max)
+  let view = getCanvasView(options)
+  let paths = paintHouse(options, view)
+  while (paths.length > maxPathCount && view.resolutionM < COARSEST_RESOLUTION_M) {
+    view = getCoarserView(view)
+    paths = paintHouse(options, view)
   }
+  return { paths, labels: [], bounds: getIsometricBounds(options) }
 }

@@ -1,4 +1,5 @@
 import { clampValue } from "../../geometry"
+import { memoizeByReference } from "../../project"
 import type { IsometricOptions } from "../types"
 import type { View } from "./drawing"
 
@@ -10,7 +11,20 @@ const RESOLUTION_PT = 2.6
 /** The whole house is drawn at any zoom, so a larger floor area stops at coarser detail. */
 const MIN_RESOLUTION_M_PER_M2 = 0.00009
 
+/** Hundreds of fixtures are in view inside the house, and each of their details costs SVG nodes. */
+const INTERIOR_RESOLUTION_M = 0.11
+
+function showsInterior({ isXray, storey, hiddenDisciplineIds }: IsometricOptions): boolean {
+  return isXray || storey !== "all" || hiddenDisciplineIds.length > 0
+}
+
 let latestView: View | null = null
+
+/** The same camera with half the detail. */
+export const getCoarserView = memoizeByReference((view: View): View => ({
+  ...view,
+  resolutionM: 2 * view.resolutionM,
+}))
 
 /** Returns the previous object for an equal view, since drawings are cached by view. */
 export function getCanvasView(options: IsometricOptions): View {
@@ -26,6 +40,7 @@ export function getCanvasView(options: IsometricOptions): View {
     theme: options.theme,
     scale,
     resolutionM: Math.max(
+      showsInterior(options) ? INTERIOR_RESOLUTION_M : 0,
       RESOLUTION_PT / scale,
       widthM * depthM * storeys * MIN_RESOLUTION_M_PER_M2,
     ),

@@ -1,45 +1,98 @@
-import { getArea } from "../../geometry"
+import { getCatalogItem, type ItemId, type ShapeKind } from "../../catalog"
 import type { HouseSettings, PlacedComponent } from "../../project"
 import { getSiteRectangle } from "../isometric"
 import { COS_30, getLongestSideM, type View } from "../isometric/drawing"
-import { createViewPart, getStyledPaths, paintParts } from "../isometric/rendering"
+import { getShapeKind } from "../isometric/layout"
+import { createViewPart, paintParts, type ViewPart } from "../isometric/rendering"
 import { createSitePart } from "../isometric/shapes"
-import { listVisibleParts, ROLES_BY_KIND, type ScenePart } from "../isometric/visibility"
-import type { Scene } from "../types"
+import { listVisibleParts } from "../isometric/visibility"
+import type { IsometricOptions, Scene } from "../types"
 import { getPictureBounds } from "./get-picture-bounds"
 
+const MAX_JSON_LENGTH = 11_500
+const NOMINAL_WIDTH_PT = 130
+const RESOLUTION_PT = 2.6
+/** A project with at most this many components shows all of them. */
+const MAX_UNFILTERED_COUNT = 40
+/** Each further attempt to fit `MAX_JSON_LENGTH` is this much coarser. */
+const COARSENING_RATIO = 1.5
+/** Beyond this many attempts, the smaller half of the parts is also dropped at each one. */
+const COMPLETE_ATTEMPT_COUNT = 3
+
+/** The kinds that give a house its outline. */
+const OUTLINE_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
+  "backfill",
+  "deck",
+  "excavation",
+  "paving",
+  "rafters",
+  "shingles",
+  "siding",
+  "slab",
+  "solarArray",
+  "trench",
+  "truss",
+  "window",
+])
+
+function isOutlineItem(itemId: ItemId, hasFloor: boolean): boolean {
+  const { appearance, placementKind, traits } = getCatalogItem(itemId)
+  switch (appearance.kind) {
+    case "block":
+      return !hasFloor || (placementKind === "line" && !traits.includes("beam"))
+    case "joists":
+    case "post":
+      return !hasFloor
+    case "studWall":
+      return traits.includes("exteriorWall")
+    case "door":
+      return traits.includes("exteriorDoor")
+    case "model":
+      return traits.includes("heatPump")
+    default:
+      return OUTLINE_KINDS.has(appearance.kind)
+  }
+}
+
+function selectLargest(parts: readonly ViewPart[], ratio: number): ViewPart[] {
+  return [...parts]
+    .sort((first, second) => getLongestSideM(second.box) - getLongestSideM(first.box))
+    .slice(0, Math.floor(parts.length * ratio))
+}
+
+/** A simplified picture of a project for the project list. It suits both themes. */
 export function buildProjectThumbnail(
   settings: HouseSettings,
   components: readonly PlacedComponent[],
 ): Scene {
-  const site = getSiteRectangle(settings, components)
-  const scale = 130 / ((site.w + site.h) * COS_30)
-  const view: View = {
-    ...settings,
-    rotation: 0,
-    theme: "dark",
-    scale,
-    resolutionM: 3 / scale,
-    hasOpaqueSkins: false,
+  const siteRectangle = getSiteRectangle(settings, components)
+  const scale = NOMINAL_WIDTH_PT / ((siteRectangle.w + siteRectangle.h) * COS_30)
+  const camera = { rotation: 0, theme: "dark", scale } as const
+  const options: IsometricOptions = {
+    ...camera,
+    settings,
+    components,
+    lastStage: "complete",
+    hiddenDisciplineIds: [],
+    activeDisciplineId: null,
+    storey: "all",
+    isXray: false,
   }
-  const { solidParts } = listVisibleParts(
-    {
-      settings,
-      components,
-      theme: "dark",
-      lastStage: "complete",
-      hiddenDisciplineIds: [],
-      activeDisciplineId: null,
-      scale,
-      storey: "all",
-      rotation: 0,
-      isXray: false,
-    },
-    view,
-  )
-  const viewParts = [
-    createViewPart(createSitePart(site), view),
-    ...solidParts.filter(({ kind }) => ROLES_BY_KIND[kind] !== "infill").slice(0, 200),
-  ]
-  return { paths: paintParts(viewParts), labels: [], bounds: getPictureBounds(viewParts) }
+  const hasFloor = components.some((component) => getShapeKind(component) === "deck")
+  const isIncluded = (itemId: ItemId): boolean =>
+    components.length <= MAX_UNFILTERED_COUNT || isOutlineItem(itemId, hasFloor)
+
+  for (let attemptIndex = 0; ; attemptIndex++) {
+    const resolutionM = (RESOLUTION_PT / scale) * COARSENING_RATIO ** attemptIndex
+    const view: View = { ...settings, ...camera, resolutionM, hasOpaqueSkins: false }
+    const { solidParts } = listVisibleParts(options, view, isIncluded)
+    const halvingCount = Math.max(0, attemptIndex + 1 - COMPLETE_ATTEMPT_COUNT)
+    const viewParts = [
+      createViewPart(createSitePart(siteRectangle), view),
+      ...selectLargest(solidParts, 0.5 ** halvingCount),
+    ]
+    const paths = paintParts(viewParts)
+    if (JSON.stringify(paths).length <= MAX_JSON_LENGTH)
+      return { paths, labels: [], bounds: getPictureBounds(viewParts) }
+  }
 }

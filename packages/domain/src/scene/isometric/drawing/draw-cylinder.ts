@@ -4,15 +4,17 @@ import { type FaceAxis, getShade, type Painter } from "./painter"
 import { DIAMETER_SCALE, type Vector3 } from "./projection"
 
 const MIN_SIDE_COUNT = 8
-const MAX_SIDE_COUNT = 40
-/** Sides per square root of a circle's diameter in points, which keeps the error under 0.3 pt. */
-const SIDE_DENSITY = 3.4
+const MAX_SIDE_COUNT = 48
+/** Sides per square root of a circle's diameter in points. */
+const SIDE_DENSITY = 5
 const QUARTER_TURN = Math.PI / 2
 /** Angles at which the visible half of a cylinder changes shade. 45° faces the camera. */
 const SILHOUETTE_START = -QUARTER_TURN / 2
 const SILHOUETTE_END = SILHOUETTE_START + Math.PI
 const FIRST_BAND_END = QUARTER_TURN * 0.2
 const LAST_BAND_START = QUARTER_TURN * 0.65
+/** The side has one shade until this share of its diameter is resolved. */
+const BAND_WIDTH_RATIO = 0.2
 const UPRIGHT_MIDDLE_SHADE = -0.2
 const LEVEL_MIDDLE_SHADE = -0.03
 /** Length of the stroke that draws a sphere, since Android omits a stroke with no length. */
@@ -37,7 +39,8 @@ export function drawCylinder(
   const radiusY = (box.maxY - box.minY) / 2
   const radiusZ = (box.maxZ - box.minZ) / 2
   const isNearEndMax = axis === "z" || toCamera[axis] > 0
-  const arcStep = getArcStep(painter, 2 * (axis === "x" ? radiusY : radiusX))
+  const diameterM = 2 * (axis === "x" ? radiusY : radiusX)
+  const arcStep = getArcStep(painter, diameterM)
 
   /** Arguments run from -1 on the far side of the box to 1 on the near side. */
   const getVertex = (x: number, y: number, z: number): Vector3 => [
@@ -60,11 +63,16 @@ export function drawCylinder(
   const middleColor = getShade(color, axis === "z" ? UPRIGHT_MIDDLE_SHADE : LEVEL_MIDDLE_SHADE)
   if (taper[0] !== taper[1]) painter.fillPolygon(getArc(-1, [0, 2 * Math.PI]), middleColor)
   fillBand([SILHOUETTE_START, SILHOUETTE_END], middleColor)
-  fillBand(
-    [SILHOUETTE_START, FIRST_BAND_END],
-    painter.getFaceColor(color, axis === "x" ? "y" : "x"),
-  )
-  fillBand([LAST_BAND_START, SILHOUETTE_END], painter.getFaceColor(color, axis === "z" ? "y" : "z"))
+  if (painter.canResolve(diameterM * BAND_WIDTH_RATIO)) {
+    fillBand(
+      [SILHOUETTE_START, FIRST_BAND_END],
+      painter.getFaceColor(color, axis === "x" ? "y" : "x"),
+    )
+    fillBand(
+      [LAST_BAND_START, SILHOUETTE_END],
+      painter.getFaceColor(color, axis === "z" ? "y" : "z"),
+    )
+  }
   painter.fillPolygon(getArc(1, [0, 2 * Math.PI]), painter.getFaceColor(color, axis))
 }
 

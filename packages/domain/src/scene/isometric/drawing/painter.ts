@@ -80,9 +80,9 @@ export class Painter {
     return sizeM >= this.view.resolutionM
   }
 
-  /** The smallest multiple of `spacingM` that the view resolves. */
-  getDrawnSpacing(spacingM: number): number {
-    return spacingM * Math.ceil(this.view.resolutionM / spacingM)
+  /** The smallest multiple of `spacingM` that is at least `sparseness` times the resolution. */
+  getDrawnSpacing(spacingM: number, sparseness = 1): number {
+    return spacingM * Math.ceil((sparseness * this.view.resolutionM) / spacingM)
   }
 
   /** `widthM`, widened to `minimumPt` on screen. */

@@ -1,12 +1,12 @@
 import { getCatalogItem, hasTrait, type ItemId, type ShapeKind } from "../../../catalog"
-import { getCenter, type Rectangle } from "../../../geometry"
+import { getCenter, type Rectangle, type StraightRun, uniteRectangles } from "../../../geometry"
 import type { ComponentDraft } from "../../../project"
 import { memoizeByKey } from "../../common"
-import type { FootprintSize } from "../drawing"
+import type { FootprintSize, Sign } from "../drawing"
 import { type Gable, listGables } from "./gables"
 import { getShapeKind } from "./get-shape-kind"
 import { listOpenings, type Opening } from "./openings"
-import { getRuns, type Run } from "./runs"
+import { findOutwardSide, getRuns, type Run } from "./runs"
 import { listWalls, type Wall } from "./walls"
 
 /** The kinds whose position changes the shape of other components. */
@@ -26,11 +26,14 @@ const LAYOUT_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
 /** What one component's shape may know about the rest of the house. */
 export interface HouseLayout {
   readonly footprint: Rectangle
+  /** The footprint, and any walls that were built beyond it. */
+  readonly outline: Rectangle
   /** The components that the layout was derived from. */
   readonly sources: readonly ComponentDraft[]
   readonly gables: readonly Gable[]
   readonly foundationWalls: readonly Wall[]
   readonly getWalls: (storey: number) => readonly Wall[]
+  readonly getOutwardSide: (run: StraightRun, storey: number) => Sign
   readonly getOpenings: (storey: number) => readonly Opening[]
   readonly getRectangles: (kind: ShapeKind, storey: number) => readonly Rectangle[]
   readonly getItemRuns: (itemId: ItemId, storey: number) => readonly Run[]
@@ -58,8 +61,12 @@ export function createHouseLayout(
   const getWalls = memoizeByKey((storey: number) =>
     listWalls(selectSources(storey, "studWall"), center),
   )
+  const getPerimeter = memoizeByKey((storey: number) =>
+    getWalls(storey).filter((wall) => wall.isExterior),
+  )
   return {
     footprint,
+    outline: uniteRectangles([footprint, ...selectSources(1, "studWall")]),
     sources,
     gables: listGables(sources.filter((draft) => hasTrait(draft.itemId, "roofFraming"))),
     foundationWalls: listWalls(
@@ -67,6 +74,7 @@ export function createHouseLayout(
       center,
     ),
     getWalls,
+    getOutwardSide: (run, storey) => findOutwardSide(run, getPerimeter(storey), center),
     getOpenings: memoizeByKey((storey: number) =>
       listOpenings(selectSources(storey, "window", "door", "header"), getWalls(storey)),
     ),

@@ -5,6 +5,7 @@ import {
   distributePositions,
   drawBoxes,
   drawCylinder,
+  drawFaces,
   getArcStep,
   getLongestSideM,
   getShade,
@@ -15,6 +16,8 @@ import type { Decal, Model, Solid } from "./model-solids"
 import { getToneColor } from "./tones"
 
 const HOSE_HIGHLIGHT_RATIO = 0.6
+/** A long edge stays visible when it is this many times thinner than the resolution. */
+const EDGE_VISIBILITY_RATIO = 2
 
 type PlaceOnFace = (across: number, up: number) => Vector3
 
@@ -82,10 +85,19 @@ function drawDecals(
   }
 }
 
+/** Omits the edges of a thin plate, each of which would cost an SVG node. */
+function drawBlock(painter: Painter, box: Box, color: string): void {
+  if (!painter.canResolve((box.maxZ - box.minZ) * EDGE_VISIBILITY_RATIO))
+    drawFaces(painter, [box], "z", color)
+  else if (!painter.canResolve((box.maxY - box.minY) * EDGE_VISIBILITY_RATIO))
+    drawFaces(painter, [box], "y", color)
+  else drawBoxes(painter, [box], color)
+}
+
 function drawSolid(painter: Painter, solid: Solid, color: string): void {
   switch (solid.type) {
     case "block":
-      return drawBoxes(painter, [solid.box], color)
+      return drawBlock(painter, solid.box, color)
     case "cylinder":
       return drawCylinder(painter, solid.box, solid.axis, color, solid.taper)
     case "hose": {

@@ -77,10 +77,10 @@ export const ELECTRICAL_MODELS = {
     }),
   ],
   light: [
-    createCylinder("white", "z", [-16, -10], [0, 0], [7, 12]),
-    createCylinder("body", "z", [-8, 3], [0, 0], [30, 7]),
-    createCylinder("dark", "z", [3, 8], [0, 0], 1.2),
-    createCylinder("steel", "z", [8, 10], [0, 0], 9),
+    createHose("tint", 13, [0, 0, -13], [0, 0, -13.2]),
+    createCylinder("body", "z", [-8, -1], [0, 0], [19, 6]),
+    createCylinder("steel", "z", [-1, 8], [0, 0], 1.2),
+    createCylinder("steel", "z", [8, 10], [0, 0], 8),
   ],
   range: [
     createBlock("tint", [-38, 38], [-32, 32], [0, 92], {

@@ -74,4 +74,14 @@ export const ENERGY_MODELS = {
     createHose("grey", 2, [0, 0, 0], [0, 0, -22], [20, 0, -22], [19, 0, 10]),
     createHose("white", 4.4, [19, 0, 10], [19, 0, 22], [13, 0, 24]),
   ],
+  solarRails: [0, 40].flatMap((y) => [
+    ...[10, 70].flatMap((x) => [
+      createBlock("grey", [x - 9, x + 9], [y - 11, y + 11], [0, 1]),
+      createCylinder("body", "z", [1, 9], [x, y], 6),
+    ]),
+    createBlock("body", [-8, 88], [y - 2.5, y + 2.5], [9, 15], {
+      top: [createPatch("dark", [-8, 88], [y - 0.8, y + 0.8])],
+    }),
+    createBlock("green", [37, 43], [y - 3, y + 3], [15, 19]),
+  ]),
 } satisfies Record<string, Model>

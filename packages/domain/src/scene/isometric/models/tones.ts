@@ -11,6 +11,9 @@ const FIXED_TONE_COLORS = {
   red: "#e5484d",
   green: "#2fb86b",
   wood: "#e3954a",
+  concrete: MATERIAL_COLORS.concrete,
+  soil: MATERIAL_COLORS.soil,
+  foliage: "#4f7a2e",
   board: MATERIAL_COLORS.strandBoard,
 }
 

@@ -1,11 +1,10 @@
 import type { ScenePath } from "../../types"
 import { isGroundLayer } from "../drawing"
+import { batchSortedParts } from "./batch-sorted-parts"
 import { PathBatcher } from "./path-batcher"
 import { type DepthNode, sortParts } from "./sort-parts"
-import { getStyledPaths, type StyledPath } from "./styled-paths"
+import { type GetPaths, getStyledPaths } from "./styled-paths"
 import type { ViewPart } from "./view-part"
-
-type GetPaths = (viewPart: ViewPart) => readonly StyledPath[]
 
 function selectGround(viewParts: readonly ViewPart[]): ViewPart[] {
   return viewParts
@@ -41,14 +40,8 @@ export function paintParts(
   viewParts: readonly ViewPart[],
   getPaths: GetPaths = getStyledPaths,
 ): ScenePath[] {
-  const batcher = new PathBatcher()
-  const lastIndexesByNode = new Map<DepthNode, number>()
-  for (const node of sortAboveGround(viewParts)) {
-    const minIndex = node.occlusions.reduce(
-      (index, { behind }) => Math.max(index, lastIndexesByNode.get(behind) ?? 0),
-      0,
-    )
-    lastIndexesByNode.set(node, batcher.addPaths(getPaths(node.viewPart), minIndex))
-  }
-  return [...paintGround(viewParts, getPaths), ...batcher.getScenePaths()]
+  return [
+    ...paintGround(viewParts, getPaths),
+    ...batchSortedParts(sortAboveGround(viewParts), getPaths),
+  ]
 }

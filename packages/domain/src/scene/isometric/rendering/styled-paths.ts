@@ -17,6 +17,8 @@ export interface StyledPath {
   readonly d: string
 }
 
+export type GetPaths = (viewPart: ViewPart) => readonly StyledPath[]
+
 const getPathStyle = memoizeByKey(
   (color: string, opacity: number, strokeWidth: number): PathStyle =>
     strokeWidth > 0

@@ -24,6 +24,14 @@ export interface VisibleParts {
 
 const getScenePartCache = memoizeByReference<View, WeakMap<Part, ScenePart>>(() => new WeakMap())
 
+/** Faded parts are a backdrop, so they gain no detail from zooming in. */
+const FADED_RESOLUTION_M = 0.245
+
+const getFadedView = memoizeByReference((view: View): View => ({
+  ...view,
+  resolutionM: Math.max(view.resolutionM, FADED_RESOLUTION_M),
+}))
+
 function getKind(itemId: ItemId): ShapeKind {
   return getCatalogItem(itemId).appearance.kind
 }
@@ -66,7 +74,12 @@ function listSceneParts(
   return sceneParts
 }
 
-export function listVisibleParts(options: IsometricOptions, view: View): VisibleParts {
+/** `isIncluded` leaves out items that a small picture has no room for. */
+export function listVisibleParts(
+  options: IsometricOptions,
+  view: View,
+  isIncluded: (itemId: ItemId) => boolean = () => true,
+): VisibleParts {
   const { components, settings, storey } = options
   const index = getComponentIndex(components)
   const visibleItemIds = [...index.componentsByItemId.keys()].filter((itemId) =>
@@ -86,16 +99,18 @@ export function listVisibleParts(options: IsometricOptions, view: View): Visible
   const selectComponents = (isSelected: (itemId: ItemId) => boolean): PlacedComponent[] =>
     selectByItemIds(
       index,
-      visibleItemIds.filter((itemId) => isSelected(itemId) && !isCovered(itemId)),
+      visibleItemIds.filter(
+        (itemId) => isIncluded(itemId) && isSelected(itemId) && !isCovered(itemId),
+      ),
     ).filter((component) => storey === "all" || !isAboveStorey(component, storey))
   const solidComponents = selectComponents((itemId) => !isItemFaded(itemId, options))
   const fadedComponents = selectComponents(
     (itemId) => isItemFaded(itemId, options) && ROLES_BY_KIND[getKind(itemId)] !== "infill",
   )
 
-  // The foundation stays in view until the house is clad or the lawn is laid.
+  // The foundation stays in view until entry steps or a lawn stand on the ground.
   const isGroundClosed =
-    visibleKinds.has("lawn") || (visibleKinds.has("backfill") && visibleKinds.has("siding"))
+    visibleKinds.has("lawn") || (visibleKinds.has("backfill") && visibleKinds.has("door"))
   const minZ = isGroundClosed && !isSeeThrough(options) ? 0 : -Infinity
   const clipPart = createCutaway(solidComponents, storey, minZ, view)
   const layout = getHouseLayout(settings, components)
@@ -104,6 +119,6 @@ export function listVisibleParts(options: IsometricOptions, view: View): Visible
     solidParts: options.isXray
       ? solidParts.filter(({ layer }) => !isGroundLayer(layer))
       : removeHiddenParts(solidParts),
-    fadedParts: listSceneParts(fadedComponents, layout, view, clipPart),
+    fadedParts: listSceneParts(fadedComponents, layout, getFadedView(view), clipPart),
   }
 }

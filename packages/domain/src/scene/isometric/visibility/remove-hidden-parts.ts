@@ -5,6 +5,8 @@ import type { ScenePart } from "./scene-part"
 
 /** Far windows stand this much outside the siding, and foundation walls less than this inside it. */
 const CLADDING_TOLERANCE_M = 0.05
+/** A cable or pipe this close to a lined wall runs inside it. */
+const CAVITY_REACH_M = 0.15
 const FOUNDATION_TOP_M = getFloorLevelM(1) - FLOOR_DEPTH_M
 
 function containsBox(outer: Box, inner: Box): boolean {
@@ -75,9 +77,15 @@ export function removeHiddenParts(allParts: readonly ScenePart[]): ScenePart[] {
   const decks = parts.filter(({ kind }) => kind === "deck")
   const linings = parts
     .filter(({ kind }) => kind === "lining")
-    .map(({ box, layer }) => ({ layer, box: expandBox(box, CONTACT_TOLERANCE_M) }))
+    .map(({ box, layer }) => ({
+      layer,
+      box: expandBox(box, CONTACT_TOLERANCE_M),
+      cavity: expandBox(box, CAVITY_REACH_M),
+    }))
   return parts.filter((part) => {
     if (decks.some((deck) => isUnderDeck(part, deck.box))) return isSeenThroughStairwell(part.box)
-    return !linings.some((lining) => part.layer < lining.layer && containsBox(lining.box, part.box))
+    if (part.layer === LAYERS.service)
+      return !linings.some(({ cavity }) => containsBox(cavity, part.box))
+    return !linings.some(({ layer, box }) => part.layer < layer && containsBox(box, part.box))
   })
 }

@@ -19,8 +19,8 @@ import {
   readFacades,
 } from "./facades"
 
-const NEAR_SKIN_OPACITY = 0.07
-const FAR_SKIN_OPACITY = 0.14
+const NEAR_SKIN_OPACITY = 0.03
+const FAR_SKIN_OPACITY = 0.08
 const SKIN_SHEET_WIDTH_M = 1.22
 const LAP_EXPOSURE_M = 0.23
 const CORNER_BOARD_WIDTH_M = 0.13

@@ -1,5 +1,4 @@
 import {
-  getCenter,
   getFloorLevelM,
   getZoneDatumM,
   intersectIntervals,
@@ -19,7 +18,6 @@ import {
 } from "../../drawing"
 import {
   findHoles,
-  findOutwardSide,
   type Gable,
   getRoofHeightM,
   getRuns,
@@ -64,10 +62,9 @@ function isGableEnd(gable: Gable, run: Run, storey: number): boolean {
 }
 
 export function readFacades(draft: ComponentDraft, layout: HouseLayout): Facade[] {
-  const perimeter = layout.getWalls(draft.storey).filter((wall) => wall.isExterior)
   return getRuns(draft).map((run) => ({
     ...run,
-    outwardSide: findOutwardSide(run, perimeter, getCenter(layout.footprint)),
+    outwardSide: layout.getOutwardSide(run, draft.storey),
     holes: findHoles(run, layout.getOpenings(draft.storey), true),
     gable: layout.gables.find((gable) => isGableEnd(gable, run, draft.storey)) ?? null,
   }))

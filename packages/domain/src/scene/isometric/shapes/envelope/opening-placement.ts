@@ -1,4 +1,4 @@
-import { getCenter, getCrossAxis, getFloorLevelM, type StraightRun } from "../../../../geometry"
+import { getFloorLevelM, type StraightRun } from "../../../../geometry"
 import { type ComponentDraft, getElevationRange } from "../../../../project"
 import {
   createAxisFrame,
@@ -28,8 +28,8 @@ export interface OpeningPlacement extends StraightRun {
 export function readOpeningPlacement(draft: ComponentDraft, layout: HouseLayout): OpeningPlacement {
   const wall = findOpeningWall(draft, layout.getWalls(draft.storey))
   const run = getOpeningRun(draft, wall)
-  const isPastCenter = run.offsetM >= getCenter(layout.footprint)[getCrossAxis(run.axis)]
-  const outwardSide = wall?.outwardSide ?? (isPastCenter ? 1 : -1)
+
+  const outwardSide = wall?.outwardSide ?? layout.getOutwardSide(run, draft.storey)
   const getFaceM = (side: number): number =>
     (wall ? getWallFaceM(wall, side) : 0) + CASING_PROJECTION_M
   return { ...run, outwardSide, faces: [-getFaceM(-outwardSide), getFaceM(outwardSide)] }

@@ -36,7 +36,7 @@ const GUTTER = { dropM: 0.04, depthM: 0.11, lipM: 0.025 }
 const DOWNSPOUT = { widthM: 0.09, cornerDistanceM: 0.22 }
 const RIDGE_VENT_HEIGHT_M = 0.06
 /** Share of shingle colour in the ridge vent's cap. */
-const RIDGE_CAP_SHINGLE_RATIO = 0.8
+const RIDGE_CAP_SHINGLE_RATIO = 0.92
 const VENT_PROJECTION_M = 0.45
 
 function createEavesGutterParts(run: Run, gable: Gable, side: Sign, color: string): Part[] {
@@ -97,7 +97,7 @@ export const ridgeVentShape = defineContextualShape(findGable, (draft, gable) =>
       for (const edgeY of slopes.flat()) {
         painter.fillPolygon(
           createSkirt(getRoofCourse(gable, x, edgeY, RIDGE_VENT_HEIGHT_M), RIDGE_VENT_HEIGHT_M),
-          getShade(capColor, -0.6),
+          getShade(capColor, -0.4),
         )
       }
       for (const slope of slopes)

@@ -12,7 +12,7 @@ import {
 import { getRoofHeightM } from "../../layout"
 import { defineContextualShape } from "../define-shape"
 import { interpolateRange } from "../plan-ranges"
-import { getDrawnThickness } from "../structure/lumber"
+import { LUMBER_THICKNESS_M } from "../structure/lumber"
 import {
   addOverhang,
   createRoofPart,
@@ -25,7 +25,9 @@ import {
   splitAtRidge,
 } from "./roof-parts"
 
-const CHORD_DEPTH_M = 0.1
+/** Trusses overlap each other on screen, so they need more room than studs to stay legible. */
+const MEMBER_SPARSENESS = 3
+const CHORD_DEPTH_M = 0.12
 const WEB_WIDTH_M = 0.06
 /** Positions along the span where the webs meet the top and the bottom chord in turn. */
 const FINK_WEB_NODES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4]
@@ -33,7 +35,10 @@ const FINK_WEB_NODES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4]
 const WARREN_WEB_NODES = [0, 1 / 4, 1 / 2, 3 / 4, 1]
 
 function listMemberPositions(painter: Painter, draft: ComponentDraft, patch: RoofPatch): number[] {
-  return distributePositions(patch.x, painter.getDrawnSpacing(getStoredInput(draft, "spacingM")))
+  return distributePositions(
+    patch.x,
+    painter.getDrawnSpacing(getStoredInput(draft, "spacingM"), MEMBER_SPARSENESS),
+  )
 }
 
 /** Draws rafters or top chords: first the side of each, then the top of each. */
@@ -45,10 +50,10 @@ function drawSlopedMembers(
 ): void {
   const { gable, y } = addOverhang(patch)
   const color = getItemColor(draft.itemId)
-  const thicknessM = getDrawnThickness(painter)
+  const thicknessM = painter.getLineWidth(LUMBER_THICKNESS_M, 1.1)
   const positions = listMemberPositions(painter, draft, patch)
-  const sideColor = painter.getFaceColor(color, "x")
-  const topColor = painter.getFaceColor(color, "z")
+  const sideColor = getShade(color, -0.04)
+  const topColor = getShade(color, 0.32)
   for (const x of positions) {
     const sideX = x + (painter.toCamera.x * thicknessM) / 2
     painter.fillPolygon(createSkirt(getRoofProfile(gable, sideX, y), depthM), sideColor)
@@ -79,7 +84,7 @@ export const trussShape = defineContextualShape(readRoofPatches, (draft, patches
     const { gable, y } = patch
     const color = getItemColor(draft.itemId)
     const bottomChords = createRoofPart(gable, LAYERS.framing, (painter) => {
-      const chordColor = getShade(color, -0.06)
+      const chordColor = getShade(color, -0.26)
       const width = painter.getLineWidth(CHORD_DEPTH_M * 0.8, 0.7)
       for (const x of listMemberPositions(painter, draft, patch)) {
         painter.strokeLine(
@@ -93,12 +98,12 @@ export const trussShape = defineContextualShape(readRoofPatches, (draft, patches
       }
     })
     const websAndTopChords = createRoofPart(gable, LAYERS.roofFraming, (painter) => {
-      const webColor = getShade(color, -0.22)
+      const webColor = getShade(color, -0.12)
       for (const x of listMemberPositions(painter, draft, patch)) {
         painter.strokeLine(
           listWebVertices(patch, x),
           webColor,
-          painter.getLineWidth(WEB_WIDTH_M, 0.55),
+          painter.getLineWidth(WEB_WIDTH_M, 0.8),
         )
       }
       drawSlopedMembers(painter, draft, patch, CHORD_DEPTH_M)

@@ -28,7 +28,7 @@ import {
 } from "./roof-parts"
 
 const FAR_SLOPE_SHADE = -0.24
-const SKIN_OPACITY = 0.07
+const SKIN_OPACITY = 0.04
 const SKIN_EDGE_OPACITY = 0.55
 const SKIN_COURSE_WIDTH_M = 1
 const SHINGLE_COURSE_M = 0.26

@@ -1,5 +1,13 @@
 import { getCatalogItem } from "../../../../catalog"
-import { type Box, getCenter, getCrossAxis, type Point, UNIT_VECTORS } from "../../../../geometry"
+import {
+  type Box,
+  containsPoint,
+  getCenter,
+  getCrossAxis,
+  getFloorLevelM,
+  type Point,
+  UNIT_VECTORS,
+} from "../../../../geometry"
 import { type ComponentDraft, getElevationRange, getFacing } from "../../../../project"
 import {
   createCenteredRange,
@@ -25,7 +33,7 @@ import { drawModel, getModelBox, type Model, MODELS_BY_NAME } from "../../models
 import { defineContextualShape } from "../define-shape"
 
 /** A model is drawn in full once this share of its longest side is resolved. */
-const FULL_DETAIL_RATIO = 0.55
+const FULL_DETAIL_RATIO = 0.29
 const MARKER_SIZE_PT = 1.7
 
 function getModel(draft: ComponentDraft): Model {
@@ -51,10 +59,19 @@ function readOrigin(draft: ComponentDraft, layout: HouseLayout): Point {
   }
 }
 
-/** A plain block that is large enough to see, in place of a model that is too small to read. */
+/** An item that stands on the first floor is lowered to grade when it is outside the house. */
+function readFrame(draft: ComponentDraft, layout: HouseLayout): Frame {
+  const { minZ } = getElevationRange(draft)
+  const origin = readOrigin(draft, layout)
+  const isInYard = minZ === getFloorLevelM(1) && !containsPoint(layout.outline, origin)
+  return createFacingFrame(origin, getFacing(draft), isInYard ? 0 : minZ)
+}
+
+/** A plain block in place of a model that is too small to read. The smallest become cubes. */
 function drawMarker(painter: Painter, box: Box, color: string): void {
-  const getSize = (min: number, max: number): number =>
-    painter.getLineWidth(max - min, MARKER_SIZE_PT)
+  const markerSizeM = painter.getLineWidth(0, MARKER_SIZE_PT)
+  const isEnlarged = getLongestSideM(box) < 2 * markerSizeM
+  const getSize = (min: number, max: number): number => (isEnlarged ? markerSizeM : max - min)
   const marker = createRangeBox(
     createCenteredRange(0, getSize(box.minX, box.maxX)),
     [box.minY, box.minY + getSize(box.minY, box.maxY)],
@@ -66,17 +83,17 @@ function drawMarker(painter: Painter, box: Box, color: string): void {
 export function createModelPart(frame: Frame, model: Model, layer: number, color: string): Part {
   const box = getModelBox(model)
   return createPart(frame, box, layer, (painter) => {
-    if (painter.canResolve(getLongestSideM(box) * FULL_DETAIL_RATIO))
-      drawModel(painter, model, color)
+    const sizeM = getLongestSideM(box)
+    if (painter.canResolve(sizeM * FULL_DETAIL_RATIO)) drawModel(painter, model, color)
     else drawMarker(painter, box, color)
   })
 }
 
 /** Equipment, fixtures and devices. */
-export const modelShape = defineContextualShape(readOrigin, (draft, origin) => {
+export const modelShape = defineContextualShape(readFrame, (draft, frame) => {
   const model = getModel(draft)
   const color = getItemColor(draft.itemId)
-  const frame = createFacingFrame(origin, getFacing(draft), getElevationRange(draft).minZ)
+
   const recessedSolids = model.filter((solid) => solid.isRecessed)
   if (recessedSolids.length === 0) return [createModelPart(frame, model, LAYERS.object, color)]
   return [

@@ -25,9 +25,10 @@ import {
   type Part,
   type Vector3,
 } from "../../drawing"
-import { defineShape } from "../define-shape"
+import { defineContextualShape, defineShape } from "../define-shape"
 import { splitAtFloors } from "../split-at-floors"
 import { createBoxPart } from "../structure/block"
+import { readPenetrations, splitAtPenetration } from "./penetrations"
 import { createTubePart, getTubeBox, type Tube } from "./tube"
 
 const CABLE = { widthM: 0.02, minimumWidthPt: 0.7 }
@@ -73,10 +74,10 @@ function createUtilityTrench(tube: Tube): Part {
   )
 }
 
-export const pipeShape = defineShape((draft) => {
+export const pipeShape = defineContextualShape(readPenetrations, (draft, walls) => {
   const tubes = listTubes(draft)
   const trenches = getVerticalZone(draft) === "underground" ? tubes.map(createUtilityTrench) : []
-  return [...trenches, ...tubes.map(createTubePart)]
+  return [...trenches, ...tubes.flatMap((tube) => splitAtPenetration(tube, walls, createTubePart))]
 })
 
 /** Only the top of a ground rod is drawn, since the rest would pierce the site block. */
@@ -86,16 +87,18 @@ export const rodShape = defineShape((draft) =>
   ),
 )
 
-export const cableShape = defineShape((draft) =>
-  listTubes(draft).map((tube) =>
-    createPart(HOUSE_FRAME, getTubeBox(tube), LAYERS.service, (painter) =>
-      painter.strokeLine(
-        [tube.start, tube.end],
-        tube.color,
-        painter.getLineWidth(CABLE.widthM, CABLE.minimumWidthPt),
-      ),
+function createCablePart(tube: Tube): Part {
+  return createPart(HOUSE_FRAME, getTubeBox(tube), LAYERS.service, (painter) =>
+    painter.strokeLine(
+      [tube.start, tube.end],
+      tube.color,
+      painter.getLineWidth(CABLE.widthM, CABLE.minimumWidthPt),
     ),
-  ),
+  )
+}
+
+export const cableShape = defineContextualShape(readPenetrations, (draft, walls) =>
+  listTubes(draft).flatMap((tube) => splitAtPenetration(tube, walls, createCablePart)),
 )
 
 /** One box per length of a rectangular duct. At a bend, the earlier length takes the corner. */

@@ -17,8 +17,7 @@ import {
 } from "../../drawing"
 
 const MINIMUM_WIDTH_PT = 1.3
-/** From this diameter on screen a tube has a shaded edge, and from the next it is a cylinder. */
-const SHADED_DIAMETER_PT = 1.5
+/** From this diameter on screen a tube is a cylinder instead of a line. */
 const CYLINDER_DIAMETER_PT = 8
 const HIGHLIGHT_WIDTH_RATIO = 0.55
 
@@ -49,10 +48,10 @@ export function drawTube(painter: Painter, tube: Tube): void {
   const { start, end, diameterM, color } = tube
   const diameterPt = diameterM * painter.view.scale
   const width = painter.getLineWidth(diameterM * DIAMETER_SCALE, MINIMUM_WIDTH_PT)
-  if (diameterPt >= CYLINDER_DIAMETER_PT) {
+  if (diameterPt >= CYLINDER_DIAMETER_PT && painter.canResolve(diameterM)) {
     drawCylinder(painter, getTubeBox(tube), getTubeAxis(tube), color)
     for (const elbow of tube.elbows ?? []) drawSphere(painter, elbow, diameterM, color)
-  } else if (diameterPt >= SHADED_DIAMETER_PT) {
+  } else if (painter.canResolve(2 * diameterM)) {
     painter.strokeLine([start, end], getShade(color, -0.25), width)
     painter.strokeLine([start, end], getShade(color, 0.12), width * HIGHLIGHT_WIDTH_RATIO)
   } else {

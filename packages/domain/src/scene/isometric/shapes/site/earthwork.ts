@@ -112,7 +112,7 @@ export const testPitShape = defineShape((draft) => {
   ]
 })
 
-/** Painted under the foundation, which therefore stays in view until the house is clad. */
+/** Painted under the foundation, which therefore stays in view. */
 export const backfillShape = defineShape((draft) => {
   const color = getShade(getItemColor(draft.itemId), -0.3)
   return listStrips(draft, BACKFILL_SPREAD_M).map((strip) =>

@@ -25,6 +25,8 @@ const TURF_DEPTH_M = 0.1
 const TOPSOIL_DEPTH_M = 0.45
 const SURFACE_THICKNESS_M = 0.01
 const SUBSOIL_COLOR = mixColors(MATERIAL_COLORS.soil, MATERIAL_COLORS.concrete, 0.14)
+const PLASTIC_OPACITY = 0.22
+const SOIL_OPACITY = 0.6
 const COVER_STRIP_WIDTH_M = 1.2
 const PAVING_JOINT_SPACING_M = 1.5
 
@@ -75,8 +77,9 @@ export const groundCoverShape = defineShape((draft) => {
   const levelM = getElevationRange(draft).maxZ
   const color = getItemColor(draft.itemId)
   const { x, y } = getPlanRanges(draft)
+  const opacity = levelM < 0 ? PLASTIC_OPACITY : SOIL_OPACITY
   const drawCover = (painter: Painter): void => {
-    fillGround(painter, draft, color, levelM)
+    painter.fillPolygon(createSheet(x, y, levelM), color, opacity)
     for (const seamY of distributePositions(y, COVER_STRIP_WIDTH_M).slice(1, -1)) {
       painter.strokeLine(
         [
@@ -84,6 +87,8 @@ export const groundCoverShape = defineShape((draft) => {
           [x[1], seamY, levelM],
         ],
         getShade(color, 0.1),
+        painter.hairlineWidth,
+        opacity,
       )
     }
   }

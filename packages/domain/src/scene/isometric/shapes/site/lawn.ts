@@ -9,7 +9,6 @@ import {
   intersectRectangles,
   type Point,
   type Rectangle,
-  uniteRectangles,
 } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
 import {
@@ -45,11 +44,10 @@ interface Landscaping {
 }
 
 /** Shrubs along the front and back walls, and a walkway from each front door to the street. */
-function readLandscaping(lawn: ComponentDraft, { footprint, sources }: HouseLayout): Landscaping {
-  const house = uniteRectangles([
-    footprint,
-    ...sources.filter((source) => hasTrait(source.itemId, "wall")),
-  ])
+function readLandscaping(
+  lawn: ComponentDraft,
+  { outline: house, sources }: HouseLayout,
+): Landscaping {
   const doors = sources.filter(
     (source) => source.storey === 1 && hasTrait(source.itemId, "exteriorDoor"),
   )

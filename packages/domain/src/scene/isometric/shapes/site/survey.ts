@@ -36,7 +36,7 @@ const SURVEY_COLOR = "#ff8a3d"
 /** The locator's colours for electricity, water and sewer. */
 const UTILITY_COLORS = ["#f0504a", "#4b93ff", "#4fdc86"]
 const STAKE_WIDTH_M = 0.05
-const BATTER_BOARD = { setbackM: 1.3, lengthM: 1.7, widthM: 0.1 }
+const BATTER_BOARD = { setbackM: 1.2, lengthM: 1.6, widthM: 0.1 }
 const FENCE_STAKE_SPACING_M = 1.5
 const FENCE_FABRIC_RATIO = 0.7
 
@@ -153,9 +153,9 @@ function createBatterBoardPart(corner: Point, center: Point, heightM: number): P
 
 export const stakeoutShape = defineShape((draft) => {
   const { heightM } = getBodySize(draft)
-  const boards = expandRectangle(draft, BATTER_BOARD.setbackM)
-  const inner = getPlanRanges(draft)
-  const outer = getPlanRanges(boards)
+  const setbackM = Math.min(BATTER_BOARD.setbackM, draft.w / 4, draft.h / 4)
+  const inner = getPlanRanges(expandRectangle(draft, -setbackM))
+  const outer = getPlanRanges(draft)
   const drawStrings = (painter: Painter): void => {
     const width = painter.getLineWidth(0.02, 0.6)
     for (const x of inner.x)
@@ -178,14 +178,14 @@ export const stakeoutShape = defineShape((draft) => {
       )
   }
   return [
-    ...getCorners(boards).map((corner) => createBatterBoardPart(corner, getCenter(draft), heightM)),
-    createGroundPart(boards, LAYERS.object, drawStrings, heightM),
+    ...getCorners(draft).map((corner) => createBatterBoardPart(corner, getCenter(draft), heightM)),
+    createGroundPart(draft, LAYERS.object, drawStrings, heightM),
   ]
 })
 
 export const fenceShape = defineShape((draft) => {
   const { heightM } = getBodySize(draft)
-  const fabricColor = getShade(getItemColor(draft.itemId), -0.55)
+  const fabricColor = getShade(getItemColor(draft.itemId), -0.42)
   return getRuns(draft).map((run) => {
     const x = getIntervalRange(run)
     const box = createRangeBox(x, [0, 0], [0, heightM])

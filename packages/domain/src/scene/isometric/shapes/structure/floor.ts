@@ -2,11 +2,12 @@ import { hasTrait } from "../../../../catalog"
 import { createBox, EPSILON_M, getFloorLevelM, type Rectangle } from "../../../../geometry"
 import {
   type ComponentDraft,
-  getBodySize,
   getElevationRange,
+  getSelectedOption,
   getSpanAxis,
   getStoredInput,
 } from "../../../../project"
+import { getBeamSection } from "../../../../reference"
 import {
   createAxisFrame,
   createCenteredRange,
@@ -46,6 +47,7 @@ export function readFloorPieces(draft: ComponentDraft, layout: HouseLayout): Rec
 
 export const joistsShape = defineContextualShape(readFloorPieces, (draft, pieces) => {
   const axis = getSpanAxis(draft)
+  const section = getBeamSection(getSelectedOption(draft, "section"))
   const { minZ, maxZ } = getElevationRange(draft)
   const color = getItemColor(draft.itemId)
   const layoutRange = expandRange(getPlanRanges(draft, axis).y, -LUMBER_THICKNESS_M)
@@ -58,7 +60,7 @@ export const joistsShape = defineContextualShape(readFloorPieces, (draft, pieces
       createRangeBox(x, y, [minZ, maxZ]),
       LAYERS.framing,
       (painter) => {
-        const thicknessM = getDrawnThickness(painter, getBodySize(draft).widthM)
+        const thicknessM = getDrawnThickness(painter, section.widthM)
         const joists = distributePositions(
           layoutRange,
           painter.getDrawnSpacing(getStoredInput(draft, "spacingM")),

@@ -22,10 +22,12 @@ import {
   createRangeBox,
   drawFaces,
   getItemColor,
+  getShade,
   LAYERS,
   MATERIAL_COLORS,
   type Painter,
   type Range,
+  type Sign,
 } from "../../drawing"
 import {
   findHoles,
@@ -43,10 +45,16 @@ import { getDrawnThickness, listStudBays } from "./lumber"
 
 /** Below this resolved size a stud is one line instead of a lit box. */
 const SOLID_STUD_DETAIL_M = 0.25
+/** Below this resolved size a wall has no openings. */
+const HOLE_DETAIL_M = 0.5
+/** Walls behind the two nearest are darker and sparser, which gives the frame its depth. */
+const BACKGROUND_SHADE = -0.2
+const INTERIOR_SPARSENESS = 2
 /** Share of lumber colour in blocking, which otherwise takes its discipline's colour. */
-const BLOCKING_LUMBER_RATIO = 0.45
+const BLOCKING_LUMBER_RATIO = 0.75
 
 interface FramedRun extends Run {
+  readonly outwardSide: Sign
   readonly holes: readonly Opening[]
 }
 
@@ -63,7 +71,12 @@ export function readFramedRuns(draft: ComponentDraft, layout: HouseLayout): Fram
   return getRuns(draft).flatMap((run) =>
     joinRun(run, layout.getWalls(draft.storey)).map((interval) => {
       const piece = { ...run, ...interval }
-      return { ...piece, holes: findHoles(piece, layout.getOpenings(draft.storey), isExterior) }
+      const outwardSide = layout.getOutwardSide(run, draft.storey)
+      return {
+        ...piece,
+        outwardSide,
+        holes: findHoles(piece, layout.getOpenings(draft.storey), isExterior),
+      }
     }),
   )
 }
@@ -157,6 +170,7 @@ function drawLineFraming(
 
 export const studWallShape = defineContextualShape(readFramedRuns, (draft, runs) => {
   const { heightM } = getBodySize(draft)
+  const isExterior = hasTrait(draft.itemId, "exteriorWall")
   return runs.map((run) => {
     const frame = createAxisFrame(run.axis, run.offsetM, 1, getFloorLevelM(draft.storey))
     const box = createRangeBox(getIntervalRange(run), createCenteredRange(0, run.widthM), [
@@ -164,11 +178,25 @@ export const studWallShape = defineContextualShape(readFramedRuns, (draft, runs)
       heightM,
     ])
     return createPart(frame, box, LAYERS.framing, (painter) => {
-      const spacingM = painter.getDrawnSpacing(getStoredInput(draft, "spacingM"))
+      const isForeground = isExterior && painter.toCamera.y === run.outwardSide
+      const color = getShade(
+        getItemColor(draft.itemId),
+        isForeground || painter.view.hasOpaqueSkins ? 0 : BACKGROUND_SHADE,
+      )
+      const spacingM = painter.getDrawnSpacing(
+        getStoredInput(draft, "spacingM"),
+        isExterior ? 1 : INTERIOR_SPARSENESS,
+      )
       const isSolid = painter.canResolve(SOLID_STUD_DETAIL_M)
-      const framing = listFraming(run, heightM, spacingM, isSolid ? getDrawnThickness(painter) : 0)
+      const holes = painter.canResolve(HOLE_DETAIL_M) ? run.holes : []
+      const framing = listFraming(
+        { ...run, holes },
+        heightM,
+        spacingM,
+        isSolid ? getDrawnThickness(painter) : 0,
+      )
       const drawFraming = isSolid ? drawSolidFraming : drawLineFraming
-      drawFraming(painter, framing, getItemColor(draft.itemId))
+      drawFraming(painter, framing, color)
     })
   })
 })
@@ -209,7 +237,7 @@ export const blockingShape = defineContextualShape(readFramedRuns, (draft, runs)
   const { minZ, maxZ } = getElevationRange(draft)
   const color = mixColors(
     getItemColor(draft.itemId),
-    MATERIAL_COLORS.paleLumber,
+    MATERIAL_COLORS.treatedLumber,
     BLOCKING_LUMBER_RATIO,
   )
   return runs.map((run) => {
