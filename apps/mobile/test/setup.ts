@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup"
 import { configure } from "@testing-library/react-native"
 import { loadAsync } from "expo-font"
+import { Dimensions } from "react-native"
 import { setUpTests } from "react-native-reanimated"
 
 import { applyAppearance } from "@/lib/appearance"
@@ -25,3 +26,5 @@ beforeAll(() => loadAsync(fontSourcesByFamily))
 
 // Jest does not compile global.css, so the variables that it declares are set here.
 beforeEach(() => applyAppearance({ theme: "system", textSize: "standard" }))
+
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }))

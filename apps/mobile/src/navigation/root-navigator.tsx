@@ -47,7 +47,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Build" component={BuildScreen} />
+      {/* The iOS back swipe would take over pans on the canvas. */}
+      <Stack.Screen name="Build" component={BuildScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="BuildSequence" component={BuildSequenceScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Challenges" component={ChallengesScreen} />

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native"
 import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
 
 import { ToastHost } from "@/components/toast/toast-host"
 
@@ -11,7 +12,10 @@ function FocusedToastHost(): ReactElement | null {
 export function renderRouteLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
-      {children}
+      {/* A modal view hides its siblings from screen readers, so the toast must not be one. */}
+      <View collapsable={false} className="flex-1">
+        {children}
+      </View>
       <FocusedToastHost />
     </>
   )

@@ -3,6 +3,7 @@ import { ScrollView } from "react-native"
 
 import { DisplaySettings } from "@/components/settings/display-settings"
 import { SettingsGroup } from "@/components/settings/settings-group"
+import { TutorialSettings } from "@/components/settings/tutorial-settings"
 import { UnitSettings } from "@/components/settings/unit-settings"
 import { ListRow } from "@/components/ui/list-row"
 import { Screen } from "@/components/ui/screen"
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <ScrollView contentContainerClassName="gap-6 px-4 pt-2 pb-8">
         <UnitSettings />
         <DisplaySettings />
+        <TutorialSettings />
         <SettingsGroup label="Housewright">
           <ListRow
             hasChevron

@@ -65,3 +65,15 @@ test("the project chosen in the switcher is shown after a restart", async () => 
 
   expect(screen.getByText("Strip footing")).toBeOnTheScreen()
 })
+
+test("a long sequence can be narrowed to one stage", async () => {
+  await renderApp()
+  await pressButton("Open a sample house")
+  await screen.findByRole("button", { name: "Catalog" })
+  await pressButton("Sequence")
+
+  await selectOption("Foundation")
+
+  expect(screen.getByRole("heading", { name: "Foundation" })).toBeOnTheScreen()
+  expect(screen.queryByRole("heading", { name: "Site" })).toBeNull()
+})

@@ -1,8 +1,17 @@
+import { applyCommand } from "@housewright/domain/commands"
 import { screen } from "@testing-library/react-native"
 import { Uniwind } from "uniwind"
 
+import { createFakeServices } from "../fakes/create-fake-services"
 import { openTab, selectOption, toggleSwitch } from "../form-actions"
-import { createTestDocument, pressButton, renderHome, restartApp } from "../render-app"
+import {
+  createTestDocument,
+  openProject,
+  pressButton,
+  readStoredDocument,
+  renderHome,
+  restartApp,
+} from "../render-app"
 
 async function renderSettings() {
   const services = await renderHome(createTestDocument())
@@ -46,4 +55,26 @@ test("About has the educational disclaimer", async () => {
   await renderSettings()
   await pressButton("About")
   expect(screen.getByText(/not construction documents/)).toBeOnTheScreen()
+})
+
+test("Reset names the tutorials, returns them to step 1 and leaves free builds alone", async () => {
+  const freeBuild = createTestDocument()
+  const { document: tutorial } = applyCommand(
+    createTestDocument({ name: "Lesson", mode: "tutorial" }),
+    { type: "updateProject", changes: { tutorialStep: 5 } },
+    createFakeServices(),
+  )
+  const services = await renderHome(freeBuild, tutorial)
+  await openProject("Lesson")
+  await pressButton("Back")
+  await openTab("Settings")
+  expect(screen.getByText("Step 5, Structural Frame")).toBeOnTheScreen()
+
+  await pressButton("Reset tutorial progress")
+  expect(screen.getByText(/^“Lesson” will go back to step 1/)).toBeOnTheScreen()
+  await pressButton("Reset")
+
+  expect(screen.getByText("Not started")).toBeOnTheScreen()
+  expect((await readStoredDocument(services, tutorial.project.id)).project.tutorialStep).toBe(1)
+  expect((await readStoredDocument(services, freeBuild.project.id)).revision).toBe(0)
 })

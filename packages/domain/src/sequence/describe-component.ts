@@ -48,8 +48,8 @@ function describePosition(component: ComponentDraft, settings: HouseSettings): s
   if (row && column) return `${row}-${column}`
   const side = row ?? column
   if (side) return `${side} side`
-  // A centred area usually covers the whole house, so its position says nothing.
-  return getCatalogItem(component.itemId).placementKind === "area" ? null : "centre"
+  const spansHouse = component.w > settings.widthM / 2 && component.h > settings.depthM / 2
+  return spansHouse ? null : "centre"
 }
 
 function describeExtent(component: ComponentDraft): MessagePart | null {

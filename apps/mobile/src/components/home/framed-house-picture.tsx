@@ -1,6 +1,6 @@
-import { getCatalogItem } from "@housewright/domain/catalog"
+import { getCatalogItem, hasTrait } from "@housewright/domain/catalog"
 import { generateHouse } from "@housewright/domain/generator"
-import type { HouseSettings } from "@housewright/domain/project"
+import type { HouseSettings, PlacedComponent } from "@housewright/domain/project"
 import { buildIsometricScene } from "@housewright/domain/scene"
 import { type ReactElement, useState } from "react"
 
@@ -13,16 +13,19 @@ const COTTAGE_SETTINGS: HouseSettings = { widthM: 8.4, depthM: 6.6, storeys: 1, 
 const FRAME_STEP = 5
 const PICTURE_SCALE_PT_PER_M = 24
 
+function isPictured({ itemId }: PlacedComponent): boolean {
+  const { disciplineId, tutorialStep } = getCatalogItem(itemId)
+  return hasTrait(itemId, "lot") || (disciplineId === "structural" && tutorialStep <= FRAME_STEP)
+}
+
 /** A generated cottage at the Frame stage, drawn by the same code as the canvas. */
 export function FramedHousePicture(): ReactElement {
   const services = useServices()
   const theme = useTheme()
-  const [components] = useState(() => generateHouse(COTTAGE_SETTINGS, services))
+  const [components] = useState(() => generateHouse(COTTAGE_SETTINGS, services).filter(isPictured))
   const scene = buildIsometricScene({
     settings: COTTAGE_SETTINGS,
-    components: components.filter(
-      ({ itemId }) => getCatalogItem(itemId).tutorialStep <= FRAME_STEP,
-    ),
+    components,
     theme: theme.name,
     lastStage: "frame",
     hiddenDisciplineIds: [],

@@ -27,7 +27,7 @@ const STOREY_OPTIONS = Array.from({ length: STOREY_RANGE.max }, (_, index) => ({
 
 const CLIMATE_ZONE_OPTIONS = climateZones.map(({ zone, name }) => ({
   value: zone,
-  label: `${zone} ${name}`,
+  label: `${zone} · ${name}`,
   accessibilityLabel: `Zone ${zone}, ${name}`,
 }))
 

@@ -1,4 +1,5 @@
 import type { Project, ProjectMode, ProjectSummary } from "@housewright/domain/project"
+import { getTutorialStep } from "@housewright/domain/tutorial"
 import { formatFootprint } from "@housewright/domain/units"
 
 export type ProjectKind = ProjectMode | "challenge"
@@ -18,7 +19,7 @@ export function formatIssueCount(issueCount: number, noun = "issue"): string {
 }
 
 export function formatTutorialStep(step: number): string {
-  return `Step ${step}`
+  return `Step ${step}, ${getTutorialStep(step).title}`
 }
 
 function describeProgress({ project, issueCount }: ProjectSummary): string {

@@ -11,6 +11,7 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import { useWindowDimensions, View } from "react-native"
 
 import { useTextScale } from "@/lib/appearance"
+import { mergeClassNames } from "@/lib/merge-class-names"
 
 import { FieldError } from "./field-error"
 import { FieldFrame } from "./field-frame"
@@ -134,7 +135,10 @@ export function QuantityField({
               editable={!disabled}
               keyboardType={needsPunctuation ? "numbers-and-punctuation" : "decimal-pad"}
               value={entry?.text ?? formatFieldText(value, kind, unitSystem)}
-              className="text-center font-semibold tabular-nums"
+              className={mergeClassNames(
+                "text-center font-semibold tabular-nums",
+                disabled && "text-muted-foreground",
+              )}
               onChangeText={handleChangeText}
               onFocus={() => setIsFocused(true)}
               onBlur={handleBlur}

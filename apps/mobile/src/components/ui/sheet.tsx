@@ -124,7 +124,11 @@ function SheetTitle({ title, subtitle, onClose }: SheetTitleProps): ReactElement
         <Text role="heading" variant="title" numberOfLines={3}>
           {title}
         </Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" className="mt-0.5 mb-1.5">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
       <IconButton icon="x" accessibilityLabel="Close" className="-mr-2.5" onPress={onClose} />
     </View>
