@@ -1,7 +1,7 @@
-import { getCatalogItem, hasTrait } from "@housewright/domain/catalog"
+import { getCatalogItem } from "@housewright/domain/catalog"
 import { generateHouse } from "@housewright/domain/generator"
 import type { HouseSettings, PlacedComponent } from "@housewright/domain/project"
-import { buildIsometricScene } from "@housewright/domain/scene"
+import { buildHousePicture } from "@housewright/domain/scene"
 import { type ReactElement, useState } from "react"
 
 import { ScenePicture } from "@/components/scene/scene-picture"
@@ -11,11 +11,10 @@ import { useTheme } from "@/lib/theme"
 const COTTAGE_SETTINGS: HouseSettings = { widthM: 8.4, depthM: 6.6, storeys: 1, climateZone: 4 }
 /** The tutorial step after which the frame stands without sheathing. */
 const FRAME_STEP = 5
-const PICTURE_SCALE_PT_PER_M = 24
 
 function isPictured({ itemId }: PlacedComponent): boolean {
   const { disciplineId, tutorialStep } = getCatalogItem(itemId)
-  return hasTrait(itemId, "lot") || (disciplineId === "structural" && tutorialStep <= FRAME_STEP)
+  return (disciplineId === "site" || disciplineId === "structural") && tutorialStep <= FRAME_STEP
 }
 
 /** A generated cottage at the Frame stage, drawn by the same code as the canvas. */
@@ -23,17 +22,6 @@ export function FramedHousePicture(): ReactElement {
   const services = useServices()
   const theme = useTheme()
   const [components] = useState(() => generateHouse(COTTAGE_SETTINGS, services).filter(isPictured))
-  const scene = buildIsometricScene({
-    settings: COTTAGE_SETTINGS,
-    components,
-    theme: theme.name,
-    lastStage: "frame",
-    hiddenDisciplineIds: [],
-    activeDisciplineId: null,
-    scale: PICTURE_SCALE_PT_PER_M,
-    storey: "all",
-    rotation: 0,
-    isXray: false,
-  })
+  const scene = buildHousePicture(COTTAGE_SETTINGS, components, theme.name)
   return <ScenePicture scene={scene} className="absolute inset-0" />
 }
