@@ -14,7 +14,7 @@ export const envelopeThermalAssembliesItems = defineGroup("envelope", "Thermal a
     assembly: "wall",
     checkType: "rValue",
     shape: "assembly",
-    appearance: { kind: "assembly", model: "wallLayers" },
+    appearance: { kind: "wallSkin", model: "wallLayers" },
     body: { width: 0.2, depth: 4, height: 2.45, offsetM: 0 },
     ...wallAssemblyText,
   },

@@ -1,5 +1,5 @@
 export { ensureContrast, mixColors, shadeColor } from "./color"
-export { getDisciplineColor } from "./get-discipline-color"
+export { getDisciplineColor, MINIMUM_LINE_CONTRAST } from "./get-discipline-color"
 export { memoizeByKey } from "./memoize-by-key"
 export { mergePaths } from "./merge-paths"
 export {

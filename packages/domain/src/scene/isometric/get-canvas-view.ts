@@ -44,7 +44,7 @@ export function getCanvasView(options: IsometricOptions): View {
       RESOLUTION_PT / scale,
       widthM * depthM * storeys * MIN_RESOLUTION_M_PER_M2,
     ),
-    hasOpaqueSkins: false,
+    isCloseUp: false,
   }
   if (!latestView || JSON.stringify(latestView) !== JSON.stringify(view)) latestView = view
   return latestView

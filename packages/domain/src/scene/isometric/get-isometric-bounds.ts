@@ -19,8 +19,10 @@ import { projectViewBox, rotateBox } from "./drawing"
 import { SITE_DEPTH_M } from "./shapes"
 
 const YARD = { sideM: 3, frontM: 4 }
-/** "Fit" shows this much of the yard, so the house stays large and the block's corners may crop. */
-const FRAMED_YARD_M = 2.6
+
+function getDefaultYard(footprint: Rectangle): Rectangle {
+  return { ...expandRectangle(footprint, YARD.sideM), h: YARD.sideM + footprint.h + YARD.frontM }
+}
 
 /** The plan outline of the site block: the lot, or a usual yard, and anything placed beyond it. */
 export function getSiteRectangle(
@@ -28,11 +30,8 @@ export function getSiteRectangle(
   components: readonly PlacedComponent[],
 ): Rectangle {
   const footprint = getFootprint(settings)
-  const yard = {
-    ...expandRectangle(footprint, YARD.sideM),
-    h: YARD.sideM + footprint.h + YARD.frontM,
-  }
-  const site = selectByTrait(getComponentIndex(components), "lot")[0] ?? yard
+
+  const site = selectByTrait(getComponentIndex(components), "lot")[0] ?? getDefaultYard(footprint)
   return uniteRectangles([
     footprint,
     site,
@@ -53,7 +52,7 @@ export function getIsometricBounds({
       ? getZoneDatumM("roof", settings.storeys) + roofRiseM / 2
       : getZoneDatumM("roof", storey)
   const boxes = [
-    createBox(expandRectangle(footprint, FRAMED_YARD_M), -SITE_DEPTH_M, 0),
+    createBox(getDefaultYard(footprint), -SITE_DEPTH_M, 0),
     createBox(footprint, 0, topM),
   ]
   return uniteRectangles(boxes.map((box) => projectViewBox(rotateBox(box, settings, rotation))))

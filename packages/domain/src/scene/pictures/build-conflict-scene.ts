@@ -35,7 +35,7 @@ import {
 } from "../isometric/drawing"
 import { createHouseLayout } from "../isometric/layout"
 import { createViewPart, paintParts } from "../isometric/rendering"
-import { listTubes } from "../isometric/shapes"
+import { listStraightTubes } from "../isometric/shapes"
 import type { Scene, SceneTheme } from "../types"
 import { listConflictParts } from "./conflict-parts"
 import { getPictureBounds } from "./get-picture-bounds"
@@ -67,7 +67,7 @@ function findOverlap(first: ComponentDraft, second: ComponentDraft): Box | undef
 function listPreviewVertices(preview: ComponentDraft): Vector3[] {
   const { placementKind } = getCatalogItem(preview.itemId)
   if (placementKind === "line" || placementKind === "riser")
-    return listTubes(preview).flatMap(({ start, end }) => [start, end])
+    return listStraightTubes(preview).flatMap(({ start, end }) => [start, end])
   const { x, y, w, h } = preview
   return closeOutline(createSheet([x, x + w], [y, y + h], getElevationRange(preview).minZ))
 }
@@ -110,7 +110,7 @@ export function buildConflictScene({
     theme,
     scale: NOMINAL_SCALE,
     resolutionM: 1 / NOMINAL_SCALE,
-    hasOpaqueSkins: true,
+    isCloseUp: true,
   }
   const layout = createHouseLayout(settings, [])
   const viewParts = components
@@ -131,7 +131,7 @@ export function buildConflictScene({
   const previewPoints = listPreviewVertices(preview).map(([x, y, z]) =>
     projectViewPoint(
       { x: clampValue(x, region.minX, region.maxX), y: clampValue(y, region.minY, region.maxY) },
-      z,
+      Math.min(z, region.maxZ),
     ),
   )
   return {

@@ -91,7 +91,7 @@ export const buildItemPicture = memoizeByKey((itemId: ItemId, theme: SceneTheme)
     theme,
     scale: NOMINAL_SIZE_PT / Math.max(extent.w, extent.h),
     resolutionM: FULL_RESOLUTION_M,
-    hasOpaqueSkins: true,
+    isCloseUp: true,
   }
   const context = contextParts.map((part) =>
     createViewPart(part, view, { ...NO_CLIP, minZ: groundLevelM }),

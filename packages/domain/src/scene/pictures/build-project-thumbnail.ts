@@ -1,13 +1,13 @@
-import { getCatalogItem, type ItemId, type ShapeKind } from "../../catalog"
+import { getCatalogItem, type ItemId, type ItemTrait, type ShapeKind } from "../../catalog"
 import type { HouseSettings, PlacedComponent } from "../../project"
 import { getSiteRectangle } from "../isometric"
 import { COS_30, getLongestSideM, type View } from "../isometric/drawing"
 import { getShapeKind } from "../isometric/layout"
 import { createViewPart, paintParts, type ViewPart } from "../isometric/rendering"
 import { createSitePart } from "../isometric/shapes"
-import { listVisibleParts } from "../isometric/visibility"
-import type { IsometricOptions, Scene } from "../types"
+import type { Scene } from "../types"
 import { getPictureBounds } from "./get-picture-bounds"
+import { listWholeHouseParts } from "./list-whole-house-parts"
 
 const MAX_JSON_LENGTH = 11_500
 const NOMINAL_WIDTH_PT = 130
@@ -30,25 +30,27 @@ const OUTLINE_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
   "siding",
   "slab",
   "solarArray",
-  "trench",
+
   "truss",
   "window",
 ])
 
+const UNDERFLOOR_TRAITS: readonly ItemTrait[] = ["beam", "footing", "sill"]
+
 function isOutlineItem(itemId: ItemId, hasFloor: boolean): boolean {
-  const { appearance, placementKind, traits } = getCatalogItem(itemId)
+  const { appearance, traits } = getCatalogItem(itemId)
   switch (appearance.kind) {
     case "block":
-      return !hasFloor || (placementKind === "line" && !traits.includes("beam"))
+      return !hasFloor || !traits.some((trait) => UNDERFLOOR_TRAITS.includes(trait))
     case "joists":
     case "post":
+    case "trench":
       return !hasFloor
     case "studWall":
       return traits.includes("exteriorWall")
     case "door":
       return traits.includes("exteriorDoor")
-    case "model":
-      return traits.includes("heatPump")
+
     default:
       return OUTLINE_KINDS.has(appearance.kind)
   }
@@ -67,29 +69,25 @@ export function buildProjectThumbnail(
 ): Scene {
   const siteRectangle = getSiteRectangle(settings, components)
   const scale = NOMINAL_WIDTH_PT / ((siteRectangle.w + siteRectangle.h) * COS_30)
-  const camera = { rotation: 0, theme: "dark", scale } as const
-  const options: IsometricOptions = {
-    ...camera,
-    settings,
-    components,
-    lastStage: "complete",
-    hiddenDisciplineIds: [],
-    activeDisciplineId: null,
-    storey: "all",
-    isXray: false,
-  }
   const hasFloor = components.some((component) => getShapeKind(component) === "deck")
   const isIncluded = (itemId: ItemId): boolean =>
     components.length <= MAX_UNFILTERED_COUNT || isOutlineItem(itemId, hasFloor)
 
   for (let attemptIndex = 0; ; attemptIndex++) {
     const resolutionM = (RESOLUTION_PT / scale) * COARSENING_RATIO ** attemptIndex
-    const view: View = { ...settings, ...camera, resolutionM, hasOpaqueSkins: false }
-    const { solidParts } = listVisibleParts(options, view, isIncluded)
+    const view: View = {
+      ...settings,
+      rotation: 0,
+      theme: "dark",
+      scale,
+      resolutionM,
+      isCloseUp: false,
+    }
+    const parts = listWholeHouseParts(settings, components, view, isIncluded)
     const halvingCount = Math.max(0, attemptIndex + 1 - COMPLETE_ATTEMPT_COUNT)
     const viewParts = [
       createViewPart(createSitePart(siteRectangle), view),
-      ...selectLargest(solidParts, 0.5 ** halvingCount),
+      ...selectLargest(parts, 0.5 ** halvingCount),
     ]
     const paths = paintParts(viewParts)
     if (JSON.stringify(paths).length <= MAX_JSON_LENGTH)

@@ -5,6 +5,9 @@ export type Range = readonly [min: number, max: number]
 /** Boxes that overlap by less than this distance count as touching. */
 export const CONTACT_TOLERANCE_M = 0.001
 
+/** Boxes that overlap by less than this, such as a stud and gypsum board, still sort by position. */
+export const OVERLAP_TOLERANCE_M = 0.016
+
 export function createRangeBox(x: Range, y: Range, z: Range): Box {
   return { minX: x[0], minY: y[0], minZ: z[0], maxX: x[1], maxY: y[1], maxZ: z[1] }
 }

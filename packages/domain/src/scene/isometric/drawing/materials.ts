@@ -13,7 +13,7 @@ export const MATERIAL_COLORS: Readonly<Record<ItemMaterial, string>> = {
   oak: "#b98f62",
   paint: "#f6f1e7",
   paleLumber: "#e2bd8c",
-  plywood: "#5a3a1c",
+  plywood: "#c88240",
   polyethylene: "#f3c9d5",
   sitePipe: "#c5d08f",
   returnAir: "#1a93a3",

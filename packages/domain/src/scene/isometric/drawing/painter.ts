@@ -19,8 +19,11 @@ export interface View extends FootprintSize {
   readonly scale: number
   /** Features smaller than this are omitted, and repeated members are at least this far apart. */
   readonly resolutionM: number
-  /** False draws sheathing and membranes translucent, so that the frame shows through. */
-  readonly hasOpaqueSkins: boolean
+  /**
+   * True draws every material as it is. False is for a whole house: sheathing and membranes are
+   * translucent and the background is darker, so that the frame reads clearly.
+   */
+  readonly isCloseUp: boolean
 }
 
 /** Polygons or polylines in scene coordinates that share one style. */

@@ -14,6 +14,9 @@ import { JUNCTION_TOLERANCE_M } from "./runs"
 /** Height of the roof surface above the wall plate, at the wall's centre line. */
 const HEEL_HEIGHT_M = 0.2
 
+/** A 6 in 12 slope projects to a level line, which looks like a cropped picture. */
+const PITCH_EXAGGERATION = 1.2
+
 /** One pitched roof: framing areas that abut and span the same way. */
 export interface Gable {
   readonly rectangle: Rectangle
@@ -55,5 +58,8 @@ export function listGables(roofFraming: readonly ComponentDraft[]): Gable[] {
 
 /** Height of the top of the framing above the wall plate, at a plan distance from the ridge. */
 export function getRoofHeightM({ halfSpanM }: Gable, ridgeDistanceM: number): number {
-  return HEEL_HEIGHT_M + getRoofRiseM(2 * halfSpanM) * (1 - Math.abs(ridgeDistanceM) / halfSpanM)
+  return (
+    HEEL_HEIGHT_M +
+    PITCH_EXAGGERATION * getRoofRiseM(2 * halfSpanM) * (1 - Math.abs(ridgeDistanceM) / halfSpanM)
+  )
 }

@@ -1,5 +1,5 @@
 import type { Box } from "../../../geometry"
-import { CONTACT_TOLERANCE_M } from "../drawing"
+import { CONTACT_TOLERANCE_M, OVERLAP_TOLERANCE_M } from "../drawing"
 import type { ViewPart } from "./view-part"
 
 /** The order of two intersecting parts is a guess, so a cycle is broken there first. */
@@ -54,11 +54,12 @@ function getPenetrationM(rear: Box, front: Box): number {
 function linkNodes(first: DepthNode, second: DepthNode): void {
   const firstPenetrationM = getPenetrationM(first.viewPart.box, second.viewPart.box)
   const secondPenetrationM = getPenetrationM(second.viewPart.box, first.viewPart.box)
+  const penetrationDifferenceM = firstPenetrationM - secondPenetrationM
   const isSeparated =
-    firstPenetrationM < CONTACT_TOLERANCE_M !== secondPenetrationM < CONTACT_TOLERANCE_M
+    Math.min(firstPenetrationM, secondPenetrationM) < OVERLAP_TOLERANCE_M &&
+    Math.abs(penetrationDifferenceM) > CONTACT_TOLERANCE_M
   const layerDifference = first.viewPart.layer - second.viewPart.layer
-  const order =
-    isSeparated || layerDifference === 0 ? firstPenetrationM - secondPenetrationM : layerDifference
+  const order = isSeparated || layerDifference === 0 ? penetrationDifferenceM : layerDifference
   if (order === 0) return
   const area =
     (Math.min(first.maxXz, second.maxXz) - second.minXz) *

@@ -1,5 +1,11 @@
 import { type Box, FLOOR_DEPTH_M, getFloorLevelM } from "../../../geometry"
-import { CONTACT_TOLERANCE_M, expandBox, isGroundLayer, LAYERS } from "../drawing"
+import {
+  CONTACT_TOLERANCE_M,
+  expandBox,
+  isGroundLayer,
+  LAYERS,
+  OVERLAP_TOLERANCE_M,
+} from "../drawing"
 import { findEnclosure } from "./find-enclosure"
 import type { ScenePart } from "./scene-part"
 
@@ -79,7 +85,7 @@ export function removeHiddenParts(allParts: readonly ScenePart[]): ScenePart[] {
     .filter(({ kind }) => kind === "lining")
     .map(({ box, layer }) => ({
       layer,
-      box: expandBox(box, CONTACT_TOLERANCE_M),
+      box: expandBox(box, OVERLAP_TOLERANCE_M),
       cavity: expandBox(box, CAVITY_REACH_M),
     }))
   return parts.filter((part) => {

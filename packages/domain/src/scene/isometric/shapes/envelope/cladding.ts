@@ -28,7 +28,7 @@ const CORNER_BOARD_WIDTH_M = 0.13
 const SEAM_OVERLAP_M = 0.03
 
 function getSkinOpacity(painter: Painter): number {
-  if (painter.view.hasOpaqueSkins) return 1
+  if (painter.view.isCloseUp) return 1
   return painter.toCamera.y > 0 ? NEAR_SKIN_OPACITY : FAR_SKIN_OPACITY
 }
 
@@ -41,7 +41,7 @@ export const wallSkinShape = defineContextualShape(readFacades, (draft, facades)
       const panels = cutHoles(plane, facade.holes)
       for (const { x, z } of panels)
         painter.fillPolygon(createPanel(x, plane.y, z), faceColor, getSkinOpacity(painter))
-      for (const { x, z } of painter.view.hasOpaqueSkins ? panels : []) {
+      for (const { x, z } of painter.view.isCloseUp ? panels : []) {
         for (const jointX of listMultiples(x, SKIN_SHEET_WIDTH_M)) {
           painter.strokeLine(
             [

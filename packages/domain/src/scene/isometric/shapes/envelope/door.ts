@@ -21,7 +21,8 @@ import { expandRange, getIntervalRange } from "../plan-ranges"
 import type { FacadePlane } from "./facades"
 import {
   CASING_WIDTH_M,
-  createOpeningPart,
+  createOpeningParts,
+  getOpeningFrame,
   type OpeningPlacement,
   readOpeningPlacement,
 } from "./opening-placement"
@@ -84,8 +85,10 @@ function createEntrySteps(frame: Frame, placement: OpeningPlacement): Part {
 
 export const doorShape = defineContextualShape(readOpeningPlacement, (draft, placement) => {
   const isExterior = hasTrait(draft.itemId, "exteriorDoor")
-  const door = createOpeningPart(draft, placement, (painter, plane) =>
+  const parts = createOpeningParts(draft, placement, (painter, plane) =>
     drawDoor(painter, plane, getItemColor(draft.itemId), isExterior),
   )
-  return isExterior && draft.storey === 1 ? [door, createEntrySteps(door.frame, placement)] : [door]
+  return isExterior && draft.storey === 1
+    ? [...parts, createEntrySteps(getOpeningFrame(draft, placement), placement)]
+    : parts
 })

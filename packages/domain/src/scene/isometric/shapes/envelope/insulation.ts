@@ -1,5 +1,5 @@
 import { createBox, expandRectangle, getFloorLevelM } from "../../../../geometry"
-import { getComponentBoxes, getElevationRange } from "../../../../project"
+import { getElevationRange } from "../../../../project"
 import {
   createAxisFrame,
   createCenteredRange,
@@ -16,12 +16,12 @@ import {
   LAYERS,
 } from "../../drawing"
 import { defineContextualShape, defineShape } from "../define-shape"
+import { createAreaOutline } from "../interior/room"
 import { getIntervalRange, getPlanRanges, interpolateRange } from "../plan-ranges"
 import { listStudBays } from "../structure/lumber"
 import { readFramedRuns } from "../structure/stud-wall"
 import { cutHoles } from "./facades"
 
-const ASSEMBLY_OPACITY = 0.1
 const FLOOR_BATT = { widthM: 0.41, gapM: 0.07, edgeInsetM: 0.06 }
 const CLUMP = { spacingM: 0.5, diameterM: 0.26 }
 
@@ -93,11 +93,7 @@ export const looseFillShape = defineShape((draft) => {
   ]
 })
 
-/** A thermal assembly is a design rather than an object, so it only tints its cavity. */
-export const assemblyShape = defineShape((draft) =>
-  getComponentBoxes(draft).map((box) =>
-    createPart(HOUSE_FRAME, box, LAYERS.insulation, (painter) =>
-      drawBoxes(painter, [box], getItemColor(draft.itemId), ASSEMBLY_OPACITY),
-    ),
-  ),
-)
+/** A floor or roof assembly is a design rather than an object, so it only tints its underside. */
+export const assemblyShape = defineShape((draft) => [
+  createAreaOutline(draft, getElevationRange(draft).minZ),
+])

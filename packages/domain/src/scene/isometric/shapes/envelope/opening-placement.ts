@@ -4,6 +4,7 @@ import {
   createAxisFrame,
   createPart,
   createRangeBox,
+  type Frame,
   getRangeEnd,
   LAYERS,
   type Painter,
@@ -35,18 +36,30 @@ export function readOpeningPlacement(draft: ComponentDraft, layout: HouseLayout)
   return { ...run, outwardSide, faces: [-getFaceM(-outwardSide), getFaceM(outwardSide)] }
 }
 
-/** The box passes through the wall, and `draw` paints the side that faces the camera over it. */
-export function createOpeningPart(
+/** One plane on each face of the wall. Only the one that faces the camera is drawn. */
+export function createOpeningParts(
   draft: ComponentDraft,
   placement: OpeningPlacement,
   draw: (painter: Painter, plane: FacadePlane) => void,
-): Part {
+): Part[] {
   const floorM = getFloorLevelM(draft.storey)
   const { minZ, maxZ } = getElevationRange(draft)
   const x = getIntervalRange(placement)
   const z: Range = [minZ - floorM, maxZ - floorM]
-  const frame = createAxisFrame(placement.axis, placement.offsetM, placement.outwardSide, floorM)
-  return createPart(frame, createRangeBox(x, placement.faces, z), LAYERS.opening, (painter) =>
-    draw(painter, { x, y: getRangeEnd(placement.faces, painter.toCamera.y), z }),
+  const frame = getOpeningFrame(draft, placement)
+  return ([1, -1] as const).map((side) => {
+    const y = getRangeEnd(placement.faces, side)
+    return createPart(frame, createRangeBox(x, [y, y], z), LAYERS.opening, (painter) => {
+      if (painter.toCamera.y === side) draw(painter, { x, y, z })
+    })
+  })
+}
+
+export function getOpeningFrame(draft: ComponentDraft, placement: OpeningPlacement): Frame {
+  return createAxisFrame(
+    placement.axis,
+    placement.offsetM,
+    placement.outwardSide,
+    getFloorLevelM(draft.storey),
   )
 }

@@ -13,7 +13,7 @@ import {
 import { defineContextualShape } from "../define-shape"
 import { expandRange, interpolateRange } from "../plan-ranges"
 import type { FacadePlane } from "./facades"
-import { CASING_WIDTH_M, createOpeningPart, readOpeningPlacement } from "./opening-placement"
+import { CASING_WIDTH_M, createOpeningParts, readOpeningPlacement } from "./opening-placement"
 
 export const GLASS_COLOR = "#4d759c"
 const SASH_WIDTH_M = 0.65
@@ -75,11 +75,11 @@ function drawSwingSymbol(painter: Painter, { x, y, z }: FacadePlane, color: stri
   )
 }
 
-export const windowShape = defineContextualShape(readOpeningPlacement, (draft, placement) => [
-  createOpeningPart(draft, placement, (painter, plane) => {
+export const windowShape = defineContextualShape(readOpeningPlacement, (draft, placement) =>
+  createOpeningParts(draft, placement, (painter, plane) => {
     drawWindow(painter, plane)
     if (hasTrait(draft.itemId, "escapeWindow") && painter.canResolve(MULLION_WIDTH_M)) {
       drawSwingSymbol(painter, plane, getItemColor(draft.itemId))
     }
   }),
-])
+)

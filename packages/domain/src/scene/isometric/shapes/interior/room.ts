@@ -16,14 +16,16 @@ const OUTLINE_INSET_M = 0.1
 const FILL_OPACITY = 0.06
 const OUTLINE_OPACITY = 0.35
 
-/** Marks an area that has no solid of its own as a tint on the floor. */
-export function createAreaOutline(draft: ComponentDraft): Part {
-  const floorM = getFloorLevelM(draft.storey)
+/** Marks an area that has no solid of its own as a tinted plane. */
+export function createAreaOutline(
+  draft: ComponentDraft,
+  levelM = getFloorLevelM(draft.storey),
+): Part {
   const area = expandRectangle(draft, -OUTLINE_INSET_M)
   const { x, y } = getPlanRanges(area)
   const color = getItemColor(draft.itemId)
-  return createPart(HOUSE_FRAME, createBox(area, floorM, floorM), LAYERS.cabinet, (painter) => {
-    const sheet = createSheet(x, y, floorM)
+  return createPart(HOUSE_FRAME, createBox(area, levelM, levelM), LAYERS.cabinet, (painter) => {
+    const sheet = createSheet(x, y, levelM)
     painter.fillPolygon(sheet, color, FILL_OPACITY)
     painter.strokeLine(closeOutline(sheet), color, painter.hairlineWidth, OUTLINE_OPACITY)
   })

@@ -91,7 +91,7 @@ export const ridgeVentShape = defineContextualShape(findGable, (draft, gable) =>
       run.axis === gable.ridgeAxis ? [getIntervalRange(run), width] : [width, getIntervalRange(run)]
     const slopes = splitAtRidge([span[0] - gable.ridgeOffsetM, span[1] - gable.ridgeOffsetM])
     return createRoofPart(gable, LAYERS.roofTrim, (painter) => {
-      const capColor = painter.view.hasOpaqueSkins
+      const capColor = painter.view.isCloseUp
         ? color
         : mixColors(color, MATERIAL_COLORS.asphalt, RIDGE_CAP_SHINGLE_RATIO)
       for (const edgeY of slopes.flat()) {

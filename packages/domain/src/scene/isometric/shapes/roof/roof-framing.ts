@@ -28,6 +28,7 @@ import {
 /** Trusses overlap each other on screen, so they need more room than studs to stay legible. */
 const MEMBER_SPARSENESS = 3
 const CHORD_DEPTH_M = 0.12
+const WEB_DETAIL_M = 1
 const WEB_WIDTH_M = 0.06
 /** Positions along the span where the webs meet the top and the bottom chord in turn. */
 const FINK_WEB_NODES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4]
@@ -99,7 +100,9 @@ export const trussShape = defineContextualShape(readRoofPatches, (draft, patches
     })
     const websAndTopChords = createRoofPart(gable, LAYERS.roofFraming, (painter) => {
       const webColor = getShade(color, -0.12)
-      for (const x of listMemberPositions(painter, draft, patch)) {
+      for (const x of painter.canResolve(WEB_DETAIL_M)
+        ? listMemberPositions(painter, draft, patch)
+        : []) {
         painter.strokeLine(
           listWebVertices(patch, x),
           webColor,

@@ -44,7 +44,7 @@ function getSlopeColor(painter: Painter, color: string, slope: Range): string {
 function drawRoofSkin(painter: Painter, { gable, x, y }: RoofPatch, color: string): void {
   for (const slope of splitAtRidge(y)) {
     const outline = createSlope(gable, x, slope)
-    if (painter.view.hasOpaqueSkins) {
+    if (painter.view.isCloseUp) {
       painter.fillPolygon(outline, getSlopeColor(painter, color, slope))
       for (const courseY of distributePositions(slope, SKIN_COURSE_WIDTH_M)) {
         painter.strokeLine(getRoofCourse(gable, x, courseY), getShade(color, -0.4))

@@ -21,6 +21,7 @@ import {
   LAYERS,
   type Painter,
   type Part,
+  type Range,
 } from "../../drawing"
 import {
   findWall,
@@ -31,9 +32,11 @@ import {
 } from "../../layout"
 import { drawModel, getModelBox, type Model, MODELS_BY_NAME } from "../../models"
 import { defineContextualShape } from "../define-shape"
+import { expandRange } from "../plan-ranges"
 
 /** A model is drawn in full once this share of its longest side is resolved. */
 const FULL_DETAIL_RATIO = 0.29
+const CORE_INSET_RATIO = 0.1
 const MARKER_SIZE_PT = 1.7
 
 function getModel(draft: ComponentDraft): Model {
@@ -82,7 +85,14 @@ function drawMarker(painter: Painter, box: Box, color: string): void {
 
 export function createModelPart(frame: Frame, model: Model, layer: number, color: string): Part {
   const box = getModelBox(model)
-  return createPart(frame, box, layer, (painter) => {
+  // Handles and hoses may reach into an adjacent wall, so the model sorts by its core.
+  const getCore = (min: number, max: number): Range =>
+    expandRange([min, max], -(max - min) * CORE_INSET_RATIO)
+  const core = createRangeBox(getCore(box.minX, box.maxX), getCore(box.minY, box.maxY), [
+    box.minZ,
+    box.maxZ,
+  ])
+  return createPart(frame, core, layer, (painter) => {
     const sizeM = getLongestSideM(box)
     if (painter.canResolve(sizeM * FULL_DETAIL_RATIO)) drawModel(painter, model, color)
     else drawMarker(painter, box, color)

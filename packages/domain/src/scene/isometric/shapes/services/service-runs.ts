@@ -29,38 +29,47 @@ import { defineContextualShape, defineShape } from "../define-shape"
 import { splitAtFloors } from "../split-at-floors"
 import { createBoxPart } from "../structure/block"
 import { readPenetrations, splitAtPenetration } from "./penetrations"
-import { createTubePart, getTubeBox, type Tube } from "./tube"
+import { createTubePart, getLineColor, getTubeBox, type Tube } from "./tube"
 
 const CABLE = { widthM: 0.02, minimumWidthPt: 0.7 }
 const UTILITY_TRENCH_COLOR = getShade(MATERIAL_COLORS.soil, -0.45)
 
-/** The straight lengths of a line or riser. */
-export function listTubes(draft: ComponentDraft): Tube[] {
+function splitUprightTube(tube: Tube): Tube[] {
+  const [x, y, startZ] = tube.start
+  const endZ = tube.end[2]
+  if (x !== tube.end[0] || y !== tube.end[1]) return [tube]
+  return splitAtFloors([Math.min(startZ, endZ), Math.max(startZ, endZ)]).map((z) => ({
+    ...tube,
+    start: [x, y, z[0]],
+    end: [x, y, z[1]],
+    elbows: tube.elbows?.filter((elbow) => z.includes(elbow[2])),
+  }))
+}
+
+/** The straight lengths of a line or riser, from its start to its end. */
+export function listStraightTubes(draft: ComponentDraft): Tube[] {
   const { minZ, maxZ } = getElevationRange(draft)
   const style = { diameterM: getBodySize(draft).widthM, color: getItemColor(draft.itemId) }
   if (!draft.path) {
     const { x, y } = getCenter(draft)
-    return splitAtFloors([minZ, maxZ]).map((z) => ({
-      ...style,
-      start: [x, y, z[0]],
-      end: [x, y, z[1]],
-    }))
+    return [{ ...style, start: [x, y, minZ], end: [x, y, maxZ] }]
   }
-  const centerZ = (minZ + maxZ) / 2
-  return getComponentSegments(draft).map((segment, index, segments) => {
-    const start: Vector3 = [
-      segment.start.x,
-      segment.start.y,
-      centerZ + (segment.start.elevationM ?? 0),
-    ]
-    const end: Vector3 = [segment.end.x, segment.end.y, centerZ + (segment.end.elevationM ?? 0)]
-    return {
-      ...style,
-      start,
-      end,
-      elbows: [start, end].slice(index === 0 ? 1 : 0, index === segments.length - 1 ? 1 : 2),
-    }
+  const vertices = draft.path.map(({ x, y, elevationM = 0 }): Vector3 => [
+    x,
+    y,
+    (minZ + maxZ) / 2 + elevationM,
+  ])
+  const bends = vertices.slice(1, -1)
+  return vertices.flatMap((start, index) => {
+    const end = vertices[index + 1]
+    return end
+      ? [{ ...style, start, end, elbows: [start, end].filter((vertex) => bends.includes(vertex)) }]
+      : []
   })
+}
+
+function listTubes(draft: ComponentDraft): Tube[] {
+  return listStraightTubes(draft).flatMap(splitUprightTube)
 }
 
 /** The wall of the trench above a buried pipe, which shows that the pipe is below the surface. */
@@ -91,7 +100,7 @@ function createCablePart(tube: Tube): Part {
   return createPart(HOUSE_FRAME, getTubeBox(tube), LAYERS.service, (painter) =>
     painter.strokeLine(
       [tube.start, tube.end],
-      tube.color,
+      getLineColor(tube.color, painter.view.theme),
       painter.getLineWidth(CABLE.widthM, CABLE.minimumWidthPt),
     ),
   )

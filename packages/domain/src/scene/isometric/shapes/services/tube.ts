@@ -1,5 +1,12 @@
 import type { Box } from "../../../../geometry"
 import {
+  ensureContrast,
+  memoizeByKey,
+  MINIMUM_LINE_CONTRAST,
+  SCENE_PALETTES,
+} from "../../../common"
+import type { SceneTheme } from "../../../types"
+import {
   createCenteredRange,
   createPart,
   createRangeBox,
@@ -31,6 +38,11 @@ export interface Tube {
   readonly color: string
 }
 
+/** `color`, shaded until a thin line of it stands out on the canvas. */
+export const getLineColor = memoizeByKey((color: string, theme: SceneTheme) =>
+  ensureContrast(color, SCENE_PALETTES[theme].background, MINIMUM_LINE_CONTRAST),
+)
+
 function getTubeAxis({ start, end }: Tube): FaceAxis {
   if (start[0] !== end[0]) return "x"
   return start[1] === end[1] ? "z" : "y"
@@ -55,7 +67,7 @@ export function drawTube(painter: Painter, tube: Tube): void {
     painter.strokeLine([start, end], getShade(color, -0.25), width)
     painter.strokeLine([start, end], getShade(color, 0.12), width * HIGHLIGHT_WIDTH_RATIO)
   } else {
-    painter.strokeLine([start, end], color, width)
+    painter.strokeLine([start, end], getLineColor(color, painter.view.theme), width)
   }
 }
 

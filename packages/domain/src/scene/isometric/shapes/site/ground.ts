@@ -60,13 +60,16 @@ export function createSitePart(rectangle: Rectangle, depthM = SITE_DEPTH_M): Par
   return createPart(HOUSE_FRAME, createBox(rectangle, -depthM, 0), LAYERS.site, (painter) => {
     const grassColor = GRASS_COLORS[painter.view.theme]
     const strata = [
-      { bottomM: depthM, color: SUBSOIL_COLOR },
-      { bottomM: Math.min(TOPSOIL_DEPTH_M, depthM), color: MATERIAL_COLORS.soil },
-      { bottomM: TURF_DEPTH_M, color: grassColor },
+      {
+        box: createBox(rectangle, -depthM, -TOPSOIL_DEPTH_M + SURFACE_THICKNESS_M),
+        color: SUBSOIL_COLOR,
+      },
+      { box: createBox(rectangle, -TOPSOIL_DEPTH_M, 0), color: MATERIAL_COLORS.soil },
+      { box: createBox(rectangle, -TURF_DEPTH_M, 0), color: grassColor },
     ]
-    for (const { bottomM, color } of strata) {
-      drawFaces(painter, [createBox(rectangle, -bottomM, 0)], "x", color)
-      drawFaces(painter, [createBox(rectangle, -bottomM, 0)], "y", color)
+    for (const { box, color } of strata) {
+      drawFaces(painter, [box], "x", color)
+      drawFaces(painter, [box], "y", color)
     }
     fillGround(painter, rectangle, grassColor)
   })

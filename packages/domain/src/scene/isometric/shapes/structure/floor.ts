@@ -26,13 +26,15 @@ import { defineContextualShape, type Shape } from "../define-shape"
 import { expandRange, getPlanRanges, listMultiples, subtractRectangles } from "../plan-ranges"
 import { getDrawnThickness, LUMBER_THICKNESS_M } from "./lumber"
 
-interface BoardSize {
+interface Board {
+  /** Darkens the floor in the house, so that the framing on it stands out. */
+  readonly shade: number
   readonly widthM: number
   readonly lengthM: number
 }
 
-const SUBFLOOR_SHEET: BoardSize = { widthM: 1.22, lengthM: 2.44 }
-const FLOORING_PLANK: BoardSize = { widthM: 0.22, lengthM: 1.6 }
+const SUBFLOOR_SHEET: Board = { widthM: 1.22, lengthM: 2.44, shade: -0.55 }
+const FLOORING_PLANK: Board = { widthM: 0.22, lengthM: 1.6, shade: 0 }
 /** End joints are drawn once this share of a board's width is resolved. */
 const END_JOINT_RATIO = 0.25
 
@@ -81,7 +83,7 @@ function drawJoints(
   painter: Painter,
   piece: Rectangle,
   levelM: number,
-  board: BoardSize,
+  board: Board,
   color: string,
 ): void {
   if (!painter.canResolve(board.widthM)) return
@@ -112,15 +114,15 @@ function drawJoints(
   }
 }
 
-function defineBoardedFloor(board: BoardSize): Shape {
+function defineBoardedFloor(board: Board): Shape {
   return defineContextualShape(readFloorPieces, (draft, pieces) => {
     const { minZ, maxZ } = getElevationRange(draft)
-    const color = getItemColor(draft.itemId)
     const floorM = getFloorLevelM(draft.storey)
     const layer = maxZ > floorM + EPSILON_M ? LAYERS.finish : LAYERS.skin
     // Both floors sort as a plane at floor level, under everything that stands on them.
     return [
       createPart(HOUSE_FRAME, createBox(draft, floorM, floorM), layer, (painter) => {
+        const color = getShade(getItemColor(draft.itemId), painter.view.isCloseUp ? 0 : board.shade)
         const boxes = pieces.map((piece) => createBox(piece, minZ, maxZ))
         for (const axis of ["x", "y", "z"] as const) drawFaces(painter, boxes, axis, color)
         for (const piece of pieces) drawJoints(painter, piece, maxZ, board, getShade(color, -0.06))

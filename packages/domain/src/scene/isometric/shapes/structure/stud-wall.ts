@@ -181,7 +181,7 @@ export const studWallShape = defineContextualShape(readFramedRuns, (draft, runs)
       const isForeground = isExterior && painter.toCamera.y === run.outwardSide
       const color = getShade(
         getItemColor(draft.itemId),
-        isForeground || painter.view.hasOpaqueSkins ? 0 : BACKGROUND_SHADE,
+        isForeground || painter.view.isCloseUp ? 0 : BACKGROUND_SHADE,
       )
       const spacingM = painter.getDrawnSpacing(
         getStoredInput(draft, "spacingM"),

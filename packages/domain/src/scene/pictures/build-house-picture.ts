@@ -1,0 +1,44 @@
+import { getCatalogItem, type ShapeKind } from "../../catalog"
+import { expandRectangle } from "../../geometry"
+import { getFootprint, type HouseSettings, type PlacedComponent } from "../../project"
+import { COS_30, type View } from "../isometric/drawing"
+import { createViewPart, paintParts } from "../isometric/rendering"
+import { createSitePart } from "../isometric/shapes"
+import type { Scene, SceneTheme } from "../types"
+import { getPictureBounds } from "./get-picture-bounds"
+import { listWholeHouseParts } from "./list-whole-house-parts"
+
+const YARD_WIDTH_M = 1.9
+const GROUND_DEPTH_M = 0.55
+const NOMINAL_WIDTH_PT = 340
+const RESOLUTION_PT = 4
+/** Site work that lies beyond the picture's narrow yard. */
+const LOT_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>(["fence", "lawn", "lot", "paving"])
+
+/** An illustration of a house on a small block of turf, for a house with its foundation backfilled. */
+export function buildHousePicture(
+  settings: HouseSettings,
+  components: readonly PlacedComponent[],
+  theme: SceneTheme,
+): Scene {
+  const yard = expandRectangle(getFootprint(settings), YARD_WIDTH_M)
+  const scale = NOMINAL_WIDTH_PT / ((yard.w + yard.h) * COS_30)
+  const view: View = {
+    ...settings,
+    rotation: 0,
+    theme,
+    scale,
+    resolutionM: RESOLUTION_PT / scale,
+    isCloseUp: false,
+  }
+  const viewParts = [
+    createViewPart(createSitePart(yard, GROUND_DEPTH_M), view),
+    ...listWholeHouseParts(
+      settings,
+      components,
+      view,
+      (itemId) => !LOT_KINDS.has(getCatalogItem(itemId).appearance.kind),
+    ),
+  ]
+  return { paths: paintParts(viewParts), labels: [], bounds: getPictureBounds(viewParts) }
+}
