@@ -38,10 +38,7 @@ export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser"
       <View>
         {components.map((component, index) => {
           const { name, disciplineId } = getCatalogItem(component.itemId)
-          const details = [
-            getDiscipline(disciplineId).name,
-            formatMessage(describeComponent(component, project), project.units),
-          ]
+          const description = formatMessage(describeComponent(component, project), project.units)
           const result = project.challenge?.hidesIssues
             ? undefined
             : resultsByComponentId.get(component.id)
@@ -49,7 +46,7 @@ export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser"
             <ListRow
               key={component.id}
               title={name}
-              subtitle={details.filter(Boolean).join(" · ")}
+              subtitle={description || getDiscipline(disciplineId).name}
               leading={<DisciplineIcon disciplineId={disciplineId} />}
               trailing={result && <OutcomeBadge outcome={result.outcome} />}
               hasDivider={index < components.length - 1}

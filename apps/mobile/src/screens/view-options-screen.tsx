@@ -19,7 +19,6 @@ export function ViewOptionsScreen(): ReactElement {
   return (
     <Sheet
       title="View"
-      isDimmed={false}
       footer={
         <>
           <Button
@@ -34,14 +33,14 @@ export function ViewOptionsScreen(): ReactElement {
     >
       <SwitchRow
         title="X-ray"
-        subtitle="See the services through the walls in 3D"
+        subtitle="See through the walls in 3D"
         leading={<IconTile name="codepen" />}
         value={isXray}
         hasDivider={false}
         onChange={(value) => setViewOptions({ isXray: value })}
       />
       <View>
-        <SectionLabel label="Disciplines" />
+        <SectionLabel label="Disciplines" className="pt-3 pb-1" />
         {disciplines.map((discipline) => (
           <DisciplineVisibilityRow key={discipline.id} discipline={discipline} />
         ))}

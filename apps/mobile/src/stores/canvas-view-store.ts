@@ -28,6 +28,8 @@ export interface ViewOptions {
   readonly isXray: boolean
   readonly hiddenDisciplineIds: readonly DisciplineId[]
   readonly isolatedDisciplineId: DisciplineId | null
+  /** Placed components that a build-order animation has yet to show. */
+  readonly hiddenComponentIds: ReadonlySet<string> | null
 }
 
 interface CanvasView extends ViewOptions {
@@ -83,6 +85,7 @@ const INITIAL_VIEW: CanvasView = {
   isXray: false,
   hiddenDisciplineIds: [],
   isolatedDisciplineId: null,
+  hiddenComponentIds: null,
   tool: { type: "idle" },
   timelineStage: null,
   timelineRevealedItemId: null,

@@ -9,14 +9,11 @@ import {
   withRectangle,
 } from "../project"
 
-/** How far outside the walls the work that surrounds a house lies. */
-const FOOTPRINT_OFFSETS_M: Readonly<Partial<Record<ItemShape, number>>> = {
-  boundary: 3,
-  lawn: 2.5,
-  fence: 2.5,
-  ground: 2,
-  pipe: 0.5,
-}
+/** How far outside the footprint the work that surrounds a house lies. */
+type OffsetsByShape = Readonly<Partial<Record<ItemShape, number>>>
+
+const AREA_OFFSETS_M: OffsetsByShape = { boundary: 3, lawn: 3, ground: 2, stakeout: 1, pit: 0.5 }
+const LINE_OFFSETS_M: OffsetsByShape = { fence: 2.5, pipe: 0.5, fill: 0.4 }
 
 const NON_PERIMETER_TRAITS: readonly ItemTrait[] = ["beam", "header", "sewer", "waterService"]
 const NON_PERIMETER_SHAPES: readonly ItemShape[] = ["cabinet", "ridgeVent"]
@@ -34,7 +31,8 @@ export function canFollowPerimeter(itemId: ItemId): boolean {
 }
 
 function getOutline(draft: ComponentDraft, settings: HouseSettings): Rectangle {
-  const offsetM = FOOTPRINT_OFFSETS_M[getCatalogItem(draft.itemId).shape] ?? 0
+  const offsetsM = draft.path ? LINE_OFFSETS_M : AREA_OFFSETS_M
+  const offsetM = offsetsM[getCatalogItem(draft.itemId).shape] ?? 0
   return expandRectangle(getFootprint(settings), offsetM)
 }
 

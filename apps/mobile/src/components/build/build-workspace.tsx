@@ -1,4 +1,5 @@
 import type { Viewport } from "@housewright/domain/editing"
+import { clampValue } from "@housewright/domain/geometry"
 import { type ReactElement, useState } from "react"
 import { type LayoutChangeEvent, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -13,12 +14,17 @@ import { BuildToolbar } from "./build-toolbar"
 import { FloatingRegion } from "./floating-region"
 import { ViewSwitcher } from "./view-switcher"
 
-const TOP_CONTROLS_HEIGHT_PT = 64
+/** A drawing up to this tall is narrow enough to fit between the camera controls. */
+const COMPACT_DRAWING_HEIGHT_PT = 300
+const VIEW_SWITCHER_INSET_PT = 60
+const CAMERA_CONTROLS_INSET_PT = 136
+/** How far the drawing's empty lower margin may lie under the panel. */
+const PANEL_OVERLAP_PT = 16
 const SIDE_MARGIN_PT = 4
 const MIN_BOTTOM_PADDING_PT = 12
 const TOOLBAR_HEIGHT_PT = 68
 /** Kept free whether or not a panel is shown, so that a selection does not move the drawing. */
-const RESERVED_PANEL_HEIGHT_PT = 144
+const RESERVED_PANEL_HEIGHT_PT = 152
 
 /** The full-bleed canvas and the controls that float over it. */
 export function BuildWorkspace(): ReactElement {
@@ -28,8 +34,10 @@ export function BuildWorkspace(): ReactElement {
     paddingBottom + TOOLBAR_HEIGHT_PT + RESERVED_PANEL_HEIGHT_PT * useTextScale()
   const [viewport, setViewport] = useState<Viewport | null>(null)
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0)
-  const bottomInset = Math.max(bottomControlsHeight, reservedHeight)
-  const insets = { top: TOP_CONTROLS_HEIGHT_PT, bottom: bottomInset, horizontal: SIDE_MARGIN_PT }
+  const bottomInset = Math.max(bottomControlsHeight, reservedHeight) - PANEL_OVERLAP_PT
+  const spareHeight = (viewport?.height ?? 0) - bottomInset - COMPACT_DRAWING_HEIGHT_PT
+  const topInset = clampValue(spareHeight, VIEW_SWITCHER_INSET_PT, CAMERA_CONTROLS_INSET_PT)
+  const insets = { top: topInset, bottom: bottomInset, horizontal: SIDE_MARGIN_PT }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout

@@ -28,13 +28,22 @@ export function CatalogDrawer(): ReactElement | null {
   const closeCatalog = useCanvasView((view) => view.closeCatalog)
   const insets = useSafeAreaInsets()
   const width = Math.min(useWindowDimensions().width - MIN_BACKDROP_WIDTH_PT, MAX_WIDTH_PT)
-  const [hasOpened, setHasOpened] = useState(isOpen)
-  if (isOpen && !hasOpened) setHasOpened(true)
+  const [contentState, setContentState] = useState<"unmounted" | "shown" | "hidden">("unmounted")
+  if (isOpen && contentState !== "shown") setContentState("shown")
 
   const openRatio = useSharedValue(0)
   useEffect(() => {
-    openRatio.set(withSpring(isOpen ? 1 : 0, MOVEMENT_SPRING))
-    if (!isOpen) Keyboard.dismiss()
+    if (!isOpen) return undefined
+    openRatio.set(withSpring(1, MOVEMENT_SPRING))
+    return () => {
+      Keyboard.dismiss()
+      openRatio.set(
+        withSpring(0, MOVEMENT_SPRING, (isFinished) => {
+          "worklet"
+          if (isFinished) scheduleOnRN(setContentState, "hidden")
+        }),
+      )
+    }
   }, [isOpen, openRatio])
   usePreventRemove(isOpen, closeCatalog)
 
@@ -56,12 +65,12 @@ export function CatalogDrawer(): ReactElement | null {
     transform: [{ translateX: (openRatio.get() - 1) * width }],
   }))
 
-  if (!hasOpened) return null
+  if (contentState === "unmounted") return null
   return (
     <View
       aria-hidden={!isOpen}
       className="absolute inset-0 overflow-hidden"
-      style={!isOpen && styles.closed}
+      style={[!isOpen && styles.closed, contentState === "hidden" && styles.hidden]}
       onAccessibilityEscape={closeCatalog}
     >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -79,4 +88,4 @@ export function CatalogDrawer(): ReactElement | null {
   )
 }
 
-const styles = StyleSheet.create({ closed: { pointerEvents: "none" } })
+const styles = StyleSheet.create({ closed: { pointerEvents: "none" }, hidden: { display: "none" } })

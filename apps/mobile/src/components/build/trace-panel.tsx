@@ -71,7 +71,7 @@ function TraceSteps({ trace }: { readonly trace: Trace }): ReactElement {
         <Text tone={tone} className="flex-1 font-medium text-sm">
           {breakMessage
             ? formatMessage(breakMessage, units)
-            : `Unbroken to ${DESTINATION_NAMES[destination]}`}
+            : `No break on the way to ${DESTINATION_NAMES[destination]}`}
         </Text>
       </View>
     </View>

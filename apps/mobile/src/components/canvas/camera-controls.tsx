@@ -29,6 +29,11 @@ export function CameraControls({
   )
   const setViewOptions = useCanvasView((view) => view.setViewOptions)
 
+  function rotateView(): void {
+    setViewOptions({ rotation: NEXT_ROTATIONS[rotation] })
+    fitView()
+  }
+
   return (
     <>
       <View className={mergeClassNames(STACK_CLASS_NAME, "left-4")}>
@@ -49,11 +54,7 @@ export function CameraControls({
         <Divider />
         {isIsometric && (
           <>
-            <IconButton
-              icon="rotate-cw"
-              accessibilityLabel="Rotate view"
-              onPress={() => setViewOptions({ rotation: NEXT_ROTATIONS[rotation] })}
-            />
+            <IconButton icon="rotate-cw" accessibilityLabel="Rotate view" onPress={rotateView} />
             <Divider />
           </>
         )}

@@ -16,7 +16,7 @@ interface CrossFadeProps {
 }
 
 const FADE_DURATION_MS = 220
-const DIMMED_OPACITY = 0.3
+const DIMMED_OPACITY = 0.4
 const FADE_IN = FadeIn.duration(FADE_DURATION_MS)
 // The delay keeps the parts that both drawings share from turning translucent halfway.
 const FADE_OUT = FadeOut.duration(FADE_DURATION_MS).delay(FADE_DURATION_MS / 2)

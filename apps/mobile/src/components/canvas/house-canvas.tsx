@@ -34,9 +34,11 @@ function describeView(view: SceneView): string {
   return `${viewName} showing ${shownCount} of ${view.components.length} components`
 }
 
-function getContentKey(view: SceneView): string {
+/** Changes when the drawing should cross-fade. An edit redraws at once. */
+function useContentKey(view: SceneView): string {
+  const hiddenCount = useCanvasView((state) => state.hiddenComponentIds?.size ?? 0)
   const projectionKey = view.viewMode === "isometric" ? [view.rotation, view.isXray] : []
-  return [view.lastStage, view.storey, ...projectionKey].join()
+  return [view.lastStage, view.storey, hiddenCount, ...projectionKey].join()
 }
 
 function usePendingFocus(view: SceneView, { focusBounds }: CameraController): void {
@@ -62,6 +64,7 @@ export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElemen
   const { toolHandlers, dragPreview } = useCanvasTool(view, tool)
   const panBounds = view.viewMode === "plan" ? getCanvasBounds(view.settings) : homeBounds
   const gesture = useCanvasGesture({ cameraController, viewport, panBounds, toolHandlers })
+  const contentKey = useContentKey(view)
   usePendingFocus(view, cameraController)
 
   return (
@@ -76,7 +79,7 @@ export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElemen
         >
           <CameraTransform cameraController={cameraController}>
             <CrossFade
-              contentKey={getContentKey(view)}
+              contentKey={contentKey}
               isDimmed={tool.type === "connecting" || tool.type === "tracing"}
             >
               <HouseLayer view={view} camera={camera} viewport={viewport} />

@@ -8,7 +8,12 @@ import {
 } from "@housewright/domain/editing"
 import type { Rectangle } from "@housewright/domain/geometry"
 import { useEffect, useEffectEvent, useState } from "react"
-import { type SharedValue, useSharedValue, withSpring } from "react-native-reanimated"
+import {
+  cancelAnimation,
+  type SharedValue,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 
 import { MOVEMENT_SPRING } from "@/lib/springs"
@@ -40,6 +45,7 @@ export function useCamera(
   const targetCamera = customCamera ?? homeCamera
 
   const animateCamera = useEffectEvent((nextCamera: Camera) => {
+    cancelAnimation(liveCamera)
     const { x, y, scale } = liveCamera.get()
     if (x === nextCamera.x && y === nextCamera.y && scale === nextCamera.scale) return
     liveCamera.set(

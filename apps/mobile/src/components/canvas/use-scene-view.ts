@@ -1,14 +1,22 @@
 import { getCatalogItem } from "@housewright/domain/catalog"
+import type { PlacedComponent } from "@housewright/domain/project"
 import type { SceneView } from "@housewright/domain/scene"
 
 import { useDocument } from "@/hooks/use-document"
 import { useCanvasView } from "@/hooks/use-stores"
 import { useTheme } from "@/lib/theme"
 
+function useShownComponents(): readonly PlacedComponent[] {
+  const { components } = useDocument()
+  const hiddenIds = useCanvasView((view) => view.hiddenComponentIds)
+  return hiddenIds ? components.filter(({ id }) => !hiddenIds.has(id)) : components
+}
+
 export function useSceneView(scale = 1): SceneView {
-  const { project, components } = useDocument()
+  const { project } = useDocument()
   // Every command makes a new project record. Reading single fields keeps the view unchanged.
   const { widthM, depthM, storeys, climateZone } = project
+  const components = useShownComponents()
   const theme = useTheme().name
   const viewMode = useCanvasView((view) => view.viewMode)
   const storey = useCanvasView((view) => Math.min(view.storey, storeys))

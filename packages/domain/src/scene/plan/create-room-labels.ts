@@ -8,13 +8,19 @@ import {
   intersectRectangles,
   type Rectangle,
 } from "../../geometry"
-import { type ComponentDraft, getSelectedOption, type PlacedComponent } from "../../project"
+import {
+  type ComponentDraft,
+  getPlanRectangles,
+  getSelectedOption,
+  type PlacedComponent,
+} from "../../project"
 import type { SceneLabel } from "../types"
 import type { PlanEntry } from "./list-plan-entries"
 
 const CHARACTER_WIDTH_PT = 6.5
 const LABEL_HEIGHT_PT = 13
 const SYMBOL_CLEARANCE_PT = 5
+const WALL_CLEARANCE_PT = 3
 /** Candidate label centres as shares of a room's size, best first. */
 const LABEL_POSITION_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74]
 
@@ -60,11 +66,19 @@ function createRoomLabel(
   const name = getRoomName(room)
   const lengthM = name.length * CHARACTER_WIDTH_PT * labelPointM
   const heightM = LABEL_HEIGHT_PT * labelPointM
-  const isVertical = lengthM > room.w
+  const interior = expandRectangle(room, -WALL_CLEARANCE_PT * labelPointM)
+  const isVertical = lengthM > interior.w
   const [w, h] = isVertical ? [heightM, lengthM] : [lengthM, heightM]
   const roomObstacles = obstacles.filter((obstacle) => intersectRectangles(room, obstacle))
-  const bounds = findLabelBounds(room, w, h, roomObstacles)
+  const bounds = findLabelBounds(interior, w, h, roomObstacles)
   return bounds ? [{ key: room.id, ...getCenter(bounds), text: [name], isVertical }] : []
+}
+
+function listObstacles({ component, prominence }: PlanEntry, scale: number): readonly Rectangle[] {
+  if (prominence !== "full") return []
+  const { placementKind, shape } = getCatalogItem(component.itemId)
+  if (shape === "duct" || shape === "stair") return getPlanRectangles(component)
+  return placementKind === "point" ? [expandRectangle(component, SYMBOL_CLEARANCE_PT / scale)] : []
 }
 
 /** Names each room that is large enough on screen, clear of the symbols in it. */
@@ -73,12 +87,7 @@ export function createRoomLabels(
   scale: number,
   textScale: number,
 ): SceneLabel[] {
-  const obstacles = entries
-    .filter(({ component, prominence }) => {
-      const { placementKind, shape } = getCatalogItem(component.itemId)
-      return prominence !== "covered" && (placementKind === "point" || shape === "stair")
-    })
-    .map(({ component }) => expandRectangle(component, SYMBOL_CLEARANCE_PT / scale))
+  const obstacles = entries.flatMap((entry) => listObstacles(entry, scale))
   return entries
     .filter(({ component }) => hasTrait(component.itemId, "room"))
     .flatMap(({ component }) => createRoomLabel(component, obstacles, textScale / scale))

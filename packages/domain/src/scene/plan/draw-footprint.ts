@@ -1,10 +1,12 @@
-import { hasTrait } from "../../catalog"
+import { getCatalogItem } from "../../catalog"
 import { expandRectangle, type Point, type Rectangle } from "../../geometry"
 import { getFootprint, type HouseSettings } from "../../project"
 import { createQuantity } from "../../units"
 import { formatPolyline, formatRectangle, SCENE_PALETTES } from "../common"
 import type { PlanOptions, SceneLabel, ScenePath } from "../types"
+import { getItemStyle } from "./draw-component"
 import { drawWall } from "./draw-lines"
+import { drawStair } from "./draw-stair"
 import { listVisibleComponents } from "./list-plan-entries"
 import { createPlanStyle, DASHED, type PlanStyle, type Prominence, strokePath } from "./plan-style"
 
@@ -13,7 +15,7 @@ const PLAN_MARGIN_RATIO = 0.13
 const DIMENSION_OFFSET_RATIO = 0.07
 const TICK_LENGTH_PT = 4
 const LABEL_OFFSET_PT = 10
-const FLOOR_OPACITY = 0.72
+const FLOOR_OPACITY = 0.4
 
 function getLongerSideM({ widthM, depthM }: HouseSettings): number {
   return Math.max(widthM, depthM)
@@ -37,12 +39,14 @@ export function drawFootprint(options: PlanOptions): ScenePath {
   return { ...outline, fillOpacity: FLOOR_OPACITY }
 }
 
+/** The walls of the storey below, faintly, and the stairs that arrive from it. */
 export function drawStoreyBelow(options: PlanOptions): ScenePath[] {
-  if (options.storey === 1) return []
-  const style = createNeutralStyle(options, "covered")
-  return listVisibleComponents({ ...options, storey: options.storey - 1 })
-    .filter(({ itemId }) => hasTrait(itemId, "wall"))
-    .flatMap((wall) => drawWall(wall, style))
+  const wallStyle = createNeutralStyle(options, "covered")
+  return listVisibleComponents({ ...options, storey: options.storey - 1 }).flatMap((component) => {
+    const { id, shape, traits } = getCatalogItem(component.itemId)
+    if (shape === "stair") return drawStair(component, getItemStyle(id, options, "concealed"))
+    return traits.includes("wall") ? drawWall(component, wallStyle) : []
+  })
 }
 
 /** The overall width above the plan and the overall depth to its left. */

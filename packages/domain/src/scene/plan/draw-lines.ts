@@ -20,30 +20,31 @@ import {
 } from "../../project"
 import { formatEllipse, formatPolyline, formatRectangle } from "../common"
 import type { ScenePath } from "../types"
-import {
-  DASHED,
-  type DashPattern,
-  MIN_MEMBER_WIDTH_PT,
-  type PlanStyle,
-  strokePath,
-} from "./plan-style"
+import { DASHED, type DashPattern, type PlanStyle, strokePath } from "./plan-style"
 
+const MIN_MEMBER_WIDTH_PT = 3
 const MIN_BEARING_WALL_WIDTH_PT = 5
 /** Wider than a wall, so that a layer shows on both of its faces. */
 const MIN_WALL_LAYER_WIDTH_PT = 8
 const FLEXIBLE_LINE_PT = 1.25
+const TUBING_LINE_PT = 1.75
+const MAX_TUBING_DIAMETER_M = 0.04
 const BURIED_PIPE_DASHES: DashPattern = [7, 6]
 const FASTENER_RADIUS_PT = 1.75
 const MIN_PATTERN_STEP_PT = 5
 const FENCE_POST_SPACING_M = 2
 
-/** The outline of each segment, widened to at least `minWidthPt`. */
-function formatOutline(
-  draft: ComponentDraft,
-  style: PlanStyle,
-  minWidthPt = MIN_MEMBER_WIDTH_PT,
-): string {
-  const minWidthM = minWidthPt * style.pointM
+function getDetailWidthPt({ pointM, detailPointM }: PlanStyle, widthPt: number): number {
+  return (widthPt * detailPointM) / pointM
+}
+
+function getMinWidthM({ pointM, detailPointM }: PlanStyle, detailWidthPt = 0): number {
+  return Math.max(MIN_MEMBER_WIDTH_PT * pointM, detailWidthPt * detailPointM)
+}
+
+/** The outline of each segment, widened where it would be too thin to see. */
+function formatOutline(draft: ComponentDraft, style: PlanStyle, detailWidthPt = 0): string {
+  const minWidthM = getMinWidthM(style, detailWidthPt)
   return getPlanRectangles(draft)
     .map((rectangle) => {
       const w = Math.max(rectangle.w, minWidthM)
@@ -76,8 +77,8 @@ function drawDots(draft: ComponentDraft, style: PlanStyle, spacingM: number): Sc
 
 export function drawWall(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
   const isBearing = hasTrait(draft.itemId, "bearingWall")
-  const minWidthPt = isBearing ? MIN_BEARING_WALL_WIDTH_PT : MIN_MEMBER_WIDTH_PT
-  const widthM = Math.max(getBodySize(draft).widthM, minWidthPt * style.pointM)
+  const minWidthM = getMinWidthM(style, isBearing ? MIN_BEARING_WALL_WIDTH_PT : 0)
+  const widthM = Math.max(getBodySize(draft).widthM, minWidthM)
   // Each end extends by half the width, which closes the corners.
   const d = getComponentSegments(draft)
     .map(({ start, end }) => expandRectangle(getBoundingRectangle([start, end]), widthM / 2))
@@ -107,25 +108,26 @@ export function drawOutline(draft: ComponentDraft, style: PlanStyle): ScenePath[
 }
 
 export function drawDuct(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const widthM = Math.max(getBodySize(draft).widthM, MIN_MEMBER_WIDTH_PT * style.pointM)
+  const widthM = Math.max(getBodySize(draft).widthM, getMinWidthM(style))
   const elbows = (draft.path ?? []).slice(1, -1).map((vertex) => formatEllipse(vertex, widthM / 2))
   return [{ d: formatOutline(draft, style) + elbows.join(""), fill: style.midColor }]
 }
 
 export function drawPipe(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const minWidthPt = style.prominence === "full" ? MIN_MEMBER_WIDTH_PT : FLEXIBLE_LINE_PT
+  const { widthM } = getBodySize(draft)
+  const isHeavy = style.prominence === "full" && widthM > MAX_TUBING_DIAMETER_M
+  const minWidthPt = isHeavy ? MIN_MEMBER_WIDTH_PT : getDetailWidthPt(style, TUBING_LINE_PT)
   return [
     strokePath(formatCenterLine(draft), style, {
-      widthPt: Math.max(getBodySize(draft).widthM / style.pointM, minWidthPt),
+      widthPt: Math.max(widthM / style.pointM, minWidthPt),
       dashPattern: getVerticalZone(draft) === "underground" ? BURIED_PIPE_DASHES : undefined,
     }),
   ]
 }
 
 export function drawCable(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  return [
-    strokePath(formatCenterLine(draft), style, { widthPt: FLEXIBLE_LINE_PT, dashPattern: DASHED }),
-  ]
+  const widthPt = getDetailWidthPt(style, FLEXIBLE_LINE_PT)
+  return [strokePath(formatCenterLine(draft), style, { widthPt, dashPattern: DASHED })]
 }
 
 export function drawFasteners(draft: ComponentDraft, style: PlanStyle): ScenePath[] {

@@ -1,22 +1,14 @@
-import {
-  type Axis,
-  createCenteredRectangle,
-  getCorners,
-  getCrossAxis,
-  type Rectangle,
-  UNIT_VECTORS,
-} from "../../geometry"
-import { type ComponentDraft, getFacing, getSpanAxis, getStoredInput } from "../../project"
+import { type Axis, createCenteredRectangle, getCorners, type Rectangle } from "../../geometry"
+import { type ComponentDraft, getSpanAxis, getStoredInput } from "../../project"
 import { formatPolyline, formatRectangle } from "../common"
 import type { ScenePath } from "../types"
-import { orientPoint } from "./draw-symbol"
+import { drawDashedOutline } from "./draw-lines"
 import { DASHED, type DashPattern, DOTTED, type PlanStyle, strokePath } from "./plan-style"
 
 const MIN_LINE_SPACING_PT = 5
 const PROPERTY_LINE_DASHES: DashPattern = [14, 5, 1, 5]
 const PROPERTY_LINE_PT = 1.5
 const STAKE_SIZE_PT = 6
-const TREAD_DEPTH_M = 0.25
 const PAVING_JOINT_SPACING_M = 1.5
 const SOLAR_MODULE_SIZE_M = { width: 1.1, height: 1.75 }
 const SURFACE_FILL_OPACITY = 0.07
@@ -104,24 +96,9 @@ export function drawRails(draft: ComponentDraft, style: PlanStyle): ScenePath[] 
 }
 
 export function drawSolarArray(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
+  if (style.prominence !== "full") return drawDashedOutline(draft, style)
   const modules =
     formatParallelLines(draft, "x", SOLAR_MODULE_SIZE_M.height, style) +
     formatParallelLines(draft, "y", SOLAR_MODULE_SIZE_M.width, style)
   return drawPatternedArea(draft, modules, style)
-}
-
-/** Treads, and an arrow that points up the flight. */
-export function drawStair(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const facing = getFacing(draft)
-  const runAxis = UNIT_VECTORS[facing].x === 0 ? "y" : "x"
-  const treads = formatParallelLines(draft, getCrossAxis(runAxis), TREAD_DEPTH_M, style)
-  const tip = orientPoint([0, -0.4], draft, facing)
-  const arrow =
-    formatPolyline([orientPoint([0, 0.42], draft, facing), tip]) +
-    formatPolyline([
-      orientPoint([-0.16, -0.33], draft, facing),
-      tip,
-      orientPoint([0.16, -0.33], draft, facing),
-    ])
-  return [...drawPatternedArea(draft, treads, style), strokePath(arrow, style)]
 }

@@ -19,8 +19,6 @@ import type { ScenePath } from "../types"
 import { type PlanStyle, strokePath } from "./plan-style"
 import type { PlanSymbol, SymbolPart, SymbolPoint } from "./plan-symbols"
 
-/** Below 18 points per metre, symbols shrink with the plan so that they do not overlap. */
-const MAX_SYMBOL_POINT_M = 1 / 18
 const MIN_WINDOW_DEPTH_PT = 6
 /** Wide enough to cut a wall and the layers on both of its faces. */
 const MIN_OPENING_DEPTH_PT = 10
@@ -63,7 +61,7 @@ export function drawSymbol(
   draft: ComponentDraft,
   style: PlanStyle,
 ): ScenePath[] {
-  const pointM = Math.min(style.pointM, MAX_SYMBOL_POINT_M)
+  const pointM = style.detailPointM
   const frame = getFrame(draft, symbol.minSizePt[0] * pointM, symbol.minSizePt[1] * pointM)
   const d = symbol.parts.map((part) => formatPart(part, frame, getFacing(draft))).join("")
   const fill = symbol.isSolid ? style.lineColor : style.tintColor
@@ -71,12 +69,12 @@ export function drawSymbol(
 }
 
 function drawWallOpening(draft: ComponentDraft, style: PlanStyle): ScenePath {
-  const depthM = Math.max(MIN_OPENING_DEPTH_PT * style.pointM, MIN_OPENING_DEPTH_M)
+  const depthM = Math.max(MIN_OPENING_DEPTH_PT * style.detailPointM, MIN_OPENING_DEPTH_M)
   return { d: formatRectangle(getFrame(draft, 0, depthM)), fill: style.floorColor }
 }
 
 export function drawWindow(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const frame = getFrame(draft, 0, MIN_WINDOW_DEPTH_PT * style.pointM)
+  const frame = getFrame(draft, 0, MIN_WINDOW_DEPTH_PT * style.detailPointM)
   const facing = getFacing(draft)
   const glass = [orientPoint([-0.5, 0], frame, facing), orientPoint([0.5, 0], frame, facing)]
   return [

@@ -14,6 +14,7 @@ import {
   drawWall,
   drawWallLayer,
 } from "./draw-lines"
+import { drawStair } from "./draw-stair"
 import {
   drawBoundary,
   drawDottedOutline,
@@ -23,7 +24,6 @@ import {
   drawRails,
   drawRoofFraming,
   drawSolarArray,
-  drawStair,
   drawStakeout,
   drawSurface,
 } from "./draw-surfaces"
@@ -154,5 +154,5 @@ export function getPlanRenderer(item: CatalogItem): PlanRenderer {
   if (item.placementKind === "area") return AREA_RENDERERS_BY_SHAPE[item.shape] ?? renderer
   if (item.traits.includes("bearingWall")) return { ...renderer, layer: "wall" }
   const isInsideWall = renderer.layer === "framing" && item.verticalZone === "wallCavity"
-  return isInsideWall ? { ...renderer, layer: "wallDetail" } : renderer
+  return isInsideWall ? RENDERERS_BY_SHAPE.bead : renderer
 }

@@ -22,12 +22,13 @@ export interface PlanStyle {
   readonly floorColor: string
   /** The size of one screen point in metres. */
   readonly pointM: number
+  /** Like `pointM`, but it shrinks with a plan that is zoomed far out, so details do not overlap. */
+  readonly detailPointM: number
 }
 
 export type DashPattern = readonly number[]
 
 const THIN_LINE_PT = 1
-export const MIN_MEMBER_WIDTH_PT = 3
 export const DASHED: DashPattern = [4, 4]
 export const DOTTED: DashPattern = [0.5, 4]
 
@@ -37,6 +38,7 @@ const COLOR_STRENGTHS: Readonly<Record<Prominence, number>> = {
   dimmed: 0.3,
   covered: 0.13,
 }
+const MIN_DETAIL_SCALE = 20
 const MID_STRENGTH = 0.5
 const TINT_STRENGTH = 0.16
 const FLOOR_COLORS: Readonly<Record<SceneTheme, string>> = { light: "#ffffff", dark: "#1c1c1c" }
@@ -56,6 +58,7 @@ export function createPlanStyle(
     tintColor: mixColors(floorColor, lineColor, TINT_STRENGTH),
     floorColor,
     pointM: 1 / scale,
+    detailPointM: 1 / Math.max(scale, MIN_DETAIL_SCALE),
   }
 }
 

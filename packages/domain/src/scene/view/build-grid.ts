@@ -6,7 +6,7 @@ import type { SceneView } from "./scene-view"
 const GRID_STEPS_M = [GRID_STEP_M, 1, 5, 25]
 const MIN_LINE_SPACING_PT = 11
 /** For the finest step that is shown and the one above it. */
-const LINE_OPACITIES = [0.045, 0.055]
+const LINE_OPACITIES_BY_VIEW_MODE = { plan: [0.06, 0.06], isometric: [0.035, 0.035] }
 /** The screen slope of a ground axis in the isometric view. */
 const ISOMETRIC_SLOPE = Math.tan(Math.PI / 6)
 
@@ -51,12 +51,13 @@ function formatIsometricGrid({ x, y, w, h }: Rectangle, stepM: number): string {
 /** The ground grid over `region`, as one path of minor lines and one of major lines. */
 export function buildGrid({ viewMode, theme, scale }: SceneView, region: Rectangle): ScenePath[] {
   const formatGrid = viewMode === "plan" ? formatSquareGrid : formatIsometricGrid
+  const lineOpacities = LINE_OPACITIES_BY_VIEW_MODE[viewMode]
   return GRID_STEPS_M.filter((stepM) => stepM * scale >= MIN_LINE_SPACING_PT)
-    .slice(0, LINE_OPACITIES.length)
+    .slice(0, lineOpacities.length)
     .map((stepM, index) => ({
       d: formatGrid(region, stepM),
       stroke: SCENE_PALETTES[theme].foreground,
-      strokeOpacity: LINE_OPACITIES[index],
+      strokeOpacity: lineOpacities[index],
       strokeWidth: 1 / scale,
     }))
 }

@@ -19,7 +19,8 @@ type ScreenOffset = readonly [xPt: number, yPt: number]
 const MARK_LINE_PT = 2
 const GAP_LINE_PT = 3
 const BADGE_RADIUS_PT = 8
-const POINT_RING_RADIUS_PT = 9
+const LINE_BADGE_OFFSET_PT = 14
+const POINT_RING_RADIUS_PT = 12
 const CONFLICT_MARGIN_PT = 6
 const MARK_FILL_OPACITY = 0.25
 const WARNING_TRIANGLE: readonly ScreenOffset[] = [
@@ -49,7 +50,7 @@ function locatePoint(view: SceneView, component: PlacedComponent, { x, y }: Poin
   return projectPoint({ x, y, z: (minZ + maxZ) / 2 }, view.settings, view.rotation)
 }
 
-/** On the middle of a line. On the corner of a plan symbol, so that the symbol stays readable. */
+/** In the plan a badge is beside its component, so that the component stays readable. */
 function locateBadge(view: SceneView, component: PlacedComponent): Point {
   if (view.viewMode === "plan" && !component.path) {
     const offsetM = BADGE_RADIUS_PT / 2 / view.scale
@@ -60,7 +61,10 @@ function locateBadge(view: SceneView, component: PlacedComponent): Point {
   }
   const rectangles = getPlanRectangles(component)
   const middleRectangle = rectangles[Math.floor(rectangles.length / 2)] ?? component
-  return locatePoint(view, component, getCenter(middleRectangle))
+  const center = getCenter(middleRectangle)
+  if (view.viewMode === "isometric") return locatePoint(view, component, center)
+  const { x, y, w, h } = expandRectangle(middleRectangle, LINE_BADGE_OFFSET_PT / view.scale)
+  return w >= h ? { x: center.x, y: y + h } : { x: x + w, y: center.y }
 }
 
 /** An error is a disc and a warning is a triangle, so that colour is not the only difference. */
