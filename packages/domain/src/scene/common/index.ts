@@ -1,5 +1,6 @@
 export { ensureContrast, mixColors, shadeColor } from "./color"
 export { getDisciplineColor, MINIMUM_LINE_CONTRAST } from "./get-discipline-color"
+export { getStairLayout } from "./get-stair-layout"
 export { memoizeByKey } from "./memoize-by-key"
 export { mergePaths } from "./merge-paths"
 export {

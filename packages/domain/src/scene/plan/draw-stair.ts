@@ -1,6 +1,5 @@
-import { UNIT_VECTORS } from "../../geometry"
 import { type ComponentDraft, getFacing } from "../../project"
-import { formatPolyline, formatRectangle } from "../common"
+import { formatPolyline, formatRectangle, getStairLayout } from "../common"
 import type { ScenePath } from "../types"
 import { orientPoint } from "./draw-symbol"
 import { type PlanStyle, strokePath } from "./plan-style"
@@ -9,8 +8,6 @@ import type { SymbolPoint } from "./plan-symbols"
 const TREAD_DEPTH_M = 0.25
 const MIN_TREAD_DEPTH_PT = 4
 const ARROWHEAD_SIZE_M = 0.16
-/** A stair that is shorter for its width turns back on itself. */
-const MIN_STRAIGHT_ASPECT_RATIO = 1.8
 /** Where the two flights of a winder end and its turn begins. */
 const TURN_START = 0.15
 
@@ -34,8 +31,7 @@ const WINDER_WALKING_LINE: readonly SymbolPoint[] = [
 /** Treads, and an arrow that points up the stair. The first flight rises toward the facing. */
 export function drawStair(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
   const facing = getFacing(draft)
-  const [widthM, runM] = UNIT_VECTORS[facing].x === 0 ? [draft.w, draft.h] : [draft.h, draft.w]
-  const isWinder = runM / widthM < MIN_STRAIGHT_ASPECT_RATIO
+  const { widthM, runM, isWinder } = getStairLayout(draft)
   const formatLines = (lines: readonly (readonly SymbolPoint[])[]): string =>
     lines
       .map((line) => formatPolyline(line.map((point) => orientPoint(point, draft, facing))))
