@@ -1,10 +1,11 @@
 import { clampValue } from "../../geometry"
+import { getFootprint } from "../../project"
 import type { IsometricOptions, Scene, ScenePath, SceneTheme } from "../types"
 import type { View } from "./drawing"
 import { getCanvasView, getCoarserView } from "./get-canvas-view"
 import { getIsometricBounds, getSiteRectangle } from "./get-isometric-bounds"
 import { createViewPart, getStyledPaths, paintParts, PathBatcher, type ViewPart } from "./rendering"
-import { createSitePart } from "./shapes"
+import { createFootprintPart, createSitePart } from "./shapes"
 import { isSeeThrough, listVisibleParts, ROLES_BY_KIND } from "./visibility"
 
 /** Each path is a native view on a phone. The budget is one per component, within these limits. */
@@ -14,8 +15,8 @@ const COARSEST_RESOLUTION_M = 0.8
 const FADED_OPACITIES: Readonly<
   Record<SceneTheme, { site: number; surface: number; frame: number }>
 > = {
-  dark: { site: 0.3, surface: 0.05, frame: 0.14 },
-  light: { site: 0.3, surface: 0.06, frame: 0.17 },
+  dark: { site: 0.3, surface: 0.06, frame: 0.14 },
+  light: { site: 0.3, surface: 0.07, frame: 0.15 },
 }
 
 /** Faded parts hide nothing, so they need no sorting and each style becomes one path. */
@@ -34,10 +35,13 @@ function paintFadedParts(viewParts: readonly ViewPart[], opacity: number): Scene
 function paintHouse(options: IsometricOptions, view: View): ScenePath[] {
   const { solidParts, fadedParts } = listVisibleParts(options, view)
   const siteRectangle = getSiteRectangle(options.settings, options.components)
-  const site = [createViewPart(createSitePart(siteRectangle), view)]
+  const site = [
+    createSitePart(siteRectangle),
+    createFootprintPart(getFootprint(options.settings)),
+  ].map((part) => createViewPart(part, view))
   const opacities = FADED_OPACITIES[options.theme]
-  const fadedSurfaces = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] === "surface")
-  const fadedFrame = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] !== "surface")
+  const fadedSurfaces = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] !== "frame")
+  const fadedFrame = fadedParts.filter(({ kind }) => ROLES_BY_KIND[kind] === "frame")
   return [
     ...(isSeeThrough(options) ? paintFadedParts(site, opacities.site) : paintParts(site)),
     ...paintFadedParts(fadedSurfaces, opacities.surface),

@@ -61,8 +61,8 @@ function findHit(scenePart: ScenePart, point: Point, toleranceM: number): Hit | 
 
 /** Hits from front to back, up to the first opaque face. */
 function listHits(parts: readonly ScenePart[], point: Point, toleranceM: number): Hit[] {
-  const candidates = parts.filter(({ box }) =>
-    containsPoint(projectViewBox(box), point, toleranceM),
+  const candidates = parts.filter(({ extent }) =>
+    containsPoint(projectViewBox(extent), point, toleranceM),
   )
   const hits: Hit[] = []
   for (const scenePart of listBackToFront(candidates).reverse()) {

@@ -8,14 +8,25 @@ import type { Scene, SceneTheme } from "../types"
 import { getPictureBounds } from "./get-picture-bounds"
 import { listWholeHouseParts } from "./list-whole-house-parts"
 
-const YARD_WIDTH_M = 1.9
+const YARD_WIDTH_M = 2.1
 const GROUND_DEPTH_M = 0.55
 const NOMINAL_WIDTH_PT = 340
 const RESOLUTION_PT = 4
-/** Site work that lies beyond the picture's narrow yard. */
-const LOT_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>(["fence", "lawn", "lot", "paving"])
+/** Site work that lies beyond the narrow yard, and translucent layers that would veil the frame. */
+const OMITTED_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
+  "fence",
+  "lawn",
+  "lot",
+  "marking",
+  "paving",
+  "roofSkin",
+  "testPit",
+  "wallSkin",
+  "groundCover",
+])
+const ABOVE_GRADE = { minZ: 0, maxZ: Infinity }
 
-/** An illustration of a house on a small block of turf, for a house with its foundation backfilled. */
+/** An illustration of a house above grade, on a small block of turf. */
 export function buildHousePicture(
   settings: HouseSettings,
   components: readonly PlacedComponent[],
@@ -37,8 +48,10 @@ export function buildHousePicture(
       settings,
       components,
       view,
-      (itemId) => !LOT_KINDS.has(getCatalogItem(itemId).appearance.kind),
-    ),
+      (itemId) => !OMITTED_KINDS.has(getCatalogItem(itemId).appearance.kind),
+    )
+      .filter(({ box }) => box.maxZ > 0)
+      .map(({ part }) => createViewPart(part, view, ABOVE_GRADE)),
   ]
   return { paths: paintParts(viewParts), labels: [], bounds: getPictureBounds(viewParts) }
 }

@@ -1,7 +1,7 @@
 import { getCatalogItem, type ItemId } from "../../catalog"
 import { expandRectangle } from "../../geometry"
 import { getFootprint } from "../../project"
-import { memoizeByKey, mixColors } from "../common"
+import { memoizeByKey, mergePaths, mixColors } from "../common"
 import {
   getItemColor,
   HOUSE_FRAME,
@@ -17,13 +17,14 @@ import { MODELS_BY_NAME } from "../isometric/models"
 import {
   createViewPart,
   drawMarks,
+  formatMark,
   NO_CLIP,
   paintParts,
   styleMark,
   type ViewPart,
 } from "../isometric/rendering"
 import { createModelPart, createSitePart, getParts } from "../isometric/shapes"
-import type { Scene, SceneTheme } from "../types"
+import type { Scene, ScenePath, SceneTheme } from "../types"
 import { getPictureBounds } from "./get-picture-bounds"
 import { createSampleDraft, getPictureSample, getSampleSettings } from "./picture-samples"
 
@@ -35,8 +36,9 @@ const FULL_RESOLUTION_M = 0.001
 const SAMPLE_GROUND_DEPTH_M = 0.55
 /** A layer on a wall covers this share of the sample, so that the studs behind it show. */
 const COVERED_WIDTH_RATIO = 2 / 3
+const SILHOUETTE = { color: "#a9a9a9", widthPt: 0.9 }
 const CONTEXT_GREY_RATIO = 0.72
-const CONTEXT_GREYS: Readonly<Record<SceneTheme, string>> = { light: "#c4c6ca", dark: "#55585e" }
+const CONTEXT_GREYS: Readonly<Record<SceneTheme, string>> = { light: "#9da0a6", dark: "#55585e" }
 
 interface PictureParts {
   readonly subjectParts: readonly Part[]
@@ -80,6 +82,16 @@ function listPictureParts(itemId: ItemId): PictureParts {
   return { subjectParts: [ground, ...subjectParts], contextParts, groundLevelM: surfaceM }
 }
 
+/** A thin line around the whole picture, without which white trim vanishes on a light tile. */
+function outlineFaces(viewParts: readonly ViewPart[], { scale }: View): ScenePath {
+  const faces = viewParts.flatMap(drawMarks).filter((mark) => mark.strokeWidth === 0)
+  return {
+    d: faces.map((mark) => formatMark(mark, scale * MAX_ENLARGEMENT)).join(""),
+    stroke: SILHOUETTE.color,
+    strokeWidth: SILHOUETTE.widthPt / scale,
+  }
+}
+
 /** The picture of a catalog item, for its row in the catalog and its card. */
 export const buildItemPicture = memoizeByKey((itemId: ItemId, theme: SceneTheme): Scene => {
   const { subjectParts, contextParts, groundLevelM } = listPictureParts(itemId)
@@ -104,5 +116,6 @@ export const buildItemPicture = memoizeByKey((itemId: ItemId, theme: SceneTheme)
       styleMark({ ...mark, color: getColor(viewPart, mark.color) }, view.scale * MAX_ENLARGEMENT),
     ),
   )
-  return { paths, labels: [], bounds: getPictureBounds(viewParts) }
+  const silhouette = theme === "light" ? mergePaths([outlineFaces(viewParts, view)]) : []
+  return { paths: [...silhouette, ...paths], labels: [], bounds: getPictureBounds(viewParts) }
 })

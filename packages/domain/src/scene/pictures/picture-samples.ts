@@ -63,7 +63,7 @@ const SAMPLES_BY_KIND: Readonly<Partial<Record<ShapeKind, PictureSample>>> = {
   flooring: { ...FLOOR, isCutBack: true, contextItemIds: ["floor-joist", "subfloor"] },
   joists: { widthM: 1.3, depthM: 1.6 },
   lining: { ...WALL, contextItemIds: ["partition-wall"] },
-  looseFill: { ...ROOF_FRAME, widthM: 3, contextItemIds: ["roof-truss"] },
+  looseFill: { ...ROOF_FRAME, widthM: 3, depthM: 1.4, contextItemIds: ["rafter"] },
   lot: { ...SITE, yardM: 0.1 },
   marking: SITE,
   paving: { ...SITE, depthM: 4.2 },

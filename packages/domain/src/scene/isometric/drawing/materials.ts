@@ -15,7 +15,7 @@ export const MATERIAL_COLORS: Readonly<Record<ItemMaterial, string>> = {
   paleLumber: "#e2bd8c",
   plywood: "#c88240",
   polyethylene: "#f3c9d5",
-  sitePipe: "#c5d08f",
+  sitePipe: "#a2b06a",
   returnAir: "#1a93a3",
   siding: "#dedad2",
   soil: "#77583a",

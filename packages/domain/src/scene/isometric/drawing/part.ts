@@ -40,6 +40,8 @@ export const LAYERS = {
 export interface Part {
   /** The volume that the depth sort uses, in house coordinates. */
   readonly box: Box
+  /** How far the drawing reaches beyond `box`, as eaves do. Absent means 0. */
+  readonly overhangM?: number
   readonly layer: number
   /** The coordinate system of `draw`. */
   readonly frame: Frame

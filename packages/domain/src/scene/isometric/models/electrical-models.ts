@@ -77,7 +77,8 @@ export const ELECTRICAL_MODELS = {
     }),
   ],
   light: [
-    createHose("tint", 13, [0, 0, -13], [0, 0, -13.2]),
+    createCylinder("white", "z", [-17, -14], [0, 0], [6, 11]),
+    createCylinder("white", "z", [-14, -8], [0, 0], 11),
     createCylinder("body", "z", [-8, -1], [0, 0], [19, 6]),
     createCylinder("steel", "z", [-1, 8], [0, 0], 1.2),
     createCylinder("steel", "z", [8, 10], [0, 0], 8),

@@ -29,7 +29,7 @@ export interface DepthNode {
 }
 
 function createNode(viewPart: ViewPart): DepthNode {
-  const { minX, minY, minZ, maxX, maxY, maxZ } = viewPart.box
+  const { minX, minY, minZ, maxX, maxY, maxZ } = viewPart.extent
   return {
     viewPart,
     minXz: minX - maxZ,

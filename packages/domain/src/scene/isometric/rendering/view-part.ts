@@ -1,10 +1,11 @@
 import type { Box } from "../../../geometry"
 import type { ElevationRange } from "../../../project"
 import {
+  expandBox,
+  LAYERS,
   type Mark,
   Painter,
   type Part,
-  LAYERS,
   rotateBox,
   rotateDirection,
   type View,
@@ -19,6 +20,8 @@ export interface ViewPart {
   readonly clip: ElevationRange
   /** The part's box in view space, after clipping. */
   readonly box: Box
+  /** `box` with the part's overhang: the volume that contains its drawing. */
+  readonly extent: Box
   readonly layer: number
 }
 
@@ -33,7 +36,8 @@ export function createViewPart(part: Part, view: View, clip = NO_CLIP): ViewPart
   const minZ = Math.max(part.box.minZ, clip.minZ)
   const maxZ = Math.min(part.box.maxZ, clip.maxZ)
   const box = rotateBox({ ...part.box, minZ, maxZ }, view, view.rotation)
-  return { part, view, clip, box, layer: getViewLayer(part, view) }
+  const extent = part.overhangM ? expandBox(box, part.overhangM) : box
+  return { part, view, clip, box, extent, layer: getViewLayer(part, view) }
 }
 
 export function drawMarks({ part, view, clip }: ViewPart): readonly Mark[] {

@@ -1,6 +1,7 @@
 import { hasTrait, type ShapeKind } from "../../../catalog"
 import {
   type Box,
+  containsRectangle,
   expandRectangle,
   getBoxRectangle,
   getFloorLevelM,
@@ -64,7 +65,11 @@ export function findEnclosure(allParts: readonly ScenePart[]): Box | null {
   for (let storey = 1; isClad(selectSiding(parts, storey), outline); storey++) {
     if (isCovered(selectParts(parts, "deck", storey), interior))
       maxZ = getFloorLevelM(storey) - CONTACT_TOLERANCE_M
-    if (isCovered(selectParts(parts, "shingles", storey), interior)) maxZ = Infinity
+    // Where two roofs meet, the end of one stays open.
+    const shingles = selectParts(parts, "shingles", storey).filter(({ part }) =>
+      containsRectangle(getBoxRectangle(part.box), interior),
+    )
+    if (isCovered(shingles, interior)) maxZ = Infinity
   }
   const hasFoundationWalls = allParts.some(
     ({ kind, component }) => kind === "block" && hasTrait(component.itemId, "foundationWall"),

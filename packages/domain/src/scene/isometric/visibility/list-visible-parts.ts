@@ -56,15 +56,16 @@ function listSceneParts(
   const cache = getScenePartCache(view)
   const sceneParts: ScenePart[] = []
   for (const component of components) {
+    const kind = getShapeKind(component)
     for (const part of getParts(component, layout)) {
-      const clip = clipPart(part)
+      const clip = clipPart(part, kind)
       if (!clip) continue
       let scenePart = cache.get(part)
       if (scenePart?.clip.minZ !== clip.minZ || scenePart.clip.maxZ !== clip.maxZ) {
         scenePart = {
           ...createViewPart(part, view, clip),
           component,
-          kind: getShapeKind(component),
+          kind,
         }
         cache.set(part, scenePart)
       }

@@ -49,7 +49,7 @@ export const ROLES_BY_KIND: Readonly<Record<ShapeKind, ShapeRole>> = {
   shingles: "surface",
   siding: "surface",
   slab: "surface",
-  solarArray: "frame",
+  solarArray: "surface",
   stair: "frame",
   stakeout: "frame",
   studWall: "frame",

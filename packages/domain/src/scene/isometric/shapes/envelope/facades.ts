@@ -28,7 +28,7 @@ import {
 } from "../../layout"
 import { expandRange, getIntervalRange } from "../plan-ranges"
 import { createRoofPart, getGableRanges } from "../roof/roof-parts"
-import { splitRange } from "../split-at-floors"
+import { splitRange } from "../split-range"
 
 /** One straight stretch of a layer on the outside of a wall. */
 export interface Facade extends Run {

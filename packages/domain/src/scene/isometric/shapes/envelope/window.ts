@@ -78,7 +78,7 @@ function drawSwingSymbol(painter: Painter, { x, y, z }: FacadePlane, color: stri
 export const windowShape = defineContextualShape(readOpeningPlacement, (draft, placement) =>
   createOpeningParts(draft, placement, (painter, plane) => {
     drawWindow(painter, plane)
-    if (hasTrait(draft.itemId, "escapeWindow") && painter.canResolve(MULLION_WIDTH_M)) {
+    if (hasTrait(draft.itemId, "escapeWindow") && painter.view.isCloseUp) {
       drawSwingSymbol(painter, plane, getItemColor(draft.itemId))
     }
   }),

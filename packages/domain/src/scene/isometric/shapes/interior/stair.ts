@@ -1,11 +1,6 @@
-import {
-  getCenter,
-  getFloorLevelM,
-  STOREY_HEIGHT_M,
-  UNIT_VECTORS,
-  WALL_HEIGHT_M,
-} from "../../../../geometry"
-import { getFacing } from "../../../../project"
+import { getCenter, getFloorLevelM, STOREY_HEIGHT_M, WALL_HEIGHT_M } from "../../../../geometry"
+import { type ComponentDraft, getFacing } from "../../../../project"
+import { getStairLayout } from "../../../common"
 import {
   createCenteredRange,
   createFacingFrame,
@@ -23,15 +18,16 @@ import { interpolateRange } from "../plan-ranges"
 import { drawFlight, type Flight } from "./flight"
 
 const STEP_COUNT = 14
-/** A stair whose length is less than this multiple of its width turns back at a landing. */
-const STRAIGHT_ASPECT_RATIO = 1.8
 const LANDING_LENGTH_RATIO = 0.35
 /** Keeps the flight clear of walls whose centre lines bound the stair. */
 const WALL_CLEARANCE_M = 0.09
 const GUARD = { heightM: 0.9, balusterSpacingM: 0.26, railWidthM: 0.06, balusterWidthM: 0.025 }
 
-function listFlights(x: Range, y: Range): Flight[] {
-  if (y[1] - y[0] >= STRAIGHT_ASPECT_RATIO * (x[1] - x[0])) {
+function listFlights(draft: ComponentDraft): Flight[] {
+  const { widthM, runM, isWinder } = getStairLayout(draft)
+  const x = createCenteredRange(0, widthM - 2 * WALL_CLEARANCE_M)
+  const y = createCenteredRange(0, runM - 2 * WALL_CLEARANCE_M)
+  if (!isWinder) {
     return [
       {
         x,
@@ -103,14 +99,8 @@ function drawGuard(painter: Painter, { bottomY, topY, z }: Flight, sideX: number
 
 /** The stair rises toward its facing. It sorts under the floor above, which has a hole for it. */
 export const stairShape = defineShape((draft) => {
-  const facing = getFacing(draft)
-  const [widthM, lengthM] = UNIT_VECTORS[facing].x === 0 ? [draft.w, draft.h] : [draft.h, draft.w]
-  const frame = createFacingFrame(getCenter(draft), facing, getFloorLevelM(draft.storey))
-  const flights = listFlights(
-    createCenteredRange(0, widthM - 2 * WALL_CLEARANCE_M),
-    createCenteredRange(0, lengthM - 2 * WALL_CLEARANCE_M),
-  )
-  return flights.map((flight) => {
+  const frame = createFacingFrame(getCenter(draft), getFacing(draft), getFloorLevelM(draft.storey))
+  return listFlights(draft).map((flight) => {
     const y: Range = [
       Math.min(flight.bottomY, flight.landingY),
       Math.max(flight.bottomY, flight.landingY),

@@ -1,10 +1,4 @@
-import {
-  containsPoint,
-  createBox,
-  expandRectangle,
-  getCenter,
-  intersectRectangles,
-} from "../../../../geometry"
+import { containsPoint, createBox, getCenter, intersectRectangles } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
 import { createAxisFrame, type Painter, type Part, type Range, type Vector3 } from "../../drawing"
 import {
@@ -15,7 +9,7 @@ import {
   WALL_REACH_M,
 } from "../../layout"
 import { getPlanRanges, type PlanRanges } from "../plan-ranges"
-import { splitRange } from "../split-at-floors"
+import { splitRange } from "../split-range"
 
 export const EAVES_OVERHANG_M = 0.5
 export const RAKE_OVERHANG_M = 0.4
@@ -34,9 +28,10 @@ export function createRoofPart(
   draw: (painter: Painter) => void,
 ): Part {
   const { rectangle, ridgeAxis, ridgeOffsetM, plateLevelM } = gable
-  const topM = plateLevelM + getRoofHeightM(gable, 0) + EAVES_OVERHANG_M
+  const topM = plateLevelM + getRoofHeightM(gable, 0)
   return {
-    box: createBox(expandRectangle(rectangle, ROOF_REACH_M), plateLevelM, topM),
+    box: createBox(rectangle, plateLevelM, topM),
+    overhangM: ROOF_REACH_M,
     layer,
     frame: createAxisFrame(ridgeAxis, ridgeOffsetM, 1, plateLevelM),
     draw,

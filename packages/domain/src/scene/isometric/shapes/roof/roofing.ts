@@ -14,7 +14,7 @@ import {
 import type { Gable } from "../../layout"
 import { defineContextualShape } from "../define-shape"
 import { listMultiples } from "../plan-ranges"
-import { splitRange } from "../split-at-floors"
+import { splitRange } from "../split-range"
 import {
   addOverhang,
   createRoofPart,

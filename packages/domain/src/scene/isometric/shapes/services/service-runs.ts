@@ -26,7 +26,7 @@ import {
   type Vector3,
 } from "../../drawing"
 import { defineContextualShape, defineShape } from "../define-shape"
-import { splitAtFloors } from "../split-at-floors"
+import { splitAtFloors } from "../split-range"
 import { createBoxPart } from "../structure/block"
 import { readPenetrations, splitAtPenetration } from "./penetrations"
 import { createTubePart, getLineColor, getTubeBox, type Tube } from "./tube"

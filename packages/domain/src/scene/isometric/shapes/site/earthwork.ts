@@ -23,7 +23,7 @@ import {
   type Painter,
   type Part,
 } from "../../drawing"
-import { defineShape } from "../define-shape"
+import { defineContextualShape, defineShape } from "../define-shape"
 import { createGroundPart, fillGround } from "./ground"
 
 const EXCAVATION_FLOOR_COLOR = getShade(MATERIAL_COLORS.soil, -0.2)
@@ -86,10 +86,21 @@ function listStrips(draft: ComponentDraft, marginM: number): Rectangle[] {
 }
 
 /** The rim is wider by the depth, so that the near banks never hide what stands on the floor. */
-export const excavationShape = defineShape((draft) => {
-  const rim = expandRectangle(draft, getBodySize(draft).heightM)
-  return [createPitPart(draft, rim, LAYERS.excavation, EXCAVATION_FLOOR_COLOR)]
-})
+export const excavationShape = defineContextualShape(
+  (draft, layout) => intersectRectangles(draft, layout.outline),
+  (draft, crawlspace) => {
+    const rim = expandRectangle(draft, getBodySize(draft).heightM)
+    const pit = createPitPart(draft, rim, LAYERS.excavation, EXCAVATION_FLOOR_COLOR)
+    if (!crawlspace) return [pit]
+    // Once the pit is cut off at grade, bare soil remains under the house.
+    return [
+      pit,
+      createGroundPart(crawlspace, LAYERS.marking, (painter) =>
+        fillGround(painter, crawlspace, EXCAVATION_FLOOR_COLOR),
+      ),
+    ]
+  },
+)
 
 export const trenchShape = defineShape((draft) =>
   listStrips(draft, 0).map((strip) => createPitPart(draft, strip, LAYERS.trench, DEEP_FLOOR_COLOR)),

@@ -13,7 +13,6 @@ import {
 import type { ComponentDraft } from "../../../../project"
 import {
   createPart,
-  createSheet,
   divideRange,
   drawSphere,
   getShade,
@@ -25,7 +24,7 @@ import {
 } from "../../drawing"
 import { getShapeKind, type HouseLayout, isOutdoorEquipment, WALL_REACH_M } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { getPlanRanges, interpolateRange } from "../plan-ranges"
+import { getPlanRanges, interpolateRange, subtractRectangles } from "../plan-ranges"
 import { createGroundPart, drawPaving, fillGround } from "./ground"
 
 const MOWING_STRIPE_WIDTH_M = 1.1
@@ -39,6 +38,7 @@ const SHRUB_SPHERES = [
 ]
 
 interface Landscaping {
+  readonly turf: readonly Rectangle[]
   readonly shrubs: readonly Point[]
   readonly walkways: readonly Rectangle[]
 }
@@ -81,7 +81,8 @@ function readLandscaping(
           h: lawn.h,
         }) ?? [],
     )
-  return { shrubs, walkways }
+  const turf = subtractRectangles({ x: lawn.x, y: lawn.y, w: lawn.w, h: lawn.h }, [house])
+  return { turf, shrubs, walkways }
 }
 
 function createShrubPart(position: Point): Part {
@@ -94,22 +95,25 @@ function createShrubPart(position: Point): Part {
   })
 }
 
-function drawTurf(painter: Painter, lawn: Rectangle): void {
-  const { x, y } = getPlanRanges(lawn)
+function drawTurf(painter: Painter, lawn: Rectangle, pieces: readonly Rectangle[]): void {
   const grassColor = GRASS_COLORS[painter.view.theme]
-  fillGround(painter, lawn, grassColor)
-  if (!painter.canResolve(MOWING_STRIPE_WIDTH_M / 2)) return
-  const stripes = divideRange(x, MOWING_STRIPE_WIDTH_M).filter((_, index) => index % 2 === 0)
-  for (const stripe of stripes)
-    painter.fillPolygon(createSheet(stripe, y, 0), getShade(grassColor, 0.05))
+  const stripes = divideRange(getPlanRanges(lawn).x, MOWING_STRIPE_WIDTH_M)
+    .filter((_, index) => index % 2 === 0)
+    .map(([startX, endX]) => ({ x: startX, y: lawn.y, w: endX - startX, h: lawn.h }))
+    .flatMap((stripe) => pieces.flatMap((piece) => intersectRectangles(piece, stripe) ?? []))
+  for (const piece of pieces) fillGround(painter, piece, grassColor)
+  for (const stripe of stripes) fillGround(painter, stripe, getShade(grassColor, 0.05))
 }
 
-export const lawnShape = defineContextualShape(readLandscaping, (draft, { shrubs, walkways }) => [
-  createGroundPart(draft, LAYERS.lawn, (painter) => drawTurf(painter, draft)),
-  ...walkways.map((walkway) =>
-    createGroundPart(walkway, LAYERS.paving, (painter) =>
-      drawPaving(painter, walkway, WALKWAY.thicknessM),
+export const lawnShape = defineContextualShape(
+  readLandscaping,
+  (draft, { turf, shrubs, walkways }) => [
+    createGroundPart(draft, LAYERS.lawn, (painter) => drawTurf(painter, draft, turf)),
+    ...walkways.map((walkway) =>
+      createGroundPart(walkway, LAYERS.paving, (painter) =>
+        drawPaving(painter, walkway, WALKWAY.thicknessM),
+      ),
     ),
-  ),
-  ...shrubs.map(createShrubPart),
-])
+    ...shrubs.map(createShrubPart),
+  ],
+)

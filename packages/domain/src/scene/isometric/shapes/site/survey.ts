@@ -17,6 +17,7 @@ import {
   divideRange,
   getItemColor,
   getShade,
+  GRASS_COLORS,
   HOUSE_FRAME,
   LAYERS,
   MATERIAL_COLORS,
@@ -97,6 +98,13 @@ function createFlagPart(position: Point, color: string): Part {
       color,
     )
   })
+}
+
+/** The planned outline of the house, which gives an empty site its scale. */
+export function createFootprintPart(footprint: Rectangle): Part {
+  return createGroundPart(footprint, LAYERS.grading, (painter) =>
+    drawDashedRectangle(painter, footprint, getShade(GRASS_COLORS[painter.view.theme], 0.35)),
+  )
 }
 
 export const lotShape = defineShape((draft) => {

@@ -24,7 +24,7 @@ import {
 import { getRuns, type HouseLayout, joinRun, JUNCTION_TOLERANCE_M, type Run } from "../../layout"
 import { defineContextualShape, defineShape } from "../define-shape"
 import { getIntervalRange, interpolateRange } from "../plan-ranges"
-import { splitAtFloors } from "../split-at-floors"
+import { splitAtFloors } from "../split-range"
 import { LUMBER_THICKNESS_M } from "./lumber"
 
 const FOUNDATION_TOP_M = getFloorLevelM(1) - FLOOR_DEPTH_M

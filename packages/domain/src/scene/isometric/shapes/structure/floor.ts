@@ -1,5 +1,13 @@
 import { hasTrait } from "../../../../catalog"
-import { createBox, EPSILON_M, getFloorLevelM, type Rectangle } from "../../../../geometry"
+import {
+  createBox,
+  getBoundingRectangle,
+  getCenter,
+  getCorners,
+  getFloorLevelM,
+  intersectRectangles,
+  type Rectangle,
+} from "../../../../geometry"
 import {
   type ComponentDraft,
   getElevationRange,
@@ -14,27 +22,30 @@ import {
   createPart,
   createRangeBox,
   distributePositions,
+  drawBoxes,
   drawFaces,
   getItemColor,
   getShade,
   HOUSE_FRAME,
   LAYERS,
   type Painter,
+  type Part,
 } from "../../drawing"
 import type { HouseLayout } from "../../layout"
-import { defineContextualShape, type Shape } from "../define-shape"
+import { defineContextualShape } from "../define-shape"
 import { expandRange, getPlanRanges, listMultiples, subtractRectangles } from "../plan-ranges"
 import { getDrawnThickness, LUMBER_THICKNESS_M } from "./lumber"
 
 interface Board {
   /** Darkens the floor in the house, so that the framing on it stands out. */
   readonly shade: number
+  readonly layer: number
   readonly widthM: number
   readonly lengthM: number
 }
 
-const SUBFLOOR_SHEET: Board = { widthM: 1.22, lengthM: 2.44, shade: -0.55 }
-const FLOORING_PLANK: Board = { widthM: 0.22, lengthM: 1.6, shade: 0 }
+const SUBFLOOR_SHEET: Board = { widthM: 1.22, lengthM: 2.44, shade: -0.55, layer: LAYERS.skin }
+const FLOORING_PLANK: Board = { widthM: 0.22, lengthM: 1.6, shade: 0, layer: LAYERS.finish }
 /** End joints are drawn once this share of a board's width is resolved. */
 const END_JOINT_RATIO = 0.25
 
@@ -114,22 +125,37 @@ function drawJoints(
   }
 }
 
-function defineBoardedFloor(board: Board): Shape {
-  return defineContextualShape(readFloorPieces, (draft, pieces) => {
-    const { minZ, maxZ } = getElevationRange(draft)
-    const floorM = getFloorLevelM(draft.storey)
-    const layer = maxZ > floorM + EPSILON_M ? LAYERS.finish : LAYERS.skin
-    // Both floors sort as a plane at floor level, under everything that stands on them.
-    return [
-      createPart(HOUSE_FRAME, createBox(draft, floorM, floorM), layer, (painter) => {
-        const color = getShade(getItemColor(draft.itemId), painter.view.isCloseUp ? 0 : board.shade)
-        const boxes = pieces.map((piece) => createBox(piece, minZ, maxZ))
-        for (const axis of ["x", "y", "z"] as const) drawFaces(painter, boxes, axis, color)
-        for (const piece of pieces) drawJoints(painter, piece, maxZ, board, getShade(color, -0.06))
-      }),
-    ]
+/** Sorts as a plane at floor level, under everything that stands on it. */
+function createFloorPart(
+  draft: ComponentDraft,
+  area: Rectangle,
+  allPieces: readonly Rectangle[],
+  board: Board,
+): Part {
+  const { minZ, maxZ } = getElevationRange(draft)
+  const floorM = getFloorLevelM(draft.storey)
+  const pieces = allPieces.flatMap((piece) => intersectRectangles(piece, area) ?? [])
+  return createPart(HOUSE_FRAME, createBox(area, floorM, floorM), board.layer, (painter) => {
+    const color = getShade(getItemColor(draft.itemId), painter.view.isCloseUp ? 0 : board.shade)
+    const boxes = pieces.map((piece) => createBox(piece, minZ, maxZ))
+    if (painter.view.isCloseUp) drawBoxes(painter, boxes, color)
+    else drawFaces(painter, boxes, "z", color)
+    for (const piece of pieces) drawJoints(painter, piece, maxZ, board, getShade(color, -0.06))
   })
 }
 
-export const deckShape = defineBoardedFloor(SUBFLOOR_SHEET)
-export const flooringShape = defineBoardedFloor(FLOORING_PLANK)
+/** One part per quadrant, so that a cutaway can lift some of them off the joists. */
+export const deckShape = defineContextualShape(readFloorPieces, (draft, pieces) =>
+  getCorners(draft).map((corner) =>
+    createFloorPart(
+      draft,
+      getBoundingRectangle([corner, getCenter(draft)]),
+      pieces,
+      SUBFLOOR_SHEET,
+    ),
+  ),
+)
+
+export const flooringShape = defineContextualShape(readFloorPieces, (draft, pieces) => [
+  createFloorPart(draft, draft, pieces, FLOORING_PLANK),
+])

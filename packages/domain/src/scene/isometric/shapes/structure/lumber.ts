@@ -1,6 +1,6 @@
 import type { Painter, Range } from "../../drawing"
 import { expandRange, listMultiples } from "../plan-ranges"
-import { splitRange } from "../split-at-floors"
+import { splitRange } from "../split-range"
 
 export const LUMBER_THICKNESS_M = 0.04
 const STANDARD_SPACING_M = 0.4064

@@ -244,10 +244,10 @@ export const blockingShape = defineContextualShape(readFramedRuns, (draft, runs)
     const y = createCenteredRange(0, run.widthM)
     const box = createRangeBox(getIntervalRange(run), y, [minZ, maxZ])
     return createPart(createAxisFrame(run.axis, run.offsetM), box, LAYERS.blocking, (painter) => {
-      if (!painter.canResolve(SOLID_STUD_DETAIL_M)) return
-      const bays = subtractIntervals(run, run.holes).flatMap((interval) =>
-        listStudBays(painter, getIntervalRange(interval)),
-      )
+      const rows = subtractIntervals(run, run.holes).map(getIntervalRange)
+      const bays = painter.canResolve(SOLID_STUD_DETAIL_M)
+        ? rows.flatMap((row) => listStudBays(painter, row))
+        : rows
       const blocks = bays.map((bay) => createRangeBox(bay, y, [minZ, maxZ]))
       drawFaces(painter, blocks, "z", color)
       drawFaces(painter, blocks, "y", color)
