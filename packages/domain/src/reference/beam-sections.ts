@@ -21,6 +21,8 @@ export interface BeamSection {
   readonly momentOfInertiaM4: number
   readonly shearAreaM2: number
   readonly elasticModulusMpa: number
+  /** The material's tabulated Fb, before any factor. */
+  readonly referenceBendingMpa: number
   /** Includes the size factor. `getAllowableBendingMpa` adds the factors that depend on use. */
   readonly allowableBendingMpa: number
   readonly allowableShearMpa: number
@@ -135,6 +137,7 @@ function createSection(definition: SectionDefinition): BeamSection {
     momentOfInertiaM4: geometry.momentOfInertiaIn4 * M_PER_IN ** 4,
     shearAreaM2: geometry.shearAreaIn2 * M_PER_IN ** 2,
     elasticModulusMpa: values.elasticModulusPsi * MPA_PER_PSI,
+    referenceBendingMpa: values.bendingPsi * MPA_PER_PSI,
     allowableBendingMpa: values.bendingPsi * sizeFactor * MPA_PER_PSI,
     allowableShearMpa: values.shearPsi * MPA_PER_PSI,
   }

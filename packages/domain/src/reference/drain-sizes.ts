@@ -1,10 +1,10 @@
-export interface DrainSize {
+interface DrainSize {
   readonly nominalDiameterMm: number
   readonly capacityFixtureUnits: number
 }
 
 /** IRC Table P3005.4.1, horizontal branches of 1½, 2, 3 and 4 in. */
-export const drainSizes: readonly DrainSize[] = [
+const drainSizes: readonly DrainSize[] = [
   { nominalDiameterMm: 40, capacityFixtureUnits: 3 },
   { nominalDiameterMm: 50, capacityFixtureUnits: 6 },
   { nominalDiameterMm: 75, capacityFixtureUnits: 20 },

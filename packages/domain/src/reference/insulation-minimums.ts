@@ -6,7 +6,7 @@ export const ASSEMBLY_KINDS = ["wall", "roof", "floor"] as const
 export type AssemblyKind = (typeof ASSEMBLY_KINDS)[number]
 
 /** One way to comply: `totalRsi` is enough when at least `continuousRsi` of it covers the framing. */
-export interface InsulationAlternative {
+interface InsulationAlternative {
   readonly totalRsi: number
   readonly continuousRsi: number
 }
@@ -31,7 +31,7 @@ const ALTERNATIVES_BY_ASSEMBLY: Readonly<Record<AssemblyKind, InsulationAlternat
   floor: [13, 13, 19, 19, 30, 30, 38, 38].map((floorR) => [createAlternative(floorR, 0)]),
 }
 
-export function listInsulationAlternatives(
+function listInsulationAlternatives(
   assembly: AssemblyKind,
   climateZone: number,
 ): readonly InsulationAlternative[] {

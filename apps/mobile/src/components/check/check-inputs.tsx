@@ -23,9 +23,7 @@ export function CheckInputs({ inputs, sourcesByName, unitSystem }: CheckInputsPr
           <View key={name} accessible className="border-b border-border py-2.5">
             <View className="flex-row flex-wrap justify-between gap-x-3">
               <Text tone="mutedForeground">{label}</Text>
-              <Text className="grow text-right tabular-nums">
-                {formatMessage(value, unitSystem)}
-              </Text>
+              <Text className="grow text-right">{formatMessage(value, unitSystem)}</Text>
             </View>
             {source && (
               <Text variant="caption" tone={source.isChangedGiven ? "warning" : "mutedForeground"}>

@@ -36,7 +36,7 @@ export function CheckResultView({ result, component }: CheckResultViewProps): Re
         onApplyHint={applyHint}
       />
       <Text variant="caption">
-        {`Checked ${format(result.ranAt, "d MMM yyyy 'at' HH:mm")}. Figures are rounded for display only.`}
+        {`Checked ${format(result.ranAt, "d MMM yyyy 'at' HH:mm")}. Figures are rounded.`}
       </Text>
     </View>
   )

@@ -1,5 +1,5 @@
 import type { CheckDescription } from "@housewright/domain/checks"
-import { formatMessage, type UnitSystem } from "@housewright/domain/units"
+import { formatMessage, type Message, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -8,6 +8,19 @@ import { Text } from "@/components/ui/text"
 
 interface CheckStepsProps extends Pick<CheckDescription, "formula" | "steps"> {
   readonly unitSystem: UnitSystem
+}
+
+const NO_BREAK_SPACE = "\u00a0"
+
+/** Keeps each number on the same line as its unit. */
+function formatExpression(expression: Message, unitSystem: UnitSystem): string {
+  return expression
+    .map((part) =>
+      typeof part === "string"
+        ? part
+        : formatMessage([part], unitSystem).replaceAll(" ", NO_BREAK_SPACE),
+    )
+    .join("")
 }
 
 export function CheckSteps({ formula, steps, unitSystem }: CheckStepsProps): ReactElement {
@@ -30,8 +43,10 @@ export function CheckSteps({ formula, steps, unitSystem }: CheckStepsProps): Rea
             <Text variant="label">{label}</Text>
             <Text variant="secondary">{formatMessage(method, unitSystem)}</Text>
             <Text className="mt-1 tabular-nums">
-              {arithmetic && formatMessage([...arithmetic, " = "], unitSystem)}
-              <Text className="font-bold tabular-nums">{formatMessage([result], unitSystem)}</Text>
+              {arithmetic && formatExpression([...arithmetic, ` =${NO_BREAK_SPACE}`], unitSystem)}
+              <Text className="font-bold tabular-nums">
+                {formatExpression([result], unitSystem)}
+              </Text>
             </Text>
           </View>
         </View>

@@ -26,9 +26,7 @@ export function CheckVerdict({ description, unitSystem }: CheckVerdictProps): Re
           </Text>
         </View>
         <View className="grow items-end">
-          <Text variant="title" className="tabular-nums">
-            {formatMessage([value], unitSystem)}
-          </Text>
+          <Text variant="title">{formatMessage([value], unitSystem)}</Text>
           <Text variant="secondary">{formatMessage([limitLabel, " ", limit], unitSystem)}</Text>
         </View>
       </View>

@@ -66,6 +66,25 @@ function listFramingSteps({
   ]
 }
 
+function listSectionSteps({
+  sectionId,
+  allowableBendingMpa,
+  framing,
+}: BeamInputs): CalculationStep[] {
+  if (sectionId === undefined) return []
+  const { referenceBendingMpa } = getBeamSection(sectionId)
+  if (referenceBendingMpa === allowableBendingMpa) return []
+  const factor = createQuantity(allowableBendingMpa / referenceBendingMpa, "ratio")
+  return [
+    {
+      label: "Bending stress allowed",
+      method: [`Fb = table value × a factor for size${framing ? " and for sharing the load" : ""}`],
+      arithmetic: createMessage`${createQuantity(referenceBendingMpa, "stress")} × ${factor}`,
+      result: createQuantity(allowableBendingMpa, "stress"),
+    },
+  ]
+}
+
 function listMemberSteps({ inputs, computed }: BeamEvaluation): CalculationStep[] {
   const span = createQuantity(inputs.spanM, "decimalLength")
   const load = createQuantity(inputs.loadKnPerM, "lineLoad")
@@ -137,7 +156,11 @@ export function describeBeam(evaluation: BeamEvaluation): CheckWorking {
     formula: [
       `The bending moment divided by the section modulus must not exceed the allowable stress, the sag must not exceed the span divided by ${SPAN_PER_DEFLECTION}, and the ends must carry the shear. All three must pass.`,
     ],
-    steps: [...listFramingSteps(inputs), ...listMemberSteps(evaluation)],
+    steps: [
+      ...listSectionSteps(inputs),
+      ...listFramingSteps(inputs),
+      ...listMemberSteps(evaluation),
+    ],
     interpretation: [interpretBeam(evaluation)],
     practice: [inputs.framing ? FRAMING_PRACTICE : BEAM_PRACTICE],
   }

@@ -52,7 +52,7 @@ function addDigits(message: Message, extraDigits: number): Message {
   )
 }
 
-export function describeGoverningCriterion(evaluation: CheckEvaluation): DescribedCriterion {
+function describeGoverningCriterion(evaluation: CheckEvaluation): DescribedCriterion {
   return describeCriterion(getCriterion(evaluation, evaluation.governingCriterionId))
 }
 

@@ -83,7 +83,7 @@ export function spreadEvenly(start: number, end: number, count: number): number[
   return Array.from({ length: count }, (_, index) => start + ((end - start) * index) / (count - 1))
 }
 
-export interface BarSegment {
+interface BarSegment {
   readonly color: string
   readonly width: number
 }
