@@ -22,6 +22,7 @@ export function ConflictScreen({ route }: ScreenProps<"Conflict">): ReactElement
   return (
     <Sheet
       title="Coordination conflict"
+      isDimmed={false}
       above={<ConflictPicture details={details} />}
       footer={pages.pageCount > 1 && <ConflictPager pages={pages} />}
     >

@@ -31,7 +31,7 @@ function planPair(componentA, componentB = beam) {
 test("previews the smaller duct's velocity and outcome", () => {
   const duct = createDuct("round-14", { inputs: { airflowM3PerS: 900 * M3_PER_S_PER_CFM } })
   expect(planPair(duct)).toMatchObject({
-    text: "14 in → 12 in: 842 fpm → 1,146 fpm, FAIL",
+    text: "14 in → 12 in\n842 fpm → 1,146 fpm, FAIL",
     clearsOverlap: false,
   })
 })
@@ -52,7 +52,7 @@ test("a beam keeps its material and ply count", () => {
 
 test("a drain compares its load with the smaller pipe's capacity", () => {
   const drain = createTestComponent("branch-drain", { inputs: { fixtureUnits: 5 } })
-  expect(planPair(drain).text).toBe("2 in → 1½ in: 5 DFU against a limit of 3 DFU, FAIL")
+  expect(planPair(drain).text).toBe("2 in → 1½ in\n5 DFU against a limit of 3 DFU, FAIL")
 })
 
 test("is unavailable at the smallest size", () => {

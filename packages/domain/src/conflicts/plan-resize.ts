@@ -8,19 +8,19 @@ import { findConflictRegion } from "./conflict-region"
 import { reduceSize } from "./standard-sizes"
 import type { ConflictPair, ResolutionPlan } from "./types"
 
-/** The criterion that governs afterwards, such as ": 842 fpm → 1,146 fpm, FAIL". */
+/** The criterion that governs afterwards, such as "842 fpm → 1,146 fpm, FAIL". */
 function describeConsequence(before: CheckEvaluation, after: CheckEvaluation): Message {
   const outcome = after.outcome.toUpperCase()
   const criterion = after.criteria.find(({ utilization }) => utilization === after.utilization)
   const previous = before.criteria.find(({ id }) => id === criterion?.id)
-  if (!criterion || !previous) return [`: ${outcome}`]
+  if (!criterion || !previous) return [outcome]
 
   const value = createQuantity(criterion.value, criterion.kind)
   const comparison =
     previous.limit === criterion.limit
       ? [createQuantity(previous.value, criterion.kind), " → ", value]
       : [value, " against a limit of ", createQuantity(criterion.limit, criterion.kind)]
-  return [": ", ...comparison, `, ${outcome}`]
+  return [...comparison, `, ${outcome}`]
 }
 
 /** Takes component A down one standard size. `derivedInputs` are the model's values for it. */
@@ -44,7 +44,8 @@ export function planResize(
   return {
     isAvailable: true,
     preview,
-    description: [...sizeChange, ...(before && after ? describeConsequence(before, after) : [])],
+    description:
+      before && after ? [...sizeChange, "\n", ...describeConsequence(before, after)] : sizeChange,
     clearsOverlap: findConflictRegion(settings, preview, componentB) === null,
   }
 }

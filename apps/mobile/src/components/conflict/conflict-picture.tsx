@@ -2,7 +2,7 @@ import type { ConflictDetails } from "@housewright/domain/commands"
 import { buildConflictScene } from "@housewright/domain/scene"
 import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { ScenePicture } from "@/components/scene/scene-picture"
 import { useDocument } from "@/hooks/use-document"
@@ -11,6 +11,7 @@ import { useTheme } from "@/lib/theme"
 /** The pair and their overlap, with the route that Reroute would take. */
 export function ConflictPicture({ details }: { readonly details: ConflictDetails }): ReactElement {
   const { project } = useDocument()
+  const { height } = useWindowDimensions()
   const theme = useTheme()
   const { componentA, componentB, reroute } = details
   const scene = buildConflictScene({
@@ -22,14 +23,14 @@ export function ConflictPicture({ details }: { readonly details: ConflictDetails
   })
 
   return (
-    <View className="w-full max-w-xl flex-1 self-center px-3 pb-3">
-      <View className="flex-1 overflow-hidden rounded-3xl border border-border bg-canvas">
-        <ScenePicture
-          scene={scene}
-          accessibilityLabel={`The overlap of the ${getItemNoun(componentA.itemId)} and the ${getItemNoun(componentB.itemId)}`}
-          className="absolute inset-2"
-        />
-      </View>
-    </View>
+    <>
+      {/* The ground reaches past the picture on both sides, so that it hides the plan behind. */}
+      <View className="absolute inset-x-0 bg-canvas" style={{ top: -height, bottom: -height }} />
+      <ScenePicture
+        scene={scene}
+        accessibilityLabel={`The overlap of the ${getItemNoun(componentA.itemId)} and the ${getItemNoun(componentB.itemId)}`}
+        className="absolute inset-x-4 top-0 bottom-3"
+      />
+    </>
   )
 }

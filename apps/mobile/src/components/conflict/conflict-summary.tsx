@@ -1,9 +1,7 @@
 import { getCatalogItem } from "@housewright/domain/catalog"
 import { explainConflict } from "@housewright/domain/conflicts"
-import { getArea } from "@housewright/domain/geometry"
 import type { Conflict } from "@housewright/domain/project"
 import { getItemNoun } from "@housewright/domain/systems"
-import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -15,10 +13,12 @@ import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
 
+import { formatOverlap } from "./format-overlap"
+
 export function ConflictSummary({ conflict }: { readonly conflict: Conflict }): ReactElement {
   const { project, resultsByComponentId } = useDocument()
   const navigation = useAppNavigation()
-  const { itemAId, itemBId, componentAId, region } = conflict
+  const { itemAId, itemBId, componentAId } = conflict
   const result = resultsByComponentId.get(componentAId)
 
   return (
@@ -29,7 +29,7 @@ export function ConflictSummary({ conflict }: { readonly conflict: Conflict }): 
           {[itemAId, itemBId].map(getCatalogItem).map((item) => (
             <DisciplineBadge key={item.id} disciplineId={item.disciplineId} label={item.name} />
           ))}
-          <Text variant="caption">{`overlap ${formatQuantity(getArea(region), "area", project.units)}`}</Text>
+          <Text variant="caption">{formatOverlap(conflict, project.units)}</Text>
         </View>
         {result && (
           <Pressable

@@ -12,6 +12,7 @@ import { IconTile } from "@/components/ui/icon-tile"
 import { ListRow } from "@/components/ui/list-row"
 import { useDocument } from "@/hooks/use-document"
 import { useRunCommand } from "@/hooks/use-run-command"
+import { useTextScale } from "@/lib/appearance"
 
 const DISTANCE_STEP_M = 0.1
 
@@ -31,6 +32,7 @@ export function CandidateRow({
 }: CandidateRowProps): ReactElement {
   const { project } = useDocument()
   const runCommand = useRunCommand()
+  const textScale = useTextScale()
 
   const target = candidate.component
   const item = getCatalogItem(target.itemId)
@@ -40,6 +42,11 @@ export function CandidateRow({
     distanceM > 0 ? `${formatQuantity(distanceM, "length", project.units)} away` : "Touching"
   const location = formatMessage(describeComponent(target, project), project.units)
   const subtitle = `${isConnected ? "Connected" : distance} · ${location}`
+  const icon = isConnected ? (
+    <IconTile name="link" tone="pass" />
+  ) : (
+    <DisciplineIcon disciplineId={item.disciplineId} />
+  )
 
   function toggleConnection(): void {
     const outcome = runCommand({
@@ -54,13 +61,8 @@ export function CandidateRow({
     <ListRow
       title={item.name}
       subtitle={subtitle}
-      leading={
-        isConnected ? (
-          <IconTile name="link" tone="pass" />
-        ) : (
-          <DisciplineIcon disciplineId={item.disciplineId} />
-        )
-      }
+      // Enlarged text needs the icon's width.
+      leading={textScale > 1 ? null : icon}
       trailing={
         !isReadOnly && (
           <Button

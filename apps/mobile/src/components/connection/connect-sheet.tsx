@@ -2,7 +2,7 @@ import { type ConnectionKind, getCatalogItem } from "@housewright/domain/catalog
 import { listConnections } from "@housewright/domain/commands"
 import type { PlacedComponent } from "@housewright/domain/project"
 import { type ReactElement, useState } from "react"
-import { FlatList, View } from "react-native"
+import { FlatList } from "react-native"
 
 import { PillGroup } from "@/components/ui/pill-group"
 import { Sheet } from "@/components/ui/sheet"
@@ -44,17 +44,16 @@ export function ConnectSheet({ component, connectionKind }: ConnectSheetProps): 
       }
     >
       {hasKindChoice && (
-        <View className="pb-1">
-          <PillGroup
-            accessibilityLabel="Connection"
-            options={connections.map(({ definition: { kind } }) => ({
-              value: kind,
-              label: CONNECTION_LABELS[kind].name,
-            }))}
-            value={definition.kind}
-            onChange={setSelectedKind}
-          />
-        </View>
+        <PillGroup
+          accessibilityLabel="Connection"
+          options={connections.map(({ definition: { kind } }) => ({
+            value: kind,
+            label: CONNECTION_LABELS[kind].name,
+          }))}
+          value={definition.kind}
+          className="px-5 pb-1"
+          onChange={setSelectedKind}
+        />
       )}
       <FlatList
         tabIndex={0}

@@ -1,9 +1,9 @@
 import { getCatalogItem } from "@housewright/domain/catalog"
 import { explainConflict } from "@housewright/domain/conflicts"
-import { getArea } from "@housewright/domain/geometry"
 import type { Conflict, ConflictStatus } from "@housewright/domain/project"
+import { describeComponent } from "@housewright/domain/sequence"
 import { getItemNoun } from "@housewright/domain/systems"
-import { formatQuantity } from "@housewright/domain/units"
+import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 
 import { useDocument } from "@/hooks/use-document"
@@ -24,6 +24,7 @@ export function ConflictRow({ conflict }: { readonly conflict: Conflict }): Reac
   const { project, analysis } = useDocument()
   const { showSheet } = useSheetNavigation()
   const focusComponent = useCanvasView((state) => state.focusComponent)
+  const obstacle = analysis.index.componentsById.get(conflict.componentBId)
   const isOpen = conflict.status === "open"
 
   function openConflict(): void {
@@ -36,7 +37,7 @@ export function ConflictRow({ conflict }: { readonly conflict: Conflict }): Reac
     <IssueRow
       status={ISSUE_STATUSES[conflict.status]}
       title={`${getCatalogItem(conflict.itemAId).name} and ${getItemNoun(conflict.itemBId)}`}
-      detail={`overlap ${formatQuantity(getArea(conflict.region), "area", project.units)}`}
+      detail={obstacle && formatMessage(describeComponent(obstacle, project), project.units)}
       message={isOpen ? explainConflict(conflict.itemAId, conflict.itemBId) : undefined}
       onPress={isOpen ? openConflict : undefined}
     />

@@ -1,6 +1,6 @@
+import { getIndefiniteNoun } from "@housewright/domain/card"
 import { listConnections } from "@housewright/domain/commands"
 import type { FlagAction, PlacedComponent } from "@housewright/domain/project"
-import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 
 import { CONNECTION_LABELS } from "@/components/connection/connection-labels"
@@ -57,8 +57,8 @@ export function FlagActionButton({ action, component }: FlagActionButtonProps): 
       return (
         <Button
           {...BUTTON_PROPS}
-          icon="search"
-          label={`Show ${getItemNoun(action.itemId)}`}
+          icon="plus"
+          label={`Add ${getIndefiniteNoun(action.itemId)}`}
           accessibilityHint="Opens the catalog"
           onPress={() => {
             showCatalogItem(action.itemId)

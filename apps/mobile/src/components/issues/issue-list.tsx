@@ -30,6 +30,7 @@ export function IssueList({ issues }: { readonly issues: ProjectIssues }): React
     <SectionList
       tabIndex={0}
       style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+      className="border-t border-border"
       contentContainerClassName="px-5 pb-5"
       sections={sections.filter((section) => section.data.length > 0)}
       keyExtractor={(issue) => issue.id}
