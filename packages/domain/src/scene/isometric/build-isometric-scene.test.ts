@@ -3,9 +3,12 @@ import {
   createIsometricOptions,
   generateTestHouse,
   ROTATIONS,
+  sampleFills,
 } from "../../../test/isometric-fixtures"
 import { catalogItems, stages } from "../../catalog"
+import { getCorners, getZoneDatumM } from "../../geometry"
 import { buildIsometricScene } from "./build-isometric-scene"
+import { projectPoint } from "./drawing"
 
 const usualHouse = generateTestHouse(10, 12, 2)
 const largestHouse = generateTestHouse(30, 30, 3)
@@ -120,5 +123,18 @@ test("the bounds do not depend on the components", () => {
   const options = createIsometricOptions(usualHouse)
   expect(buildIsometricScene({ ...options, components: [] }).bounds).toEqual(
     buildIsometricScene(options).bounds,
+  )
+})
+
+test.each(ROTATIONS)("the eaves cover the top of the siding at rotation %d", (rotation) => {
+  const options = { ...usualHouse, rotation }
+  const wallTops = getCorners({ x: 0, y: 0, w: 10, h: 12 }).map((corner) =>
+    projectPoint({ ...corner, z: getZoneDatumM("roof", 2) - 0.2 }, usualHouse.settings, rotation),
+  )
+  const components = usualHouse.components.filter(({ itemId }) =>
+    ["roof-truss", "asphalt-shingle"].includes(itemId),
+  )
+  expect(sampleFills(buildPaths(options), wallTops)).toEqual(
+    sampleFills(buildPaths({ ...options, components }), wallTops),
   )
 })

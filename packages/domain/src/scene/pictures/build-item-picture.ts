@@ -100,7 +100,8 @@ export const buildItemPicture = memoizeByKey((itemId: ItemId, theme: SceneTheme)
     widthM: 0,
     depthM: 0,
     rotation: 0,
-    theme,
+    // The light theme's turf stands out on a tile of either theme.
+    theme: "light",
     scale: NOMINAL_SIZE_PT / Math.max(extent.w, extent.h),
     resolutionM: FULL_RESOLUTION_M,
     isCloseUp: true,

@@ -55,8 +55,10 @@ function linkNodes(first: DepthNode, second: DepthNode): void {
   const firstPenetrationM = getPenetrationM(first.viewPart.box, second.viewPart.box)
   const secondPenetrationM = getPenetrationM(second.viewPart.box, first.viewPart.box)
   const penetrationDifferenceM = firstPenetrationM - secondPenetrationM
+  // False when each box is behind the other on some axis, as a roof and the siding under its eaves are.
   const isSeparated =
     Math.min(firstPenetrationM, secondPenetrationM) < OVERLAP_TOLERANCE_M &&
+    Math.max(firstPenetrationM, secondPenetrationM) > CONTACT_TOLERANCE_M &&
     Math.abs(penetrationDifferenceM) > CONTACT_TOLERANCE_M
   const layerDifference = first.viewPart.layer - second.viewPart.layer
   const order = isSeparated || layerDifference === 0 ? penetrationDifferenceM : layerDifference

@@ -114,6 +114,7 @@ export const trussShape = defineContextualShape(readRoofPatches, (draft, patches
     return [
       {
         ...bottomChords,
+        overhangM: 0,
         box: createBox(draft, gable.plateLevelM, gable.plateLevelM + CHORD_DEPTH_M),
       },
       websAndTopChords,

@@ -12,7 +12,7 @@ import { getPlanRanges, type PlanRanges } from "../plan-ranges"
 import { splitRange } from "../split-range"
 
 export const EAVES_OVERHANG_M = 0.5
-export const RAKE_OVERHANG_M = 0.4
+const RAKE_OVERHANG_M = 0.4
 /** A line or point item this close to a roof's framing belongs to that roof. */
 export const ROOF_REACH_M = 0.8
 

@@ -93,11 +93,10 @@ export function createModelPart(frame: Frame, model: Model, layer: number, color
     box.maxZ,
   ])
   const sizeM = getLongestSideM(box)
-  const part = createPart(frame, core, layer, (painter) => {
+  return createPart(frame, core, layer, (painter) => {
     if (painter.canResolve(sizeM * FULL_DETAIL_RATIO)) drawModel(painter, model, color)
     else drawMarker(painter, box, color)
   })
-  return { ...part, overhangM: sizeM * CORE_INSET_RATIO }
 }
 
 /** Equipment, fixtures and devices. */

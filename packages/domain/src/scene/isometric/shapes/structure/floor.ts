@@ -50,7 +50,7 @@ const FLOORING_PLANK: Board = { widthM: 0.22, lengthM: 1.6, shade: 0, layer: LAY
 const END_JOINT_RATIO = 0.25
 
 /** The pieces of a floor that remain around the stairs from the storey below. */
-export function readFloorPieces(draft: ComponentDraft, layout: HouseLayout): Rectangle[] {
+function readFloorPieces(draft: ComponentDraft, layout: HouseLayout): Rectangle[] {
   const { x, y, w, h } = draft
   const stairs = hasTrait(draft.itemId, "ceilingFraming")
     ? []
