@@ -12,7 +12,7 @@ import { useCanvasView } from "@/hooks/use-stores"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function BlockedMoveScreen({ route, navigation }: ScreenProps<"BlockedMove">): ReactElement {
-  const { itemId } = route.params
+  const { itemId, hasUnsavedChanges } = route.params
   const closeRoute = useCloseRoute()
   const showCatalogItem = useCanvasView((view) => view.showCatalogItem)
   // A rollback under the open dialog can remove the cause.
@@ -50,6 +50,11 @@ export function BlockedMoveScreen({ route, navigation }: ScreenProps<"BlockedMov
           {paragraph}
         </Text>
       ))}
+      {prerequisiteId && hasUnsavedChanges && (
+        <Text variant="secondary" className="text-center">
+          Showing the prerequisite discards what you entered on the card.
+        </Text>
+      )}
     </Dialog>
   )
 }

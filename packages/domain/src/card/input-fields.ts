@@ -4,6 +4,9 @@ import { withInputs, withoutInput } from "../project"
 import { createQuantity, formatRange, type Message, type UnitSystem } from "../units"
 import type { CardField, FieldContext } from "./types"
 
+/** The first unit of "50 kPa to 300 kPa". */
+const REPEATED_UNIT_PATTERN = / (\S+)(?= to \S+ \1$)/
+
 function describeSource(
   definition: InputDefinition,
   { origin, source }: ResolvedInput,
@@ -12,7 +15,8 @@ function describeSource(
   if (source) return source
   if (origin === "typed") return [definition.options ? "Chosen by you" : "Entered by you"]
   if (definition.options) return ["Default"]
-  return [`Default · ${formatRange(definition, definition.unit, unitSystem)}`]
+  const range = formatRange(definition, definition.unit, unitSystem)
+  return [`Default · ${range.replace(REPEATED_UNIT_PATTERN, "")}`]
 }
 
 function createInputField(

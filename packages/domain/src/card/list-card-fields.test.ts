@@ -1,7 +1,9 @@
 import { createTestComponent } from "../../test/create-test-component"
+import { createTestContext } from "../../test/create-test-context"
 import { createTestEditor } from "../../test/create-test-editor"
 import { catalogItems } from "../catalog"
 import { findDraftError } from "../commands"
+import { generateHouse } from "../generator"
 import { createDraft, getLengthM } from "../project"
 import { formatMessage } from "../units"
 import { listCardFields } from "./list-card-fields"
@@ -24,6 +26,20 @@ function applyChoice(draft, label, choiceLabel) {
   return field.applyChoice(choice.id)
 }
 
+function hasInvalidValue(field) {
+  return field.type === "choice"
+    ? !field.choices.some(({ id }) => id === field.selectedId)
+    : field.value < field.min || field.value > field.max
+}
+
+test("every component of a generated house has a selected choice in every picker", () => {
+  const fields = generateHouse(project, createTestContext()).flatMap((component) =>
+    listFields(component).map((field) => ({ ...field, itemId: component.itemId })),
+  )
+  const invalidFields = fields.filter((field) => field.type === "choice" && hasInvalidValue(field))
+  expect(invalidFields.map(({ itemId, label }) => `${itemId}: ${label}`)).toEqual([])
+})
+
 describe("the default draft of every item", () => {
   const fieldLists = catalogItems.map((item) => listFields(createDraft(item.id, project)))
 
@@ -35,14 +51,7 @@ describe("the default draft of every item", () => {
   })
 
   test("has a selected choice in every picker and a value in every range", () => {
-    const invalidFields = fieldLists
-      .flat()
-      .filter((field) =>
-        field.type === "choice"
-          ? !field.choices.some(({ id }) => id === field.selectedId)
-          : field.value < field.min || field.value > field.max,
-      )
-    expect(invalidFields).toEqual([])
+    expect(fieldLists.flat().filter(hasInvalidValue)).toEqual([])
   })
 
   test("stays placeable after any one choice", () => {
@@ -133,6 +142,16 @@ describe("size and position", () => {
     const derivedInputs = { spanM: { value: 1.5, source: ["Between supports"] } }
     const { hint } = findField(createTestComponent("beam"), "Length", { derivedInputs })
     expect(formatMessage(hint, "metric")).toBe("Spans 1.50 m · Between supports")
+  })
+
+  test("choosing a line's current direction does not reverse it", () => {
+    const beam = createTestComponent("beam", {
+      line: [
+        [8, 2],
+        [5, 2],
+      ],
+    })
+    expect(applyChoice(beam, "Direction", "East–west")).toBe(beam)
   })
 
   test("a typed position keeps the size", () => {

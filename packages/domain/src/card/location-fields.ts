@@ -95,13 +95,15 @@ function createZoneField({ draft }: FieldContext, item: CatalogItem): ChoiceFiel
 function createDirectionField({ draft }: FieldContext): ChoiceField | null {
   const [start, end, bend] = draft.path ?? []
   if (!start || !end || bend) return null
+  const axis = getSegmentAxis({ start, end })
   return {
     type: "choice",
     id: "direction",
     label: "Direction",
     choices: createChoices({ x: "East–west", y: "North–south" }),
-    selectedId: getSegmentAxis({ start, end }),
+    selectedId: axis,
     applyChoice: (choiceId) => {
+      if (choiceId === axis) return draft
       const { x, y } = start
       const lengthM = getPointDistance(start, end)
       const turnedEnd = choiceId === "x" ? { x: x + lengthM, y } : { x, y: y + lengthM }

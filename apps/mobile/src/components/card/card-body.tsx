@@ -44,7 +44,7 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
         {!isPlaced && isItemLocked(document, item.id) && (
           <CardNotice
             icon="lock"
-            message={`Placed at step ${item.tutorialStep} of the tutorial.`}
+            message={`Locked. It belongs to step ${item.tutorialStep} of the tutorial.`}
           />
         )}
         <TextSection label="What it is" text={item.card.whatItIs} />

@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text"
 
 import { CardNotice } from "./card-notice"
 import { FieldList } from "./field-list"
+import { joinUnits } from "./join-units"
 import { LayerEditor } from "./layer-editor"
 import { UnitToggle } from "./unit-toggle"
 import type { CardForm } from "./use-card-form"
@@ -64,7 +65,7 @@ export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactEl
           <FieldList fields={fields.given} {...listProps} />
         </InputGroup>
       )}
-      <Text>{item.card.inputs}</Text>
+      <Text>{joinUnits(item.card.inputs)}</Text>
       {item.assembly && !layers && (
         <CardNotice
           icon="layers"
@@ -84,7 +85,7 @@ function InputGroup({
   readonly children: ReactNode
 }): ReactElement {
   return (
-    <View className="gap-3">
+    <View className="gap-3 py-0.5">
       <View className="flex-row items-center gap-3">
         <Text role="heading" variant="secondary" tone="foreground" className="font-semibold">
           {title}

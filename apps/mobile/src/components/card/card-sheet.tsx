@@ -1,17 +1,16 @@
-import { getCatalogItem, getStageIndex, STAGE_LABELS } from "@housewright/domain/catalog"
+import { getCatalogItem, getStageIndex } from "@housewright/domain/catalog"
 import type { ComponentDraft } from "@housewright/domain/project"
 import { type ReactElement, useState } from "react"
 import { View } from "react-native"
 
 import { CheckWorking } from "@/components/check/check-working"
 import { Button } from "@/components/ui/button"
-import { DisciplineBadge } from "@/components/ui/discipline-badge"
 import { FieldError } from "@/components/ui/field-error"
 import { Sheet } from "@/components/ui/sheet"
-import { Text } from "@/components/ui/text"
 import { useCanvasView } from "@/hooks/use-stores"
 
 import { CardBody } from "./card-body"
+import { CardOverline } from "./card-overline"
 import { PlaceButton } from "./place-button"
 import { PlacedActions } from "./placed-actions"
 import { type CardForm, useCardForm } from "./use-card-form"
@@ -47,7 +46,7 @@ export function CardSheet({ savedDraft, componentId }: CardSheetProps): ReactEle
             <Button
               variant="secondary"
               label="Adjust inputs"
-              className="flex-1"
+              className="grow"
               onPress={() => setShowsWorking(false)}
             />
             <PlaceButton form={form} />
@@ -71,12 +70,10 @@ export function CardSheet({ savedDraft, componentId }: CardSheetProps): ReactEle
       title={item.name}
       hasUnsavedChanges={form.hasChanges}
       overline={
-        <View className="flex-row items-center gap-2">
-          <DisciplineBadge disciplineId={item.disciplineId} />
-          <Text variant="caption" numberOfLines={1} className="flex-1">
-            {`${item.parentGroup} · ${STAGE_LABELS[item.stage]} stage`}
-          </Text>
-        </View>
+        <CardOverline
+          item={item}
+          evaluation={form.hasChanges && !form.error ? form.evaluation : null}
+        />
       }
       footer={
         <View className="flex-1 gap-2">
@@ -117,7 +114,7 @@ function CardActions({
         variant="secondary"
         icon="eye"
         label="Show it to edit"
-        className="flex-1"
+        className="grow"
         onPress={() => revealItem(form.draft.itemId)}
       />
     )
@@ -129,7 +126,7 @@ function CardActions({
         <Button
           variant="secondary"
           label="Run check"
-          className="flex-1"
+          className="grow"
           disabled={form.error !== null}
           onPress={onShowWorking}
         />

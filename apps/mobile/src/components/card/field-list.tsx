@@ -2,16 +2,19 @@ import type { CardField, ChoiceField, NumericField } from "@housewright/domain/c
 import type { ComponentDraft } from "@housewright/domain/project"
 import { formatMessage, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { ScrollView, View } from "react-native"
 
 import { Picker } from "@/components/ui/picker"
 import { PillGroup } from "@/components/ui/pill-group"
 import { QuantityField } from "@/components/ui/quantity-field"
 import { SegmentedField } from "@/components/ui/segmented-field"
+import { useTextScale } from "@/lib/appearance"
 
 import { FieldHint } from "./field-hint"
 
 const MAX_SEGMENT_COUNT = 4
+/** The characters that one row of segments holds on a small phone, at the standard text size. */
+const MAX_SEGMENT_TEXT_LENGTH = 22
 
 interface ControlProps<Field extends CardField> {
   readonly field: Field
@@ -47,7 +50,7 @@ function NumericControl(props: ControlProps<NumericField>): ReactElement {
   const changeValue = (nextValue: number): void => onChange(field.applyValue(nextValue))
 
   return (
-    <View className="gap-1">
+    <View className="gap-2">
       <QuantityField
         label={label}
         hint={renderHint(props)}
@@ -62,12 +65,20 @@ function NumericControl(props: ControlProps<NumericField>): ReactElement {
         onValidityChange={(isValid) => onValidityChange(id, isValid)}
       />
       {presets && !disabled && (
-        <PillGroup
-          accessibilityLabel={`${label} presets`}
-          options={presets}
-          value={value}
-          onChange={changeValue}
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          className="-mx-5"
+        >
+          <PillGroup
+            className="flex-nowrap px-5"
+            accessibilityLabel={`${label} presets`}
+            options={presets}
+            value={value}
+            onChange={changeValue}
+          />
+        </ScrollView>
       )}
     </View>
   )
@@ -75,6 +86,7 @@ function NumericControl(props: ControlProps<NumericField>): ReactElement {
 
 function ChoiceControl(props: ControlProps<ChoiceField>): ReactElement {
   const { field, unitSystem, isReadOnly, onChange } = props
+  const textScale = useTextScale()
   const hint = renderHint(props)
   const choiceProps = {
     label: field.label,
@@ -87,7 +99,11 @@ function ChoiceControl(props: ControlProps<ChoiceField>): ReactElement {
     disabled: isReadOnly || field.isLocked,
     onChange: (choiceId: string) => onChange(field.applyChoice(choiceId)),
   }
-  return hint || field.choices.length > MAX_SEGMENT_COUNT ? (
+  const labels = choiceProps.options.map(({ label }) => label)
+  const fitsOneRow =
+    labels.length <= MAX_SEGMENT_COUNT &&
+    labels.join("").length * textScale <= MAX_SEGMENT_TEXT_LENGTH
+  return hint || !fitsOneRow ? (
     <Picker hint={hint} {...choiceProps} />
   ) : (
     <SegmentedField {...choiceProps} />

@@ -12,7 +12,7 @@ import type { CardForm } from "./use-card-form"
 
 /** Arms placement on the plan or, when the learner has typed a position, places the draft there. */
 export function PlaceButton({ form }: { readonly form: CardForm }): ReactElement {
-  const { draft, hasPosition, error } = form
+  const { draft, hasPosition, hasChanges, error } = form
   const document = useDocument()
   const navigation = useAppNavigation()
   const runCommand = useRunCommand()
@@ -32,7 +32,7 @@ export function PlaceButton({ form }: { readonly form: CardForm }): ReactElement
   function handlePress(): void {
     if (findBlockedMove(document, draft.itemId)) {
       playHaptic("error")
-      navigation.navigate("BlockedMove", { itemId: draft.itemId })
+      navigation.navigate("BlockedMove", { itemId: draft.itemId, hasUnsavedChanges: hasChanges })
     } else if (hasPosition) {
       placeAtTypedPosition()
     } else {
@@ -41,5 +41,5 @@ export function PlaceButton({ form }: { readonly form: CardForm }): ReactElement
     }
   }
 
-  return <Button label="Place" className="flex-1" disabled={error !== null} onPress={handlePress} />
+  return <Button label="Place" className="grow-2" disabled={error !== null} onPress={handlePress} />
 }

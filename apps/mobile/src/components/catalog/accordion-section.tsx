@@ -1,13 +1,22 @@
-import * as Accordion from "@rn-primitives/accordion"
+import {
+  Content as AccordionContent,
+  Item as AccordionItem,
+  Trigger as AccordionTrigger,
+  useItemContext,
+} from "@rn-primitives/accordion"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { useTextScale } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
+/** Above this scale the longest discipline name needs the width of the count. */
+const MAX_TEXT_SCALE_WITH_COUNT = 1.2
+
 interface AccordionSectionProps {
-  /** The section's value in the enclosing `Accordion.Root`. */
+  /** The section's value in the enclosing accordion. */
   readonly id: string
   readonly title: string
   /** A top-level section has an icon tile and a count. A group inside one has neither. */
@@ -23,11 +32,16 @@ export function AccordionSection({
   ...headerProps
 }: AccordionSectionProps): ReactElement {
   return (
-    <Accordion.Item value={id}>
+    <AccordionItem value={id}>
       <SectionTrigger {...headerProps} />
-      <Accordion.Content>{children}</Accordion.Content>
-    </Accordion.Item>
+      <AccordionContent role="group">{children}</AccordionContent>
+    </AccordionItem>
   )
+}
+
+/** Inserts a zero-width space, so that a long name such as "Voltage/Communications" can wrap. */
+function allowBreakAfterSlash(text: string): string {
+  return text.replace("/", "/\u200B")
 }
 
 function SectionTrigger({
@@ -35,9 +49,10 @@ function SectionTrigger({
   icon,
   itemCount,
 }: Omit<AccordionSectionProps, "id" | "children">): ReactElement {
-  const { isExpanded } = Accordion.useItemContext()
+  const { isExpanded } = useItemContext()
+  const showsCount = useTextScale() <= MAX_TEXT_SCALE_WITH_COUNT && itemCount !== undefined
   return (
-    <Accordion.Trigger
+    <AccordionTrigger
       aria-label={title}
       accessibilityHint={itemCount === undefined ? undefined : `${itemCount} components`}
       className="active:opacity-70"
@@ -54,9 +69,9 @@ function SectionTrigger({
           tone={icon || isExpanded ? "foreground" : "mutedForeground"}
           className="flex-1 font-semibold"
         >
-          {title}
+          {allowBreakAfterSlash(title)}
         </Text>
-        {itemCount !== undefined && (
+        {showsCount && (
           <Text variant="secondary" className="tabular-nums">
             {itemCount}
           </Text>
@@ -67,6 +82,6 @@ function SectionTrigger({
           tone="mutedForeground"
         />
       </View>
-    </Accordion.Trigger>
+    </AccordionTrigger>
   )
 }

@@ -1,5 +1,5 @@
 import { catalogTree, getCatalogItem, getGroupId, type ItemId } from "@housewright/domain/catalog"
-import * as Accordion from "@rn-primitives/accordion"
+import { Root as AccordionRoot } from "@rn-primitives/accordion"
 import { type ReactElement, useRef, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -49,7 +49,7 @@ export function CatalogAccordion({
       keyboardShouldPersistTaps="handled"
     >
       <View ref={contentRef} collapsable={false} style={{ paddingBottom: insets.bottom }}>
-        <Accordion.Root
+        <AccordionRoot
           type="multiple"
           value={expandedIds}
           className="px-4 pb-4"
@@ -64,7 +64,7 @@ export function CatalogAccordion({
               onHighlightLayout={scrollToView}
             />
           ))}
-        </Accordion.Root>
+        </AccordionRoot>
       </View>
     </ScrollView>
   )
