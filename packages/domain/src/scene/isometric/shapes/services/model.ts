@@ -56,6 +56,8 @@ function readOrigin(draft: ComponentDraft, layout: HouseLayout): Point {
   const walls = isOutdoorEquipment(draft) ? layout.foundationWalls : layout.getWalls(draft.storey)
   const wall = findWall(walls, center, getCrossAxis(axis), Math.max(WALL_REACH_M, backDepthM))
   if (!wall) return center
+  const isWallInFront = (wall.offsetM - center[axis]) * front[axis] > wall.widthM / 2
+  if (isWallInFront) return center
   return {
     ...center,
     [axis]: wall.offsetM + front[axis] * (getWallFaceM(wall, front[axis]) + backDepthM),
