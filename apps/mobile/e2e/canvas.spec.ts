@@ -68,6 +68,17 @@ test.describe("on an empty lot", () => {
     await expect(page.getByText("7.00 m")).toBeVisible()
   })
 
+  test("the catalog drawer keeps its scroll position", async ({ page }) => {
+    for (const name of ["Catalog", /^Structural/, /^Floor framing/, /^Renewable/])
+      await tapButton(page, name)
+    const row = page.getByRole("button", { name: /^Renewable/ })
+    const scrolledBox = await row.boundingBox()
+    await page.touchscreen.tap(380, 400)
+    await expect(page.getByPlaceholder("Search components")).toBeHidden()
+    await tapButton(page, "Catalog")
+    await expect.poll(async () => (await row.boundingBox())?.y).toBeCloseTo(scrolledBox!.y, 0)
+  })
+
   test("tapping an issue zooms to its component", async ({ page }) => {
     const fittedScale = await getScale(page)
     await armPlacement(page, "Toilet")

@@ -24,7 +24,7 @@ export async function layOutCanvas() {
 /** Where a plan position in metres is on the canvas right now, read from the live transform. */
 export function getScreenPoint({ x, y }: Point): Point {
   const { transform } = getAnimatedStyle(screen.getByTestId("canvas-camera", INCLUDE_HIDDEN))
-  const { translateX, translateY, scale } = Object.assign({}, ...transform)
+  const { translateX, translateY, scale } = Object.assign({}, ...(transform as object[]))
   return {
     x: VIEWPORT.width / 2 + translateX + x * scale * REFERENCE_SCALE,
     y: VIEWPORT.height / 2 + translateY + y * scale * REFERENCE_SCALE,

@@ -36,7 +36,7 @@ export async function runEditingFlow(page: Page, inspectState: InspectState) {
 
 /** From the complete-house scenario: visits both views, the timeline and the view sheets. */
 export async function runViewingFlow(page: Page, inspectState: InspectState) {
-  await page.getByText("Complete house").tap()
+  await tapButton(page, "Complete house")
   await tapButton(page, "Timeline")
   await inspectState("build-complete")
   await tapButton(page, "Rough-In")

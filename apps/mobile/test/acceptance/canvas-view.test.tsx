@@ -5,7 +5,15 @@ import { App } from "@/app"
 
 import { createTestComponent } from "../../../../packages/domain/test/create-test-component"
 import { seedProjects } from "../../dev/seed-projects"
-import { getScreenPoint, layOutCanvas, runGestureCallback, tapPlan } from "../canvas-driver"
+import {
+  createPanEvents,
+  fireGesture,
+  listDrawnPaths,
+  getScreenPoint,
+  layOutCanvas,
+  runGestureCallback,
+  tapPlan,
+} from "../canvas-driver"
 import { createFakeServices } from "../fakes/create-fake-services"
 import { toggleSwitch } from "../form-actions"
 import { createTestDocument, openProject, pressButton, renderBuild } from "../render-app"
@@ -87,4 +95,31 @@ test("only an isolated discipline takes taps", async () => {
   await pressButton("Done")
   await tapPlan({ x: 5, y: 6 })
   expect(screen.getByRole("heading", { name: "Partition wall" })).toBeOnTheScreen()
+})
+
+test("a swipe to the left closes the catalog drawer", async () => {
+  await renderBuild()
+  await pressButton("Catalog")
+  expect(screen.getByLabelText("Search components")).toBeOnTheScreen()
+  await fireGesture("catalog-swipe", createPanEvents({ x: 300, y: 400 }, { x: 20, y: 400 }))
+  expect(screen.queryByLabelText("Search components")).toBeNull()
+})
+
+test("a challenge that hides its issues shows no Issues button and no marks", async () => {
+  const document = createTestDocument({ components })
+  await renderBuild(document)
+  await layOutCanvas()
+  const markedPathCount = listDrawnPaths().length
+  screen.unmount()
+
+  const challenge = {
+    challengeId: "before-the-drywall",
+    revealedHintCount: 0,
+    hidesIssues: true,
+    solvedAt: null,
+  }
+  await renderBuild(createTestDocument({ components, challenge }))
+  await layOutCanvas()
+  expect(screen.queryByRole("button", { name: /^Issues/ })).toBeNull()
+  expect(listDrawnPaths().length).toBeLessThan(markedPathCount)
 })

@@ -1,5 +1,5 @@
 import { getCatalogItem, type ItemId, type ItemShape, type ItemTrait } from "../catalog"
-import { expandRectangle, getCorners, getSegments, type Rectangle, snapToGrid } from "../geometry"
+import { expandRectangle, getEdges, type Rectangle, snapToGrid } from "../geometry"
 import {
   type ComponentDraft,
   getFootprint,
@@ -41,8 +41,7 @@ export function createPerimeterDrafts(
   draft: ComponentDraft,
   settings: HouseSettings,
 ): ComponentDraft[] {
-  const corners = getCorners(getOutline(draft, settings))
-  return getSegments([...corners, corners[0]]).map(({ start, end }) =>
+  return getEdges(getOutline(draft, settings)).map(({ start, end }) =>
     withPath(draft, [start, end]),
   )
 }

@@ -6,6 +6,7 @@ export {
   createFootprintDraft,
   createPerimeterDrafts,
 } from "./footprint-drafts"
+export { getDragRegions } from "./get-drag-regions"
 export { hasExtent } from "./move-draft"
 export { createDragDraft, createTapDraft, moveDraftToStorey } from "./place-draft"
 export { applyEditDrag, getResizeHandles, TOUCH_REACH_PT } from "./resize-draft"

@@ -1,5 +1,5 @@
 import { clampValue, getPointDistance } from "./points"
-import { getBoundingRectangle } from "./rectangles"
+import { getBoundingRectangle, getCorners } from "./rectangles"
 import type { Axis, PathVertex, Point, Rectangle, Segment } from "./types"
 
 export function getSegments(path: readonly PathVertex[]): Segment[] {
@@ -10,6 +10,12 @@ export function getSegments(path: readonly PathVertex[]): Segment[] {
     start = end
   }
   return segments
+}
+
+/** Clockwise from the north edge. */
+export function getEdges(rectangle: Rectangle): Segment[] {
+  const corners = getCorners(rectangle)
+  return getSegments([...corners, corners[0]])
 }
 
 /** The plan axis that a segment runs along. */

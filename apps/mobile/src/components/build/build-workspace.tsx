@@ -1,5 +1,4 @@
 import type { Viewport } from "@housewright/domain/editing"
-import { clampValue } from "@housewright/domain/geometry"
 import { type ReactElement, useState } from "react"
 import { type LayoutChangeEvent, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -12,19 +11,13 @@ import { useTextScale } from "@/lib/appearance"
 import { BottomPanel } from "./bottom-panel"
 import { BuildToolbar } from "./build-toolbar"
 import { FloatingRegion } from "./floating-region"
+import { getCanvasInsets } from "./get-canvas-insets"
 import { ViewSwitcher } from "./view-switcher"
 
-/** A drawing up to this tall is narrow enough to fit between the camera controls. */
-const COMPACT_DRAWING_HEIGHT_PT = 300
-const VIEW_SWITCHER_INSET_PT = 60
-const CAMERA_CONTROLS_INSET_PT = 136
-/** How far the drawing's empty lower margin may lie under the panel. */
-const PANEL_OVERLAP_PT = 16
-const SIDE_MARGIN_PT = 4
 const MIN_BOTTOM_PADDING_PT = 12
 const TOOLBAR_HEIGHT_PT = 68
 /** Kept free whether or not a panel is shown, so that a selection does not move the drawing. */
-const RESERVED_PANEL_HEIGHT_PT = 152
+const RESERVED_PANEL_HEIGHT_PT = 144
 
 /** The full-bleed canvas and the controls that float over it. */
 export function BuildWorkspace(): ReactElement {
@@ -34,10 +27,7 @@ export function BuildWorkspace(): ReactElement {
     paddingBottom + TOOLBAR_HEIGHT_PT + RESERVED_PANEL_HEIGHT_PT * useTextScale()
   const [viewport, setViewport] = useState<Viewport | null>(null)
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0)
-  const bottomInset = Math.max(bottomControlsHeight, reservedHeight) - PANEL_OVERLAP_PT
-  const spareHeight = (viewport?.height ?? 0) - bottomInset - COMPACT_DRAWING_HEIGHT_PT
-  const topInset = clampValue(spareHeight, VIEW_SWITCHER_INSET_PT, CAMERA_CONTROLS_INSET_PT)
-  const insets = { top: topInset, bottom: bottomInset, horizontal: SIDE_MARGIN_PT }
+  const coveredHeight = Math.max(bottomControlsHeight, reservedHeight)
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout
@@ -47,7 +37,13 @@ export function BuildWorkspace(): ReactElement {
 
   return (
     <View testID="canvas" className="flex-1 bg-canvas" onLayout={handleLayout}>
-      {viewport && <HouseCanvas key={viewMode} viewport={viewport} insets={insets} />}
+      {viewport && (
+        <HouseCanvas
+          key={viewMode}
+          viewport={viewport}
+          insets={getCanvasInsets(viewport, coveredHeight)}
+        />
+      )}
       <ViewSwitcher />
       <FloatingRegion
         className="mt-auto w-full max-w-lg shrink gap-3 self-center px-4"

@@ -1,15 +1,20 @@
 import type { ReactElement, ReactNode } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { Text } from "@/components/ui/text"
+import { useTextScale } from "@/lib/appearance"
 
 interface CanvasPanelProps {
   readonly title: string
   readonly subtitle?: string
+  /** Decorative. It is left out when large text needs the width. */
   readonly leading?: ReactNode
   readonly trailing?: ReactNode
   readonly children?: ReactNode
 }
+
+/** At standard text size. In a narrower window the subtitle takes a row of its own. */
+const MIN_INLINE_WIDTH_PT = 320
 
 /** The card above the toolbar. */
 export function CanvasPanel({
@@ -19,21 +24,28 @@ export function CanvasPanel({
   trailing,
   children,
 }: CanvasPanelProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions()
+  const isInline = width / (useTextScale() * fontScale) >= MIN_INLINE_WIDTH_PT
+  const subtitleText = subtitle ? <Text variant="secondary">{subtitle}</Text> : null
   return (
     <View className="shrink overflow-hidden rounded-3xl border border-border bg-card">
-      <View className="min-h-16 flex-row items-center gap-3 py-2.5 pr-2.5 pl-4">
-        {leading}
-        <View aria-live="polite" className="flex-1">
-          <Text role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="secondary" numberOfLines={2}>
-              {subtitle}
+      <View aria-live="polite" className="py-2.5 pr-2.5 pl-4">
+        <View className="min-h-11 flex-row items-center gap-3">
+          {isInline && leading}
+          <View className="flex-1">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              className={isInline ? undefined : "text-base"}
+            >
+              {title}
             </Text>
-          ) : null}
+            {isInline && subtitleText}
+          </View>
+          {trailing}
         </View>
-        {trailing}
+        {!isInline && subtitleText}
       </View>
       {children}
     </View>

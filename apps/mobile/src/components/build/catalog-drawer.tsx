@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useEffect, useState } from "react"
-import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native"
+import { Keyboard, StyleSheet, useWindowDimensions } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, {
   clamp,
@@ -22,28 +22,15 @@ const SWIPE_ACTIVATION_PT = 16
 /** A release is judged by where its velocity would carry the drawer in this time. */
 const FLING_PROJECTION_S = 0.15
 
-/** The catalog over the canvas. It stays mounted once opened, so it keeps its scroll position. */
-export function CatalogDrawer(): ReactElement | null {
-  const isOpen = useCanvasView((view) => view.isCatalogOpen)
+function SlidingCatalog({ isOpen }: { readonly isOpen: boolean }): ReactElement {
   const closeCatalog = useCanvasView((view) => view.closeCatalog)
   const insets = useSafeAreaInsets()
   const width = Math.min(useWindowDimensions().width - MIN_BACKDROP_WIDTH_PT, MAX_WIDTH_PT)
-  const [contentState, setContentState] = useState<"unmounted" | "shown" | "hidden">("unmounted")
-  if (isOpen && contentState !== "shown") setContentState("shown")
 
   const openRatio = useSharedValue(0)
   useEffect(() => {
-    if (!isOpen) return undefined
-    openRatio.set(withSpring(1, MOVEMENT_SPRING))
-    return () => {
-      Keyboard.dismiss()
-      openRatio.set(
-        withSpring(0, MOVEMENT_SPRING, (isFinished) => {
-          "worklet"
-          if (isFinished) scheduleOnRN(setContentState, "hidden")
-        }),
-      )
-    }
+    openRatio.set(withSpring(isOpen ? 1 : 0, MOVEMENT_SPRING))
+    if (!isOpen) Keyboard.dismiss()
   }, [isOpen, openRatio])
   usePreventRemove(isOpen, closeCatalog)
 
@@ -60,17 +47,19 @@ export function CatalogDrawer(): ReactElement | null {
       if (translationX + velocityX * FLING_PROJECTION_S < -width / 2) scheduleOnRN(closeCatalog)
       else openRatio.set(withSpring(1, MOVEMENT_SPRING))
     })
+  const displayStyle = useAnimatedStyle(() => ({
+    display: isOpen || openRatio.get() > 0 ? "flex" : "none",
+  }))
   const backdropStyle = useAnimatedStyle(() => ({ opacity: openRatio.get() }))
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (openRatio.get() - 1) * width }],
   }))
 
-  if (contentState === "unmounted") return null
   return (
-    <View
+    <Animated.View
       aria-hidden={!isOpen}
       className="absolute inset-0 overflow-hidden"
-      style={[!isOpen && styles.closed, contentState === "hidden" && styles.hidden]}
+      style={[!isOpen && styles.closed, displayStyle]}
       onAccessibilityEscape={closeCatalog}
     >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -84,8 +73,16 @@ export function CatalogDrawer(): ReactElement | null {
           <CatalogPanel onClose={closeCatalog} />
         </Animated.View>
       </GestureDetector>
-    </View>
+    </Animated.View>
   )
 }
 
-const styles = StyleSheet.create({ closed: { pointerEvents: "none" }, hidden: { display: "none" } })
+/** The catalog over the canvas. It stays mounted once opened, so it keeps its scroll position. */
+export function CatalogDrawer(): ReactElement | null {
+  const isOpen = useCanvasView((view) => view.isCatalogOpen)
+  const [hasOpened, setHasOpened] = useState(isOpen)
+  if (isOpen && !hasOpened) setHasOpened(true)
+  return hasOpened ? <SlidingCatalog isOpen={isOpen} /> : null
+}
+
+const styles = StyleSheet.create({ closed: { pointerEvents: "none" } })

@@ -30,7 +30,11 @@ export function PlacingBar({ draft }: { readonly draft: ComponentDraft }): React
   const setTool = useCanvasView((view) => view.setTool)
   const placeDrafts = usePlaceDrafts()
   const { name, disciplineId, placementKind } = getCatalogItem(draft.itemId)
-  const buttonProps = { variant: "secondary", size: "small", className: "grow px-2.5" } as const
+  const buttonProps = {
+    variant: "secondary",
+    size: "small",
+    className: "shrink grow px-2.5 py-1",
+  } as const
 
   return (
     <CanvasPanel
@@ -45,7 +49,7 @@ export function PlacingBar({ draft }: { readonly draft: ComponentDraft }): React
         />
       }
     >
-      <View className="flex-row flex-wrap gap-2 px-3 pb-3">
+      <View className="flex-row gap-2 px-3 pb-3">
         <Button
           {...buttonProps}
           label="Place at centre"

@@ -52,6 +52,7 @@ export function ViewSwitcher(): ReactElement {
       </Pressable>
       <SegmentedControl
         accessibilityLabel="View"
+        className="-my-px border border-border"
         options={VIEW_MODE_OPTIONS}
         value={viewMode}
         onChange={changeViewMode}

@@ -1,16 +1,14 @@
+import { getCatalogItem } from "@housewright/domain/catalog"
 import {
   applyEditDrag,
   createDragDraft,
   createTapDraft,
   type EditingContext,
+  getDragRegions,
   TOUCH_REACH_PT,
 } from "@housewright/domain/editing"
 import { expandRectangle, type Point, type Rectangle } from "@housewright/domain/geometry"
-import {
-  type ComponentDraft,
-  getCanvasBounds,
-  getPlanRectangles,
-} from "@housewright/domain/project"
+import { type ComponentDraft, getCanvasBounds } from "@housewright/domain/project"
 import { findComponentsAt, isInView, type SceneView } from "@housewright/domain/scene"
 import { useRef, useState } from "react"
 
@@ -30,12 +28,11 @@ export interface DragPreview {
   readonly fingerPoint: Point
 }
 
-function getDragRegions(view: SceneView, tool: ActiveTool): Rectangle[] {
+function getToolRegions(view: SceneView, tool: ActiveTool): Rectangle[] {
   if (view.viewMode !== "plan") return []
-  const reachM = TOUCH_REACH_PT / view.scale
-  if (tool.type === "placing") return [expandRectangle(getCanvasBounds(view.settings), reachM)]
-  if (tool.type !== "editing") return []
-  return getPlanRectangles(tool.component).map((rectangle) => expandRectangle(rectangle, reachM))
+  if (tool.type === "editing") return getDragRegions(tool.component, view)
+  if (tool.type !== "placing") return []
+  return [expandRectangle(getCanvasBounds(view.settings), TOUCH_REACH_PT / view.scale)]
 }
 
 function createEditingContext(view: SceneView, editedDraft: ComponentDraft): EditingContext {
@@ -85,10 +82,16 @@ export function useCanvasTool(
 
   function selectAt(point: Point): void {
     const components = findComponentsAt(view, point)
-    const componentIds = components.map(({ id }) => id)
-    if (componentIds.length < 2) selectComponent(componentIds[0] ?? null)
-    else if (tool.type === "editing" && !components.includes(tool.component)) selectComponent(null)
-    else navigation.navigate("ComponentChooser", { componentIds })
+    const [first] = components
+    // Surfaces lie under every point of a house, so a tap on one first clears the selection.
+    const isOffSelection = tool.type === "editing" && first !== tool.component
+    if (!first || (isOffSelection && getCatalogItem(first.itemId).placementKind === "area")) {
+      selectComponent(null)
+    } else if (components.length === 1) {
+      selectComponent(first.id)
+    } else {
+      navigation.navigate("ComponentChooser", { componentIds: components.map(({ id }) => id) })
+    }
   }
 
   function handleTap(point: Point): void {
@@ -132,7 +135,7 @@ export function useCanvasTool(
   }
 
   const toolHandlers = {
-    dragRegions: getDragRegions(view, tool),
+    dragRegions: getToolRegions(view, tool),
     onTap: handleTap,
     onDragUpdate: handleDragUpdate,
     onDragEnd: handleDragEnd,

@@ -9,9 +9,11 @@ import { buildPlanScene } from "./build-plan-scene"
 import { drawComponent } from "./draw-component"
 
 function listComponentPaths(components, overrides) {
-  const emptyPathData = buildPlanScene(createTestPlanOptions([], overrides)).paths.map(({ d }) => d)
+  const emptyPathData = buildPlanScene(createTestPlanOptions([], overrides)).paths.map((path) =>
+    JSON.stringify(path),
+  )
   return buildPlanScene(createTestPlanOptions(components, overrides)).paths.filter(
-    ({ d }) => !emptyPathData.includes(d),
+    (path) => !emptyPathData.includes(JSON.stringify(path)),
   )
 }
 

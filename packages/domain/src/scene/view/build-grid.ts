@@ -6,7 +6,7 @@ import type { SceneView } from "./scene-view"
 const GRID_STEPS_M = [GRID_STEP_M, 1, 5, 25]
 const MIN_LINE_SPACING_PT = 11
 /** For the finest step that is shown and the one above it. */
-const LINE_OPACITIES_BY_VIEW_MODE = { plan: [0.06, 0.06], isometric: [0.035, 0.035] }
+const LINE_OPACITIES_BY_VIEW_MODE = { plan: [0.05, 0.055], isometric: [0.035, 0.035] }
 /** The screen slope of a ground axis in the isometric view. */
 const ISOMETRIC_SLOPE = Math.tan(Math.PI / 6)
 
