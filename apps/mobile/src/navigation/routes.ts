@@ -31,7 +31,7 @@ export type StackParams = {
   Share: undefined
   EngineeringCard: { itemId: ItemId } | { componentId: string }
   CheckResult: { componentId: string }
-  BlockedMove: { itemId: ItemId }
+  BlockedMove: { itemId: ItemId; hasUnsavedChanges?: boolean }
   Issues: undefined
   Conflict: { conflictIds: readonly string[]; canAccept?: boolean }
   Connect: { componentId: string; connectionKind?: ConnectionKind }

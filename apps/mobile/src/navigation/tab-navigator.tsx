@@ -50,7 +50,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets()
-  const height = ICON_ROW_HEIGHT_PT + LABEL_HEIGHT_PT * useTextScale() + insets.bottom
+  const height = ICON_ROW_HEIGHT_PT + Math.round(LABEL_HEIGHT_PT * useTextScale()) + insets.bottom
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

@@ -35,18 +35,20 @@ export function BuildOrderList({ document }: { readonly document: ProjectDocumen
   return (
     <>
       {hasFilter && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
-          <PillGroup<Stage | "all">
-            accessibilityLabel="Stage"
-            options={[
-              { value: "all", label: "All stages" },
-              ...sections.map(({ stage }) => ({ value: stage, label: STAGE_LABELS[stage] })),
-            ]}
-            value={selectedSection?.stage ?? "all"}
-            className="flex-nowrap px-4 pt-1"
-            onChange={setSelectedStage}
-          />
-        </ScrollView>
+        <View>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <PillGroup<Stage | "all">
+              accessibilityLabel="Stage"
+              options={[
+                { value: "all", label: "All stages" },
+                ...sections.map(({ stage }) => ({ value: stage, label: STAGE_LABELS[stage] })),
+              ]}
+              value={selectedSection?.stage ?? "all"}
+              className="flex-nowrap px-4 pt-1"
+              onChange={setSelectedStage}
+            />
+          </ScrollView>
+        </View>
       )}
       <SectionList
         key={selectedSection?.stage}

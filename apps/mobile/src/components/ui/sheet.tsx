@@ -1,5 +1,4 @@
-import { useNavigation } from "@react-navigation/native"
-import { type ReactElement, type ReactNode, useEffect } from "react"
+import { type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
@@ -10,8 +9,8 @@ import { useCloseRoute } from "@/hooks/use-close-route"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 import { Backdrop } from "./backdrop"
-import { DiscardChangesGuard } from "./discard-changes-guard"
 import { IconButton } from "./icon-button"
+import { SheetCloseGuard, type SheetCloseGuardProps } from "./sheet-close-guard"
 import { Text } from "./text"
 import { useSheetDrag } from "./use-sheet-drag"
 
@@ -19,7 +18,7 @@ const TOP_GAP_PT = 12
 /** Keeps a focused field and its error above the pinned footer. */
 const FOCUSED_FIELD_CLEARANCE_PT = 140
 
-interface SheetProps {
+interface SheetProps extends SheetCloseGuardProps {
   /** The heading, and the sheet's accessible name. */
   readonly title: string
   readonly subtitle?: string
@@ -36,10 +35,6 @@ interface SheetProps {
   readonly isDimmed?: boolean
   /** False when `children` scroll themselves, as a virtualized list does. They get no padding. */
   readonly isScrollable?: boolean
-  /** Asks before closing. After saving, leave with `pop` or `replace` instead of `goBack`. */
-  readonly hasUnsavedChanges?: boolean
-  /** Called when the route is about to be removed, by any means. */
-  readonly onDismiss?: () => void
   readonly children?: ReactNode
 }
 
@@ -55,18 +50,13 @@ export function Sheet({
   isDimmed = true,
   isScrollable = true,
   hasUnsavedChanges = false,
+  isLocked = false,
   onDismiss,
   children,
 }: SheetProps): ReactElement {
-  const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const closeRoute = useCloseRoute()
-  const { dragGesture, offsetStyle } = useSheetDrag(closeRoute, hasUnsavedChanges)
-
-  useEffect(
-    () => navigation.addListener("beforeRemove", () => onDismiss?.()),
-    [navigation, onDismiss],
-  )
+  const { dragGesture, offsetStyle } = useSheetDrag(closeRoute, hasUnsavedChanges || isLocked)
 
   return (
     <View
@@ -97,7 +87,12 @@ export function Sheet({
               {header ?? (
                 <>
                   {overline}
-                  <SheetTitle title={title} subtitle={subtitle} onClose={closeRoute} />
+                  <SheetTitle
+                    title={title}
+                    subtitle={subtitle}
+                    isLocked={isLocked}
+                    onClose={closeRoute}
+                  />
                 </>
               )}
             </View>
@@ -108,16 +103,20 @@ export function Sheet({
           ) : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      {hasUnsavedChanges && <DiscardChangesGuard />}
+      <SheetCloseGuard
+        hasUnsavedChanges={hasUnsavedChanges}
+        isLocked={isLocked}
+        onDismiss={onDismiss}
+      />
     </View>
   )
 }
 
-interface SheetTitleProps extends Pick<SheetProps, "title" | "subtitle"> {
+interface SheetTitleProps extends Pick<SheetProps, "title" | "subtitle" | "isLocked"> {
   readonly onClose: () => void
 }
 
-function SheetTitle({ title, subtitle, onClose }: SheetTitleProps): ReactElement {
+function SheetTitle({ title, subtitle, isLocked, onClose }: SheetTitleProps): ReactElement {
   return (
     <View className="flex-row items-start gap-2">
       <View className="min-h-11 flex-1 justify-center">
@@ -130,7 +129,13 @@ function SheetTitle({ title, subtitle, onClose }: SheetTitleProps): ReactElement
           </Text>
         ) : null}
       </View>
-      <IconButton icon="x" accessibilityLabel="Close" className="-mr-2.5" onPress={onClose} />
+      <IconButton
+        icon="x"
+        accessibilityLabel="Close"
+        disabled={isLocked}
+        className="-mr-2.5"
+        onPress={onClose}
+      />
     </View>
   )
 }

@@ -18,7 +18,7 @@ interface SheetDrag {
 }
 
 /** Slides a sheet in, and calls `onClose` after a long or fast downward drag. */
-export function useSheetDrag(onClose: () => void, needsConfirmation: boolean): SheetDrag {
+export function useSheetDrag(onClose: () => void, isCloseGuarded: boolean): SheetDrag {
   const { height: windowHeightPt } = useWindowDimensions()
   const offsetPt = useSharedValue(windowHeightPt * ENTRY_OFFSET_RATIO)
 
@@ -36,7 +36,7 @@ export function useSheetDrag(onClose: () => void, needsConfirmation: boolean): S
       const isClosing =
         isCompleted &&
         (event.translationY > CLOSE_DISTANCE_PT || event.velocityY > CLOSE_VELOCITY_PT_PER_S)
-      const targetPt = isClosing && !needsConfirmation ? windowHeightPt : 0
+      const targetPt = isClosing && !isCloseGuarded ? windowHeightPt : 0
       offsetPt.set(withSpring(targetPt, MOVEMENT_SPRING))
       if (isClosing) scheduleOnRN(onClose)
     })
