@@ -2,14 +2,12 @@ import { getCatalogItem } from "@housewright/domain/catalog"
 import { describeComponent } from "@housewright/domain/sequence"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 
 import { CheckResultView } from "@/components/check/check-result-view"
+import { ResultSheetHeader } from "@/components/check/result-sheet-header"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
-import { IconButton } from "@/components/ui/icon-button"
 import { Sheet } from "@/components/ui/sheet"
-import { Text } from "@/components/ui/text"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useProjects } from "@/hooks/use-stores"
@@ -40,22 +38,10 @@ export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResul
       isTall
       title="Check result"
       header={
-        <View className="-mt-2 flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text role="heading" variant="heading" numberOfLines={2}>
-              {getCatalogItem(component.itemId).name}
-            </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {formatMessage(describeComponent(component, project), project.units)}
-            </Text>
-          </View>
-          <IconButton
-            icon="x"
-            accessibilityLabel="Close"
-            className="-mr-2.5"
-            onPress={closeRoute}
-          />
-        </View>
+        <ResultSheetHeader
+          title={getCatalogItem(component.itemId).name}
+          subtitle={formatMessage(describeComponent(component, project), project.units)}
+        />
       }
       footer={
         <>

@@ -1,0 +1,34 @@
+import { describePanelCount, type TutorialStep } from "@housewright/domain/tutorial"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { CardNotice } from "@/components/card/card-notice"
+import { Text } from "@/components/ui/text"
+import { useDocument } from "@/hooks/use-document"
+
+import { InspectionPoints } from "./inspection-points"
+import { LessonSection } from "./lesson-section"
+import { StepItemTiles } from "./step-item-tiles"
+
+export function StepLesson({ step }: { readonly step: TutorialStep }): ReactElement {
+  const { project } = useDocument()
+  const panelNote = describePanelCount(step.number, project)
+  return (
+    <View className="gap-6 pt-2">
+      <Text className="font-semibold text-lg">{step.summary}</Text>
+      <LessonSection label="What is built" text={step.whatIsBuilt}>
+        {panelNote ? <CardNotice icon="info" message={panelNote} /> : null}
+        <StepItemTiles step={step} />
+        {step.number === project.tutorialStep && (
+          <Text variant="caption">
+            Tap a part to read its card or place it yourself. “Next step” finishes what you start
+            and adds the rest.
+          </Text>
+        )}
+      </LessonSection>
+      <LessonSection label="Why now" text={step.whyNow} />
+      <LessonSection label="Who does it" text={step.whoDoesIt} />
+      <InspectionPoints step={step} />
+    </View>
+  )
+}

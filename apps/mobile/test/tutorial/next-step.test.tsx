@@ -1,0 +1,83 @@
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
+
+import { layOutCanvas } from "../canvas-driver"
+import { expectVerdict } from "../card-driver"
+import { openProject, pressButton, readStoredDocument, restartApp } from "../render-app"
+import { openStepLesson, renderTutorialAtStep } from "../tutorial-driver"
+
+function getNextStepButton() {
+  return screen.getByRole("button", { name: "Next step" })
+}
+
+test("a step without a calculation appears piece by piece, then shows inspection points", async () => {
+  await renderTutorialAtStep(2)
+  await layOutCanvas()
+  fireEvent.press(getNextStepButton())
+  expect(screen.getByLabelText("3D view showing 2 of 6 components")).toBeOnTheScreen()
+
+  await screen.findByText("What the inspector looks at")
+  expect(screen.queryByText(/PASS/)).toBeNull()
+  await pressButton("Continue")
+  expect(screen.getByLabelText("3D view showing 6 of 6 components")).toBeOnTheScreen()
+  expect(screen.getByText("Step 3 of 14")).toBeOnTheScreen()
+})
+
+test("the step advances only after its last result, and one undo takes it back", async () => {
+  const services = await renderTutorialAtStep(4)
+  const { components } = await readStoredDocument(services)
+  await pressButton("Next step")
+  await screen.findByText("Strip footing × 4")
+  expectVerdict("PASS")
+  await pressButton("Next result")
+  await pressButton("Close")
+  expect(screen.getByText("Step 4 of 14")).toBeOnTheScreen()
+  expect(screen.getByText(/1 result left to view/)).toBeOnTheScreen()
+
+  await pressButton("Next step")
+  await pressButton("Continue")
+  expect(screen.getByText("Step 5 of 14")).toBeOnTheScreen()
+
+  await pressButton("Undo")
+  expect(screen.getByText("Step 4 of 14")).toBeOnTheScreen()
+  expect((await readStoredDocument(services)).components).toEqual(components)
+})
+
+test("quitting between results resumes at the same result with nothing doubled", async () => {
+  const services = await renderTutorialAtStep(4)
+  await pressButton("Next step")
+  await pressButton("Next result")
+  const { components } = await readStoredDocument(services)
+
+  const restartedServices = await restartApp(services)
+  await openProject("Test")
+  await openStepLesson(6)
+  expect(screen.getByRole("button", { name: "Build up to here" })).toBeDisabled()
+  await pressButton("Close")
+  await pressButton("Next step")
+
+  expect(screen.getByText(/^Result 2 of 2/)).toBeOnTheScreen()
+  expect((await readStoredDocument(restartedServices)).components).toEqual(components)
+})
+
+test("a double tap places one step and turns one page", async () => {
+  const services = await renderTutorialAtStep(4)
+  const nextStepButton = getNextStepButton()
+  await userEvent.press(nextStepButton)
+  await userEvent.press(nextStepButton)
+  const nextResultButton = await screen.findByRole("button", { name: "Next result" })
+  await userEvent.press(nextResultButton)
+  await userEvent.press(nextResultButton)
+
+  expect(screen.getByText(/^Result 2 of 2/)).toBeOnTheScreen()
+  const { history, components } = await readStoredDocument(services)
+  expect(history.entries).toHaveLength(4)
+  expect(components.filter(({ itemId }) => itemId === "strip-footing")).toHaveLength(4)
+})
+
+test("a step that is undone while it appears opens no review", async () => {
+  await renderTutorialAtStep(1)
+  fireEvent.press(getNextStepButton())
+  fireEvent.press(screen.getByRole("button", { name: "Undo" }))
+  await waitFor(() => expect(getNextStepButton()).toBeEnabled())
+  expect(screen.queryByRole("button", { name: "Close" })).toBeNull()
+})
