@@ -8,6 +8,7 @@ import {
 import type { ProjectDocument } from "@housewright/domain/commands"
 import { type ComponentDraft, isOnStorey, type PlacedComponent } from "@housewright/domain/project"
 import type { Rotation } from "@housewright/domain/scene"
+import { isXrayStep } from "@housewright/domain/tutorial"
 import { createStore, type StoreApi } from "zustand"
 
 type CanvasTool =
@@ -119,7 +120,11 @@ export function createCanvasViewStore(): StoreApi<CanvasViewState> {
     resetView: ({ project, components }) => {
       const isGenerated =
         project.mode === "tutorial" || components.some(({ generatorKey }) => generatorKey)
-      set({ ...INITIAL_VIEW, viewMode: isGenerated ? "isometric" : "plan" })
+      set({
+        ...INITIAL_VIEW,
+        viewMode: isGenerated ? "isometric" : "plan",
+        isXray: isXrayStep(project),
+      })
     },
     setViewOptions: (options) => set(options),
     setDisciplineVisibility: (disciplineId, visibility) =>

@@ -4,6 +4,7 @@ import { type LayoutChangeEvent, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { HouseCanvas } from "@/components/canvas/house-canvas"
+import { ChallengeTracker } from "@/components/challenge/challenge-tracker"
 import { TimelineNote } from "@/components/timeline/timeline-note"
 import { useCanvasView } from "@/hooks/use-stores"
 import { useTextScale } from "@/lib/appearance"
@@ -17,7 +18,7 @@ import { ViewSwitcher } from "./view-switcher"
 const MIN_BOTTOM_PADDING_PT = 12
 const TOOLBAR_HEIGHT_PT = 68
 /** Kept free whether or not a panel is shown, so that a selection does not move the drawing. */
-const RESERVED_PANEL_HEIGHT_PT = 144
+const RESERVED_PANEL_HEIGHT_PT = 152
 
 /** The full-bleed canvas and the controls that float over it. */
 export function BuildWorkspace(): ReactElement {
@@ -51,6 +52,7 @@ export function BuildWorkspace(): ReactElement {
         onLayout={({ nativeEvent }) => setBottomControlsHeight(nativeEvent.layout.height)}
       >
         <TimelineNote />
+        <ChallengeTracker />
         <BottomPanel />
         <BuildToolbar />
       </FloatingRegion>

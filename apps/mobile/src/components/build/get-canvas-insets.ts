@@ -2,14 +2,14 @@ import type { Viewport, ViewportInsets } from "@housewright/domain/editing"
 import { clampValue } from "@housewright/domain/geometry"
 
 const SIDE_INSET_PT = 4
-const VIEW_SWITCHER_INSET_PT = 60
+const VIEW_SWITCHER_INSET_PT = 68
 const CAMERA_CONTROLS_INSET_PT = 136
 /** A drawing up to this tall is narrow enough to fit between a phone's camera controls. */
 const COMPACT_DRAWING_HEIGHT_PT = 300
 /** From this width, the controls in the top corners are beside the drawing. */
 const WIDE_CANVAS = { minWidthPt: 640, topInsetPt: 24 }
 /** How far the drawing's empty lower margin may lie under the bottom controls. */
-const BOTTOM_OVERLAP_PT = 8
+const BOTTOM_OVERLAP_PT = 14
 
 /** The margins that "fit" leaves for the controls that float over the canvas. */
 export function getCanvasInsets(viewport: Viewport, bottomControlsHeight: number): ViewportInsets {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 
+import { useActiveTool } from "@/components/canvas/use-active-tool"
 import { useSceneView } from "@/components/canvas/use-scene-view"
 import { Icon } from "@/components/ui/icon"
 import { Pressable } from "@/components/ui/pressable"
@@ -8,7 +9,7 @@ import type { Option } from "@/components/ui/single-choice"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useHaptics } from "@/hooks/use-haptics"
-import { useStores } from "@/hooks/use-stores"
+import { useCanvasView } from "@/hooks/use-stores"
 import type { ViewOptions } from "@/stores/canvas-view-store"
 
 import { FloatingRegion } from "./floating-region"
@@ -25,14 +26,20 @@ export function formatStorey(storey: number | "all"): string {
 /** The storey pill and the Plan/3D switch. */
 export function ViewSwitcher(): ReactElement {
   const navigation = useAppNavigation()
-  const { canvasView } = useStores()
+  const tool = useActiveTool()
+  const setTool = useCanvasView((view) => view.setTool)
+  const setViewOptions = useCanvasView((view) => view.setViewOptions)
   const playHaptic = useHaptics()
   const { viewMode, storey } = useSceneView()
 
   function changeViewMode(nextViewMode: ViewOptions["viewMode"]): void {
-    const { tool, setTool, setViewOptions } = canvasView.getState()
     if (tool.type === "placing" && nextViewMode !== "plan") setTool({ type: "idle" })
-    setViewOptions({ viewMode: nextViewMode })
+    const followsSelection =
+      viewMode === "isometric" && nextViewMode === "plan" && "component" in tool
+    setViewOptions({
+      viewMode: nextViewMode,
+      ...(followsSelection && { storey: tool.component.storey }),
+    })
     playHaptic("light")
   }
 

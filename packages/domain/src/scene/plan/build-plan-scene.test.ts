@@ -104,3 +104,12 @@ test.each([
     expect(Math.max(...pathCounts)).toBeLessThan(maxPathCount)
   },
 )
+
+test.each([
+  ["stair", 1],
+  ["post", 3],
+])("a %s of storey %d is also drawn on storey 2", (itemId, storey) => {
+  expect(listComponentPaths([createTestComponent(itemId, { storey })], { storey: 2 })).not.toEqual(
+    [],
+  )
+})

@@ -4,7 +4,13 @@ import type { PlanOptions, Scene, ScenePath } from "../types"
 import { createRoomLabels } from "./create-room-labels"
 import { drawComponent } from "./draw-component"
 import { drawConnections } from "./draw-connections"
-import { drawDimensions, drawFootprint, drawStoreyBelow, getPlanBounds } from "./draw-footprint"
+import {
+  drawDimensions,
+  drawFootprint,
+  drawPostsFromAbove,
+  drawStoreyBelow,
+  getPlanBounds,
+} from "./draw-footprint"
 import { listPlanEntries, type PlanEntry } from "./list-plan-entries"
 import { getPlanRenderer, planLayers } from "./plan-renderers"
 import type { Prominence } from "./plan-style"
@@ -40,6 +46,7 @@ export function buildPlanScene(options: PlanOptions, textScale = 1): Scene {
       ...mergePaths(drawStoreyBelow(options)),
       dimensions.path,
       ...componentPaths,
+      ...mergePaths(drawPostsFromAbove(options)),
     ],
     labels: [...dimensions.labels, ...createRoomLabels(entries, options.scale, textScale)],
     bounds: getPlanBounds(options.settings),

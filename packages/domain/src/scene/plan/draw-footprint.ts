@@ -1,10 +1,16 @@
 import { getCatalogItem } from "../../catalog"
 import { expandRectangle, type Point, type Rectangle } from "../../geometry"
-import { getFootprint, type HouseSettings } from "../../project"
+import { getComponentIndex, getFootprint, type HouseSettings, selectByTrait } from "../../project"
 import { createQuantity } from "../../units"
-import { formatPolyline, formatRectangle, SCENE_PALETTES } from "../common"
+import {
+  formatPolyline,
+  formatRectangle,
+  isItemDimmed,
+  isItemVisible,
+  SCENE_PALETTES,
+} from "../common"
 import type { PlanOptions, SceneLabel, ScenePath } from "../types"
-import { getItemStyle } from "./draw-component"
+import { drawComponent, getItemStyle } from "./draw-component"
 import { drawWall } from "./draw-lines"
 import { drawStair } from "./draw-stair"
 import { listVisibleComponents } from "./list-plan-entries"
@@ -13,6 +19,8 @@ import { createPlanStyle, DASHED, type PlanStyle, type Prominence, strokePath } 
 /** The margin that holds the dimension lines, as a share of the footprint's longer side. */
 const PLAN_MARGIN_RATIO = 0.13
 const DIMENSION_OFFSET_RATIO = 0.07
+/** Keeps the labels inside the usual lot line. */
+const MAX_DIMENSION_OFFSET_M = 1.1
 const TICK_LENGTH_PT = 4
 const LABEL_OFFSET_PT = 10
 const FLOOR_OPACITY = 0.4
@@ -49,11 +57,24 @@ export function drawStoreyBelow(options: PlanOptions): ScenePath[] {
   })
 }
 
+/** A post belongs to the storey whose floor it carries, so it stands in the rooms below that. */
+export function drawPostsFromAbove(options: PlanOptions): ScenePath[] {
+  const storey = options.storey + 1
+  return selectByTrait(getComponentIndex(options.components), "post")
+    .filter((post) => post.storey === storey && isItemVisible(post.itemId, options))
+    .flatMap((post) =>
+      drawComponent(post, options, isItemDimmed(post.itemId, options) ? "dimmed" : "full"),
+    )
+}
+
 /** The overall width above the plan and the overall depth to its left. */
 export function drawDimensions(options: PlanOptions): { path: ScenePath; labels: SceneLabel[] } {
   const { widthM, depthM } = options.settings
   const style = createNeutralStyle(options)
-  const lineM = -getLongerSideM(options.settings) * DIMENSION_OFFSET_RATIO
+  const lineM = -Math.min(
+    getLongerSideM(options.settings) * DIMENSION_OFFSET_RATIO,
+    MAX_DIMENSION_OFFSET_M,
+  )
   const labelM = lineM - LABEL_OFFSET_PT * style.pointM
   const tickM = TICK_LENGTH_PT * style.pointM
   const formatDimension = (

@@ -44,3 +44,11 @@ test("a component outside the active discipline is dimmed", () => {
     "dimmed",
   )
 })
+
+test.each([
+  [1, "covered"],
+  [2, "full"],
+])("a post under a subfloor that ends at storey %d is %s", (endStorey, expectedProminence) => {
+  const components = [createTestComponent("post", { endStorey }), createTestComponent("subfloor")]
+  expect(getFirstProminence(components)).toBe(expectedProminence)
+})

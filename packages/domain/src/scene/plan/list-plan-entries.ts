@@ -1,6 +1,6 @@
-import { type CatalogItem, getCatalogItem, type ItemShape } from "../../catalog"
+import { type CatalogItem, getCatalogItem, hasTrait, type ItemShape } from "../../catalog"
 import { containsPoint, getCenter } from "../../geometry"
-import { isOnStorey, memoizeByReference, type PlacedComponent } from "../../project"
+import { getEndStorey, isOnStorey, memoizeByReference, type PlacedComponent } from "../../project"
 import { isItemDimmed, isItemVisible } from "../common"
 import type { PlanOptions } from "../types"
 import type { Prominence } from "./plan-style"
@@ -86,7 +86,9 @@ export const listPlanEntries = memoizeByReference((options: PlanOptions): readon
 
   const getBuiltProminence = (component: PlacedComponent): Prominence => {
     const rule = findCoverRule(getCatalogItem(component.itemId))
-    if (!rule) return "full"
+    const isPostInRoom =
+      getEndStorey(component) > options.storey && hasTrait(component.itemId, "post")
+    if (!rule || isPostInRoom) return "full"
     const center = getCenter(component)
     const isCovered = coversByRule
       .get(rule)
