@@ -92,3 +92,23 @@ export function getRectangleDistance(first: Rectangle, second: Rectangle): numbe
 export function getDistanceToRectangle(point: Point, rectangle: Rectangle): number {
   return getRectangleDistance({ x: point.x, y: point.y, w: 0, h: 0 }, rectangle)
 }
+
+function subtractRectangle(area: Rectangle, cover: Rectangle): Rectangle[] {
+  const overlap = intersectRectangles(area, cover)
+  if (!overlap) return [area]
+  const overlapEastM = overlap.x + overlap.w
+  const overlapSouthM = overlap.y + overlap.h
+  return [
+    { x: area.x, y: area.y, w: area.w, h: overlap.y - area.y },
+    { x: area.x, y: overlapSouthM, w: area.w, h: area.y + area.h - overlapSouthM },
+    { x: area.x, y: overlap.y, w: overlap.x - area.x, h: overlap.h },
+    { x: overlapEastM, y: overlap.y, w: area.x + area.w - overlapEastM, h: overlap.h },
+  ].filter(({ w, h }) => w > EPSILON_M && h > EPSILON_M)
+}
+
+/** Returns the parts of `area` outside every cover, as disjoint rectangles. */
+export function subtractRectangles(area: Rectangle, covers: readonly Rectangle[]): Rectangle[] {
+  let parts = [area]
+  for (const cover of covers) parts = parts.flatMap((part) => subtractRectangle(part, cover))
+  return parts
+}

@@ -6,10 +6,11 @@ export {
   isItemVisible,
   SCENE_PALETTES,
 } from "./common"
-export { formatViewBox, renderSceneSvg } from "./render-scene-svg"
+export { escapeText, formatViewBox, renderSceneSvg } from "./render-scene-svg"
 export { sceneSchema } from "./scene-schema"
 export type * from "./types"
 export { buildPlanScene } from "./plan"
 export * from "./view"
 export { buildIsometricScene, projectPoint } from "./isometric"
 export * from "./pictures"
+export { type Gable, listGables } from "./isometric/layout/gables"

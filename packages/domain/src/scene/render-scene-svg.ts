@@ -6,7 +6,8 @@ import type { Scene, SceneLabel, ScenePath } from "./types"
 /** Label height as a share of the longer side of the scene's bounds. */
 const LABEL_SIZE_RATIO = 0.022
 
-function escapeText(text: string): string {
+/** Makes `text` safe as element content or a double-quoted attribute, in SVG or HTML. */
+export function escapeText(text: string): string {
   return text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`)
 }
 

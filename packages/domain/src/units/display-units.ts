@@ -106,6 +106,15 @@ export function getUnitSymbol(kind: QuantityKind, unitSystem: UnitSystem): strin
   return UNITS_BY_KIND[kind][unitSystem].symbol
 }
 
+/** A stored value as a number in the unit that `getUnitSymbol` names. */
+export function getDisplayAmount(
+  value: number,
+  kind: QuantityKind,
+  unitSystem: UnitSystem,
+): number {
+  return convertToUnit(value, UNITS_BY_KIND[kind][unitSystem])
+}
+
 export function convertToUnit(storedValue: number, unit: Unit): number {
   return removeFloatError(storedValue / unit.factor + unit.offset)
 }

@@ -2,7 +2,7 @@ export { isAtLeast, isAtMost } from "./compare"
 export * from "./conversions"
 export { createMessage } from "./create-message"
 export { createQuantity } from "./create-quantity"
-export { getUnitSymbol, UNIT_SYSTEMS } from "./display-units"
+export { getDisplayAmount, getUnitSymbol, UNIT_SYSTEMS } from "./display-units"
 export { formatFraction, formatNumber } from "./format-number"
 export {
   formatFootprint,

@@ -1,0 +1,40 @@
+import type { DisciplineId } from "@housewright/domain/catalog"
+import { describeQuantityRow, formatAmount, type QuantityRow } from "@housewright/domain/report"
+import { getDisciplineColor } from "@housewright/domain/scene"
+import type { UnitSystem } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Text } from "@/components/ui/text"
+import { useTheme } from "@/lib/theme"
+
+interface QuantityListRowProps {
+  readonly row: QuantityRow
+  readonly disciplineId: DisciplineId
+  readonly unitSystem: UnitSystem
+}
+
+export function QuantityListRow({
+  row,
+  disciplineId,
+  unitSystem,
+}: QuantityListRowProps): ReactElement {
+  const theme = useTheme()
+  const description = describeQuantityRow(row, unitSystem)
+  return (
+    <View
+      accessible
+      className="min-h-12 flex-row items-center gap-2.5 border-b border-border py-2.5"
+    >
+      <View
+        className="my-0.5 w-1 self-stretch rounded-full"
+        style={{ backgroundColor: getDisciplineColor(disciplineId, theme.name, "line") }}
+      />
+      <View className="flex-1">
+        <Text variant="label">{row.name}</Text>
+        {description ? <Text variant="caption">{description}</Text> : null}
+      </View>
+      <Text variant="figure">{formatAmount(row.amount, unitSystem)}</Text>
+    </View>
+  )
+}

@@ -1,0 +1,5 @@
+export { formatAmount, formatAmountNumber, getAmountUnit } from "./amounts"
+export { computeQuantities, QUANTITY_BASIS } from "./compute-quantities"
+export { describeQuantityRow } from "./describe-quantity-row"
+export { renderQuantitiesCsv } from "./render-quantities-csv"
+export type * from "./types"
