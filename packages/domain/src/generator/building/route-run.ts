@@ -15,7 +15,7 @@ import {
   getElevationRange,
   type PlacedComponent,
 } from "../../project"
-import { getFirst } from "../layout"
+import { getFirst, getPassageLineM, type Room } from "../layout"
 import type { ComponentLocation, DraftFields, HouseBuilder } from "./house-builder"
 import { withRoundedPath } from "./round-geometry"
 
@@ -84,6 +84,24 @@ export function sortFromNearerEnd<Value extends Point>(
 ): Value[] {
   const direction = origin.x > getCenter(getBoundingRectangle(points)).x ? -1 : 1
   return [...points].sort((first, second) => direction * (first.x - second.x))
+}
+
+/** Adds a circuit in the ceiling, which follows the hall from `panel` to the nearest of `devices`. */
+export function addCeilingCircuit(
+  house: HouseBuilder,
+  itemId: ItemId,
+  room: Room,
+  panel: PlacedComponent,
+  devices: readonly PlacedComponent[],
+): void {
+  const sortedDevices = sortFromNearerEnd(devices, panel)
+  const { x } = getCenter(getFirst(sortedDevices, "devices"))
+  addRun(house, itemId, room, {
+    source: panel,
+    waypoints: [{ x, y: getPassageLineM(room.wing) }],
+    devices: sortedDevices,
+    fields: { verticalZone: "ceilingCavity" },
+  })
 }
 
 /** The general circuit on storey 1 that passes closest to `target`, and its nearest point. */

@@ -88,14 +88,16 @@ function requestUtilityRooms(wing: Wing, options: CellOptions): CellRequest[] {
   }))
 }
 
-function requestBedrooms(wing: Wing, count: number, { roomWidthM }: CellOptions): CellRequest[] {
+function getEndRoomWidthM({ style }: Wing, { roomWidthM }: CellOptions): number {
   // A studio's living room is only as long as the cells after the bedroom.
-  const endWidthM =
-    wing.style === "studio" ? STUDIO_BEDROOM_WIDTH_M : Math.min(roomWidthM, MAX_END_ROOM_WIDTH_M)
+  return style === "studio" ? STUDIO_BEDROOM_WIDTH_M : Math.min(roomWidthM, MAX_END_ROOM_WIDTH_M)
+}
+
+function requestBedrooms(wing: Wing, count: number, options: CellOptions): CellRequest[] {
   return repeatRequest(count, (index) => ({
     kind: "bedroom",
     minWidthM: MIN_BEDROOM_WIDTH_M,
-    preferredWidthM: index === 0 ? endWidthM : roomWidthM,
+    preferredWidthM: index === 0 ? getEndRoomWidthM(wing, options) : options.roomWidthM,
     isFlexible: wing.style !== "studio",
     order: index === 0 ? 0 : (index + 0.5) / (count + 1),
   }))
@@ -130,9 +132,10 @@ function selectServiceRequests(wing: Wing, options: CellOptions): CellRequest[] 
   }
   const addBedrooms = (): void => {
     const spareWidthM = options.lengthM - sumWidths(requests, "preferredWidthM")
-    addIfFitting(
-      requestBedrooms(wing, Math.max(1, Math.round(spareWidthM / options.roomWidthM)), options),
+    const innerCount = Math.round(
+      (spareWidthM - getEndRoomWidthM(wing, options)) / options.roomWidthM,
     )
+    addIfFitting(requestBedrooms(wing, 1 + Math.max(0, innerCount), options))
   }
 
   if (wing.stairLocation === "serviceBand") requests.push(STAIR)

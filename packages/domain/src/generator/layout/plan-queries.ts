@@ -39,12 +39,21 @@ export function getKitchen(plan: FloorPlan): Room {
   return getFirst(selectMainRooms(plan, ["kitchen", "living"]), "kitchens")
 }
 
-/** The rooms of each band of one wing and storey, from west to east. No list is empty. */
-export function listRoomsByBand(plan: FloorPlan, wing: Wing, storey: number): Room[][] {
-  const rooms = selectWingRooms(plan, wing, storey)
-  return BAND_NAMES.map((band) => rooms.filter((room) => room.band === band)).filter(
-    (bandRooms) => bandRooms.length > 0,
-  )
+/**
+ * The rows of rooms, each from west to east, that a straight run in the ceiling can serve. A row is
+ * a band, or the part of one on either side of the opening for a stair. No row is empty.
+ */
+export function listCeilingRows(plan: FloorPlan, storey: number): Room[][] {
+  return plan.wings
+    .map((wing) => selectWingRooms(plan, wing, storey))
+    .flatMap((rooms) => BAND_NAMES.map((band) => rooms.filter((room) => room.band === band)))
+    .flatMap((rooms) => {
+      const index = rooms.findIndex(
+        ({ cellKind }) => cellKind === "stair" && storey < plan.topStorey,
+      )
+      return index < 0 ? [rooms] : [rooms.slice(0, index), rooms.slice(index + 1)]
+    })
+    .filter((row) => row.length > 0)
 }
 
 /** y of the centre of the hall, or of the passage beside a stair in it. */

@@ -124,15 +124,17 @@ function addReturnDuct(house: HouseBuilder, zone: AirZone, airHandler: PlacedCom
 
 /** In rows beside the east wall of the site, north of the driveway, and then behind the house. */
 function generateHeatPumpCandidates(
-  plan: FloorPlan,
+  house: HouseBuilder,
   draft: ComponentDraft,
 ): Iterable<ComponentDraft> {
+  const { plan } = house
   const sideFace = getOutsideFace(plan, plan.equipmentSide)
   const faces = [
     { ...sideFace, endM: sideFace.endM - DRIVEWAY_OVERLAP_M },
     getOutsideFace(plan, OPPOSITE_SIDES[plan.streetSide]),
   ].flatMap((face) => HEAT_PUMP_ROW_OFFSETS_M.map((offsetM): WallFace => ({ ...face, offsetM })))
-  return generateWallCandidates(draft, faces, plan.footprint)
+  const previousHeatPump = house.selectComponents("heat-pump").at(-1)
+  return generateWallCandidates(draft, faces, previousHeatPump ?? plan.footprint)
 }
 
 function addHeatPump(
@@ -142,7 +144,7 @@ function addHeatPump(
   loadVa: number,
 ): void {
   const draft = house.createDraft("heat-pump", 1, { inputs: { loadVa } })
-  const heatPump = house.addFirstClear(generateHeatPumpCandidates(house.plan, draft), "outside")
+  const heatPump = house.addFirstClear(generateHeatPumpCandidates(house, draft), "outside")
   house.reserveDraft({ ...heatPump, ...expandRectangle(heatPump, HEAT_PUMP_GAP_M) })
   const firstAxis = getEdge(house.plan.footprint, house.plan.equipmentSide).axis
   addRun(house, "refrigerant-line", room, { source: airHandler, devices: [heatPump], firstAxis })

@@ -3,11 +3,11 @@ import { type ComponentDraft, getFacing, type PlacedComponent } from "../../proj
 import { groupValues } from "../../systems"
 import {
   addAgainstWall,
+  addCeilingCircuit,
   addOutsideWall,
   addRun,
   generatePositions,
   type HouseBuilder,
-  sortFromNearerEnd,
   withRoundedCenter,
 } from "../building"
 import { getEdge, getFirst, getKitchen, OPPOSITE_SIDES, type Room } from "../layout"
@@ -37,12 +37,9 @@ function* generateFans(house: HouseBuilder, room: Room): Generator<ComponentDraf
   const draft = house.createDraft("bath-exhaust-fan", room.storey)
   const ceiling = expandRectangle(room, -FAN_WALL_DISTANCE_M)
   const outerEdge = getEdge(ceiling, room.outerSide)
+  const sideEdge = getEdge(ceiling, "east")
   for (const x of generatePositions(outerEdge, outerEdge.endM, FAN_SEARCH_STEP_M)) {
-    for (const y of generatePositions(
-      getEdge(ceiling, "east"),
-      outerEdge.lineM,
-      FAN_SEARCH_STEP_M,
-    )) {
+    for (const y of generatePositions(sideEdge, outerEdge.lineM, FAN_SEARCH_STEP_M)) {
       yield withRoundedCenter(draft, { x, y })
     }
   }
@@ -63,17 +60,12 @@ function addKitchenCircuits(house: HouseBuilder, source: PlacedComponent): void 
 /** One circuit for the laundry, and one for the bathrooms of each wing and storey. */
 function addWetRoomCircuits(house: HouseBuilder, source: PlacedComponent): void {
   const { plan } = house
-  const fields = { verticalZone: "ceilingCavity" } as const
+
   const washer = house.getComponent("washer-standpipe")
   for (const room of plan.rooms) {
     if (house.selectInRoom(room, washer.itemId).length === 0) continue
     const devices = [addOutletBeside(house, room, washer, 0)]
-    addRun(
-      house,
-      "dedicated-circuit",
-      { storey: room.storey, label: "laundry" },
-      { source, devices, fields },
-    )
+    addCeilingCircuit(house, "dedicated-circuit", room, source, devices)
   }
 
   const bathrooms = plan.rooms.filter(({ use }) => use === "bathroom")
@@ -84,11 +76,7 @@ function addWetRoomCircuits(house: HouseBuilder, source: PlacedComponent): void 
         .map((lavatory) => addOutletBeside(house, room, lavatory, 0)),
       house.addFirstClear(generateFans(house, room), room.label),
     ])
-    addRun(house, "dedicated-circuit", getFirst(rooms, "rooms"), {
-      source,
-      devices: sortFromNearerEnd(devices, source),
-      fields,
-    })
+    addCeilingCircuit(house, "dedicated-circuit", getFirst(rooms, "rooms"), source, devices)
   }
 }
 
@@ -120,11 +108,8 @@ export function addApplianceCircuits(house: HouseBuilder): void {
   const mainPanel = house.getComponent("service-panel")
   addKitchenCircuits(house, mainPanel)
   addWetRoomCircuits(house, mainPanel)
-  for (const appliance of house.selectComponents(
-    "electric-range",
-    "clothes-dryer",
-    "water-heater",
-  )) {
+  const appliances = house.selectComponents("electric-range", "clothes-dryer", "water-heater")
+  for (const appliance of appliances) {
     addDoublePoleCircuit(house, mainPanel, appliance)
   }
 

@@ -6,7 +6,7 @@ import {
   getStoreyLocation,
   type HouseBuilder,
 } from "../building"
-import { getCeilingLineM, getLivingRoom, getPassage, listInteriorSides } from "../layout"
+import { getCeilingLineM, getEdge, getLivingRoom, getPassage, listInteriorSides } from "../layout"
 
 const ACCESS_POINT_WALL_DISTANCE_M = 0.5
 const OUTLET_OFFSET_M = 0.35
@@ -41,7 +41,12 @@ export function addCommunications(house: HouseBuilder): void {
     house,
     "data-cable",
     { storey: 1, label: "entrance" },
-    { source, devices: [house.getComponent("video-doorbell")], fields: underFloor },
+    {
+      source,
+      devices: [house.getComponent("video-doorbell")],
+      firstAxis: getEdge(plan.footprint, plan.streetSide).axis,
+      fields: underFloor,
+    },
   )
 
   for (const storey of plan.storeys) {

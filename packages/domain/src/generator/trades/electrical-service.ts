@@ -2,17 +2,26 @@ import { getArea, getCenter, UNIT_VECTORS } from "../../geometry"
 import { getFacing } from "../../project"
 import { getMaxInverterKw, PANEL_RATINGS_A } from "../../reference"
 import { addAgainstWall, addOutsideWall, type HouseBuilder, SITE_LOCATION } from "../building"
-import { type FloorPlan, getFirst, isExteriorSide, type Room } from "../layout"
+import {
+  type FloorPlan,
+  getEdge,
+  getEdgePoint,
+  getFirst,
+  isExteriorSide,
+  type Room,
+} from "../layout"
 
 const MAX_AREA_PER_PANEL_M2 = 350
 const GROUND_ROD_DISTANCE_M = 0.6
 
-/** The rooms on the wall that has the meters, the open ones first. */
+/** The rooms on the wall that has the meters, open ones first. A centre hall only ends there. */
 function selectPanelRooms(plan: FloorPlan): Room[] {
+  const isPreferred = ({ isOpen, band }: Room): boolean =>
+    isOpen && (band !== "hall" || plan.mainWing.style !== "centerHall")
   return plan.rooms
     .filter((room) => room.storey === 1 && isExteriorSide(plan, room, plan.equipmentSide))
     .reverse()
-    .sort((first, second) => Number(second.isOpen) - Number(first.isOpen))
+    .sort((first, second) => Number(isPreferred(second)) - Number(isPreferred(first)))
 }
 
 /** A panel back to back with its meter for each 350 m². The first is large enough for the inverter. */
@@ -28,7 +37,10 @@ export function addElectricalService(house: HouseBuilder, inverterKwAc: number):
       house,
       "service-panel",
       [...rooms.slice(index), ...rooms],
-      (room) => ({ sides: [plan.equipmentSide], target: room }),
+      (room) => {
+        const wall = getEdge(room, plan.equipmentSide)
+        return { sides: [plan.equipmentSide], target: getEdgePoint(wall, wall.startM) }
+      },
       {
         inputs: {
           panelRatingA: getFirst(ratingsA, `panel ratings for inverterKwAc ${inverterKwAc}`),

@@ -15,8 +15,8 @@ import {
   getFirst,
   getKitchen,
   getPassageLineM,
+  listCeilingRows,
   listInteriorSides,
-  listRoomsByBand,
   type Room,
   selectEquipmentRooms,
 } from "../layout"
@@ -65,17 +65,10 @@ function addPipe(
   const pipe = house.addLine("sprinkler-pipe", getStoreyLocation(storey), path, {
     connectedTo: [source.id],
   })
-  for (const head of heads)
+  for (const head of heads) {
     house.addPoint("sprinkler-head", head.room, head, { connectedTo: [pipe.id] })
+  }
   return pipe
-}
-
-/** The rooms on each side of a stairwell, which no pipe crosses. */
-function splitAtStairwell(rooms: readonly Room[]): (readonly Room[])[] {
-  const index = rooms.findIndex(({ cellKind }) => cellKind === "stair")
-  return index < 0
-    ? [rooms]
-    : [rooms.slice(0, index), rooms.slice(index + 1)].filter((row) => row.length > 0)
 }
 
 /** True when the stair lies between the cross main and a row that starts with `room`. */
@@ -91,34 +84,26 @@ function isBehindStair(plan: FloorPlan, room: Room): boolean {
 function addStoreySprinklers(house: HouseBuilder, riser: PlacedComponent, storey: number): void {
   const { plan } = house
   const origin = getCenter(riser)
-  const rows = plan.wings
-    .flatMap((wing) => listRoomsByBand(plan, wing, storey))
-    .flatMap(splitAtStairwell)
-    .map((rooms) => {
-      const heads = rooms.flatMap((room) => listHeadPositions(plan, room))
-      return { heads, firstHead: getFirst(heads, "heads") }
-    })
+  const rows = listCeilingRows(plan, storey).map((rooms) => {
+    const heads = rooms.flatMap((room) => listHeadPositions(plan, room))
+    return { heads, firstHead: getFirst(heads, "heads") }
+  })
   const indirectRows = rows.filter(({ firstHead }) => isBehindStair(plan, firstHead.room))
   const directRows = rows.filter((row) => !indirectRows.includes(row))
 
   const junctions = directRows.map(({ firstHead }) => ({ x: origin.x, y: firstHead.y }))
   const crossMain = addPipe(house, storey, riser, getSpanningPath([origin, ...junctions]), [])
+  // The first line south of the main wing's service band also feeds the rows behind the stair.
+  const feederRow = directRows.find(({ firstHead }) => firstHead.y > plan.mainWing.serviceBand.endM)
   for (const row of directRows) {
     const { y } = row.firstHead
-    // The first line south of the main wing's service band also feeds the rows behind the stair.
-    const isFeeder =
-      row === directRows.find(({ firstHead }) => firstHead.y > plan.mainWing.serviceBand.endM)
-    const fedRows = isFeeder ? indirectRows : []
+    const fedRows = row === feederRow ? indirectRows : []
     const tees = fedRows.map(({ firstHead }) => ({ x: firstHead.x, y }))
-    const line = addPipe(
-      house,
-      storey,
-      crossMain,
-      getSpanningPath([{ x: origin.x, y }, ...row.heads, ...tees]),
-      row.heads,
-    )
-    for (const { heads, firstHead } of fedRows)
+    const path = getSpanningPath([{ x: origin.x, y }, ...row.heads, ...tees])
+    const line = addPipe(house, storey, crossMain, path, row.heads)
+    for (const { heads, firstHead } of fedRows) {
       addPipe(house, storey, line, [{ x: firstHead.x, y }, ...heads], heads)
+    }
   }
 }
 

@@ -1,13 +1,12 @@
 import { getArea, getCenter, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import {
-  addRun,
+  addCeilingCircuit,
   generateWallCandidates,
   type HouseBuilder,
   listInsideFaces,
-  sortFromNearerEnd,
 } from "../building"
-import { getCeilingLineM, getFirst, listRoomsByBand, type Room, type RoomUse } from "../layout"
+import { getCeilingLineM, getFirst, listCeilingRows, type Room, type RoomUse } from "../layout"
 
 const MAX_AREA_PER_CIRCUIT_M2 = 40
 /** Leaves capacity for the lights, a range hood and a media enclosure. */
@@ -61,18 +60,11 @@ export function addGeneralCircuits(house: HouseBuilder): void {
   const { plan } = house
   const panels = house.selectComponents("service-panel")
   const groups = plan.storeys
-    .flatMap((storey) => plan.wings.flatMap((wing) => listRoomsByBand(plan, wing, storey)))
+    .flatMap((storey) => listCeilingRows(plan, storey))
     .flatMap((rooms) => groupRooms(rooms, MAX_AREA_PER_CIRCUIT_M2 * plan.coverageFactor))
   groups.forEach((rooms, index) => {
-    const source = getFirst(panels.slice(index % panels.length), "panels")
-    const devices = sortFromNearerEnd(
-      rooms.flatMap((room) => addRoomDevices(house, room)),
-      source,
-    )
-    addRun(house, "branch-circuit", getFirst(rooms, "rooms"), {
-      source,
-      devices,
-      fields: { verticalZone: "ceilingCavity" },
-    })
+    const panel = getFirst(panels.slice(index % panels.length), "panels")
+    const devices = rooms.flatMap((room) => addRoomDevices(house, room))
+    addCeilingCircuit(house, "branch-circuit", getFirst(rooms, "rooms"), panel, devices)
   })
 }
