@@ -21,8 +21,8 @@ import { CanvasPanel } from "./canvas-panel"
 const HINTS_BY_PLACEMENT_KIND: Readonly<Record<PlacementKind, string>> = {
   point: "Tap the plan to place it",
   riser: "Tap the plan to place it",
-  line: "Drag to draw it, or tap to place it",
-  area: "Drag out an area, or tap to place it",
+  line: "Drag to draw, or tap to place",
+  area: "Drag an area, or tap to place",
 }
 
 export function PlacingBar({ draft }: { readonly draft: ComponentDraft }): ReactElement {
