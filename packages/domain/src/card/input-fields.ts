@@ -1,7 +1,7 @@
 import { getCatalogItem, type InputDefinition } from "../catalog"
 import { type ResolvedInput, resolveInputs } from "../evaluation"
 import { withInputs, withoutInput } from "../project"
-import { createQuantity, formatRange, type Message, type UnitSystem } from "../units"
+import { createQuantity, formatRange, type Message } from "../units"
 import type { CardField, FieldContext } from "./types"
 
 /** The first unit of "50 kPa to 300 kPa". */
@@ -10,20 +10,23 @@ const REPEATED_UNIT_PATTERN = / (\S+)(?= to \S+ \1$)/
 function describeSource(
   definition: InputDefinition,
   { origin, source }: ResolvedInput,
-  unitSystem: UnitSystem,
+  { draft, project }: FieldContext,
 ): Message {
   if (source) return source
+  // The generator stores its sizes as typed values, and they cannot be told from the learner's.
+  if (origin === "typed" && draft.generatorKey) return ["Specified"]
   if (origin === "typed") return [definition.options ? "Chosen by you" : "Entered by you"]
   if (definition.options) return ["Default"]
-  const range = formatRange(definition, definition.unit, unitSystem)
+  const range = formatRange(definition, definition.unit, project.units)
   return [`Default · ${range.replace(REPEATED_UNIT_PATTERN, "")}`]
 }
 
 function createInputField(
   definition: InputDefinition,
   input: ResolvedInput,
-  { draft, project }: FieldContext,
+  context: FieldContext,
 ): CardField {
+  const { draft, project } = context
   const { name, label, unit, min, max, step, options, presets, isDemand } = definition
   const isLocked = project.lockedInputs.includes(name)
   const source = isDemand || input.modelValue !== null ? "model" : "default"
@@ -31,7 +34,7 @@ function createInputField(
     id: name,
     label,
     isLocked,
-    hint: describeSource(definition, input, project.units),
+    hint: describeSource(definition, input, context),
     reset:
       input.origin === "typed" && !isLocked
         ? ({ source, draft: withoutInput(draft, name) } as const)

@@ -1,5 +1,7 @@
 import { createTestEditor } from "../../test/create-test-editor"
+import { catalogItems } from "../catalog"
 import { createDraft, withPath } from "../project"
+import { listCardFields } from "./list-card-fields"
 import { previewDraft } from "./preview-draft"
 
 test("the preview of a moved beam equals the result of saving it", () => {
@@ -39,4 +41,22 @@ test("an item that the tutorial blocks is still checked", () => {
   const { document } = createTestEditor({ mode: "tutorial" })
   const draft = createDraft("beam", document.project)
   expect(previewDraft(document, { draft, hasPosition: true }).evaluation.outcome).toBe("pass")
+})
+
+test("every check has a finite result at both ends of every numeric field", () => {
+  const { document } = createTestEditor()
+  const { project } = document
+  const drafts = catalogItems
+    .filter((item) => item.checkType)
+    .flatMap((item) =>
+      Object.values(
+        listCardFields({ draft: createDraft(item.id, project), derivedInputs: {}, project }),
+      ).flat(),
+    )
+    .filter((field) => field.type === "numeric")
+    .flatMap((field) => [field.applyValue(field.min), field.applyValue(field.max)])
+  const utilizations = drafts.map(
+    (draft) => previewDraft(document, { draft, hasPosition: true }).evaluation.utilization,
+  )
+  expect(utilizations.filter((utilization) => !Number.isFinite(utilization))).toEqual([])
 })

@@ -1,6 +1,6 @@
 import type { CatalogItem } from "@housewright/domain/catalog"
 import { isItemLocked } from "@housewright/domain/commands"
-import type { ReactElement } from "react"
+import { type ReactElement, useDeferredValue } from "react"
 import { View } from "react-native"
 
 import { CheckDiagram } from "@/components/check/check-diagram"
@@ -26,6 +26,8 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
   const document = useDocument()
   const { evaluation, unitSystem, hasChanges } = form
   const isPlaced = componentId !== undefined
+  // The sections below the first screen mount after the sheet is drawn, so that it opens sooner.
+  const showsLowerSections = useDeferredValue(true, false)
   const picture = (
     <View className="h-44 rounded-2xl bg-muted p-4">
       <ItemPicture itemId={item.id} className="size-full" />
@@ -51,20 +53,24 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
         {evaluation ? <CheckDiagram evaluation={evaluation} unitSystem={unitSystem} /> : picture}
         <CardInputs item={item} form={form} isReadOnly={isReadOnly} />
       </View>
-      {isPlaced && <CardFlags componentId={componentId} />}
-      {/* A connection can open another sheet in place of the card, which would drop its changes. */}
-      {isPlaced && (
-        <ConnectionList componentId={componentId} isReadOnly={isReadOnly || hasChanges} />
+      {showsLowerSections && (
+        <>
+          {isPlaced && <CardFlags componentId={componentId} />}
+          {/* A connection can open another sheet in place of the card, which would drop its changes. */}
+          {isPlaced && (
+            <ConnectionList componentId={componentId} isReadOnly={isReadOnly || hasChanges} />
+          )}
+          {isPlaced && hasChanges && item.connections.length > 0 && (
+            <CardNotice
+              icon="link"
+              message="To change a connection, first save your changes with Edit."
+            />
+          )}
+          <CardPosition form={form} isPlaced={isPlaced} isReadOnly={isReadOnly} />
+          {evaluation && picture}
+          <CardText card={item.card} />
+        </>
       )}
-      {isPlaced && hasChanges && item.connections.length > 0 && (
-        <CardNotice
-          icon="link"
-          message="To change a connection, first save your changes with Edit."
-        />
-      )}
-      <CardPosition form={form} isPlaced={isPlaced} isReadOnly={isReadOnly} />
-      {evaluation && picture}
-      <CardText card={item.card} />
     </View>
   )
 }

@@ -18,7 +18,7 @@ export function CardOverline({ item, evaluation }: CardOverlineProps): ReactElem
   // The header is pinned, so enlarged text leaves it no room for a second line.
   const showsCaption = useTextScale() === 1 && !evaluation
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+    <View className="mb-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <DisciplineBadge disciplineId={item.disciplineId} />
       {evaluation && (
         <OutcomeBadge outcome={evaluation.outcome} detail={formatPercentUsed(evaluation)} />
