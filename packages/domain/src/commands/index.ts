@@ -16,7 +16,7 @@ export {
 export { type ConflictDetails, findConflictDetails } from "./plan-conflict-resolution"
 export { canResizeHouse } from "./plan-project-update"
 export type * from "./types"
-export { findDraftError, findValuesError } from "./validate-component"
+export { findDraftError, findLockedInputError, findValuesError } from "./validate-component"
 export {
   CLIMATE_ZONE_RANGE,
   findSettingsError,

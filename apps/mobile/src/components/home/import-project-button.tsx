@@ -1,3 +1,4 @@
+import { verifySolvedState } from "@housewright/domain/challenges"
 import {
   importProjectFile,
   MAX_FILE_BYTES,
@@ -31,7 +32,7 @@ export function ImportProjectButton(): ReactElement {
     const result = importProjectFile(await file.readText(), services)
     if (!result.isValid) {
       setFailureReason(result.reason)
-    } else if (await addProject(result.document)) {
+    } else if (await addProject(verifySolvedState(result.document))) {
       showToast({ message: `Imported “${result.document.project.name}”` })
     }
   }

@@ -1,0 +1,45 @@
+import { formatMessage, type Message, type UnitSystem } from "@housewright/domain/units"
+import type { ReactElement } from "react"
+import { View } from "react-native"
+
+import { Button } from "@/components/ui/button"
+import { SectionLabel } from "@/components/ui/section-label"
+import { Text } from "@/components/ui/text"
+
+const HINT_TITLES = ["Where to look", "The idea", "The answer"]
+
+interface HintListProps {
+  readonly hints: readonly Message[]
+  readonly revealedCount: number
+  readonly units: UnitSystem
+  readonly onReveal: () => void
+}
+
+export function HintList({ hints, revealedCount, units, onReveal }: HintListProps): ReactElement {
+  const hiddenCount = hints.length - revealedCount
+  return (
+    <View aria-live="polite" className="gap-2.5">
+      <SectionLabel label="Hints" />
+      {hints.slice(0, revealedCount).map((hint, index) => (
+        <View key={HINT_TITLES[index]} className="gap-0.5 rounded-2xl bg-muted px-3.5 py-3">
+          <Text className="font-semibold">{HINT_TITLES[index]}</Text>
+          <Text>{formatMessage(hint, units)}</Text>
+        </View>
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="help-circle"
+          label={
+            hiddenCount === 1
+              ? "Show the answer"
+              : `Show hint ${revealedCount + 1} of ${hints.length}`
+          }
+          className="self-start"
+          onPress={onReveal}
+        />
+      )}
+    </View>
+  )
+}

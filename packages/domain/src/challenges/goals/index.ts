@@ -1,0 +1,5 @@
+export * from "./coverage"
+export * from "./goal-results"
+export * from "./no-issues-goal"
+export * from "./select-components"
+export * from "./supply-paths"

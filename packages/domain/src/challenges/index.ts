@@ -1,0 +1,5 @@
+export { buildChallengePicture } from "./build-challenge-picture"
+export * from "./challenge-commands"
+export { challenges, findChallenge, findNextChallenge } from "./definitions"
+export { evaluateChallenge } from "./evaluate-challenge"
+export type { Challenge, ChallengeEvaluation, Difficulty, EvaluatedGoal } from "./types"
