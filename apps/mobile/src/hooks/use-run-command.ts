@@ -6,12 +6,19 @@ import { useHaptics } from "./use-haptics"
 import { useSheetNavigation } from "./use-sheet-navigation"
 import { useStores } from "./use-stores"
 
+export interface RunCommandOptions {
+  /** Reports an edit's result in a toast, instead of replacing the calling sheet with it. */
+  readonly keepsSheetOpen?: boolean
+}
+
 /**
  * Returns a function that applies a command to the open project and tells the learner what came of
  * it. A sheet that it opens replaces the caller's, so a sheet should close itself afterwards only
  * while it is still focused.
  */
-export function useRunCommand(): (command: Command) => CommandOutcome {
+export function useRunCommand({ keepsSheetOpen = false }: RunCommandOptions = {}): (
+  command: Command,
+) => CommandOutcome {
   const stores = useStores()
   const playHaptic = useHaptics()
   const { isSheetOpen, showSheet } = useSheetNavigation()
@@ -25,7 +32,7 @@ export function useRunCommand(): (command: Command) => CommandOutcome {
       command,
       outcome,
       document,
-      isFromSheet: isSheetOpen(),
+      isFromSheet: isSheetOpen() && !keepsSheetOpen,
     })
     if (haptic) playHaptic(haptic)
     if (sheet) showSheet(sheet)

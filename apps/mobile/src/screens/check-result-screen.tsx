@@ -4,8 +4,8 @@ import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 
 import { CheckResultView } from "@/components/check/check-result-view"
-import { ResultSheetHeader } from "@/components/check/result-sheet-header"
 import { Button } from "@/components/ui/button"
+import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Sheet } from "@/components/ui/sheet"
 import { useCloseRoute } from "@/hooks/use-close-route"
@@ -38,7 +38,7 @@ export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResul
       isTall
       title="Check result"
       header={
-        <ResultSheetHeader
+        <CompactSheetHeader
           title={getCatalogItem(component.itemId).name}
           subtitle={formatMessage(describeComponent(component, project), project.units)}
         />

@@ -46,7 +46,7 @@ export function TutorialCompleteScreen({
             {issueCount === 0 ? "Your house is complete" : formatCompletion(issueCount)}
           </Text>
           <Text tone="mutedForeground" className="text-center">
-            Built from the ground up, and inspected before anything was covered.
+            From an empty lot to the final inspection.
           </Text>
           <View className="mt-1 flex-row flex-wrap justify-center gap-2">
             <Badge label={`${formatNumber(componentCount, 0)} components`} />

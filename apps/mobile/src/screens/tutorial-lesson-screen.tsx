@@ -2,10 +2,10 @@ import { formatStepPosition, getTutorialStep } from "@housewright/domain/tutoria
 import { type ReactElement, useState } from "react"
 import { ScrollView, View } from "react-native"
 
-import { formatSheetTitle } from "@/components/tutorial/format-sheet-title"
 import { StepJumpButtons } from "@/components/tutorial/step-jump-buttons"
 import { StepLesson } from "@/components/tutorial/step-lesson"
 import { StepList } from "@/components/tutorial/step-list"
+import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
 import { SegmentedControl } from "@/components/ui/segmented-control"
 import { Sheet } from "@/components/ui/sheet"
 import { useDocument } from "@/hooks/use-document"
@@ -21,6 +21,7 @@ export function TutorialLessonScreen(): ReactElement {
   const [tab, setTab] = useState<"lesson" | "steps">("lesson")
   const [stepNumber, setStepNumber] = useState(project.tutorialStep)
   const step = getTutorialStep(stepNumber)
+  const title = tab === "lesson" ? step.title : "Tutorial"
   const canJump = tab === "lesson" && stepNumber !== project.tutorialStep
 
   function showLesson(selectedStepNumber: number): void {
@@ -32,8 +33,13 @@ export function TutorialLessonScreen(): ReactElement {
     <Sheet
       isTall
       isScrollable={false}
-      title={tab === "lesson" ? formatSheetTitle(step) : "Tutorial"}
-      subtitle={formatStepPosition(tab === "lesson" ? stepNumber : project.tutorialStep)}
+      title={title}
+      header={
+        <CompactSheetHeader
+          title={title}
+          subtitle={formatStepPosition(tab === "lesson" ? stepNumber : project.tutorialStep)}
+        />
+      }
       footer={
         canJump && (
           <View className="flex-1 gap-2">

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native"
 
+import { layOutCanvas } from "../canvas-driver"
 import { pressButton, readStoredDocument } from "../render-app"
 import { openStepLesson, renderTutorialAtStep } from "../tutorial-driver"
 
@@ -43,4 +44,18 @@ test("building up to the last step leads back to the unreviewed ones instead of 
     tutorialStep: 1,
     completedAt: null,
   })
+})
+
+test("X-ray turns on at a trade's step and off again after an undo", async () => {
+  await renderTutorialAtStep(1)
+  await layOutCanvas()
+  await openStepLesson(9)
+  await pressButton("Go here without building")
+  await pressButton("View options")
+  expect(screen.getByRole("switch", { name: /X-ray/ })).toBeChecked()
+
+  await pressButton("Close")
+  await pressButton("Undo")
+  await pressButton("View options")
+  expect(screen.getByRole("switch", { name: /X-ray/ })).not.toBeChecked()
 })

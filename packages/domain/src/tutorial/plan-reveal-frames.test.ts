@@ -27,8 +27,8 @@ test("the frame rises a storey at a time in six drawings", () => {
 
 test("a cutaway starts inside the first storey and ends on the whole house", () => {
   const frames = planRevealFrames(listStepComponents(13), [], getTutorialStep(13))
-  expect(frames[0]?.cutawayStorey).toBe(1)
-  expect(frames.at(-1)).toEqual({ hiddenComponentIds: new Set(), cutawayStorey: null })
+  expect(frames[0]?.isCutaway).toBe(true)
+  expect(frames.at(-1)).toEqual({ hiddenComponentIds: new Set(), isCutaway: false })
 })
 
 test("a trade appears in the shell without the trades before it", () => {

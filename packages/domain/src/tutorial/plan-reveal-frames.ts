@@ -7,14 +7,15 @@ import type { RevealFrame, TutorialStep } from "./types"
 /** Each frame redraws the whole house, so their number is fixed whatever the step's size. */
 const MAX_FRAME_COUNT = 6
 
-/** Unlike the Sequence list, finishes a storey before the next, so that nothing is drawn unsupported. */
+/** Unlike the Sequence list, frames a storey before the next, so that nothing is drawn unsupported. */
 function compareRevealOrder(first: PlacedComponent, second: PlacedComponent): number {
   const firstItem = getCatalogItem(first.itemId)
   const secondItem = getCatalogItem(second.itemId)
   return (
     getStageIndex(firstItem.stage) - getStageIndex(secondItem.stage) ||
-    first.storey - second.storey ||
-    firstItem.sequenceOrder - secondItem.sequenceOrder
+    (firstItem.stage === "frame" ? first.storey - second.storey : 0) ||
+    firstItem.sequenceOrder - secondItem.sequenceOrder ||
+    first.storey - second.storey
   )
 }
 
@@ -45,12 +46,11 @@ export function planRevealFrames(
   return Array.from({ length: frameCount }, (_, frameIndex) => {
     const shownBatchCount = Math.round((batches.length * (frameIndex + 1)) / frameCount)
     const laterComponents = batches.slice(shownBatchCount).flat()
-    const latestStorey = batches[shownBatchCount - 1]?.[0]?.storey ?? null
     return {
       hiddenComponentIds: new Set(
         [...laterComponents, ...otherTradeComponents].map(({ id }) => id),
       ),
-      cutawayStorey: step.view === "cutaway" && laterComponents.length > 0 ? latestStorey : null,
+      isCutaway: step.view === "cutaway" && laterComponents.length > 0,
     }
   })
 }

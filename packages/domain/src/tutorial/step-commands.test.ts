@@ -1,6 +1,7 @@
 import { createTestTutorial } from "../../test/create-test-tutorial"
 import { withInputs } from "../project"
-import { formatGroupTitle, listStepResultGroups } from "./result-groups"
+import { formatGroupTitle } from "./describe-result-group"
+import { listStepResultGroups } from "./result-groups"
 import {
   createAdvanceCommand,
   createBuildUpToCommand,

@@ -1,7 +1,7 @@
 import type { DisciplineId } from "../catalog"
 import type { CheckResult, PlacedComponent } from "../project"
 
-/** `cutaway` opens each storey while its components appear, and ends on the whole house. */
+/** `cutaway` opens the first storey while the components appear, and ends on the whole house. */
 type StepView = "solid" | "xray" | "cutaway"
 
 export interface TutorialStep {
@@ -31,6 +31,6 @@ export interface ResultGroup {
 /** One drawing in the sequence that shows a step's components appearing. */
 export interface RevealFrame {
   readonly hiddenComponentIds: ReadonlySet<string>
-  /** The storey above which the house is cut away, or null for the whole house. */
-  readonly cutawayStorey: number | null
+  /** True to cut the house away above the first storey. */
+  readonly isCutaway: boolean
 }

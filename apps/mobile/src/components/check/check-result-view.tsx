@@ -5,20 +5,24 @@ import { View } from "react-native"
 
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
-import { useRunCommand } from "@/hooks/use-run-command"
+import { type RunCommandOptions, useRunCommand } from "@/hooks/use-run-command"
 import { useCanvasView } from "@/hooks/use-stores"
 
 import { CheckWorking } from "./check-working"
 
-interface CheckResultViewProps {
+interface CheckResultViewProps extends RunCommandOptions {
   readonly result: CheckResult
   readonly component: PlacedComponent
 }
 
 /** The result of a placed component, whose hint edits it. The parent supplies the scrolling. */
-export function CheckResultView({ result, component }: CheckResultViewProps): ReactElement {
+export function CheckResultView({
+  result,
+  component,
+  keepsSheetOpen,
+}: CheckResultViewProps): ReactElement {
   const { analysis } = useDocument()
-  const runCommand = useRunCommand()
+  const runCommand = useRunCommand({ keepsSheetOpen })
   const revealItem = useCanvasView((state) => state.revealItem)
 
   function applyHint(draft: ComponentDraft): void {

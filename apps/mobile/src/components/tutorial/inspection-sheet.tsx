@@ -10,11 +10,11 @@ import { View } from "react-native"
 
 import { CardNotice } from "@/components/card/card-notice"
 import { Button } from "@/components/ui/button"
+import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
 import { Sheet } from "@/components/ui/sheet"
 import { useDocument } from "@/hooks/use-document"
 
 import { CheckSummary } from "./check-summary"
-import { formatSheetTitle } from "./format-sheet-title"
 import { InspectionPoints } from "./inspection-points"
 import { LessonSection } from "./lesson-section"
 import { StepItemTiles } from "./step-item-tiles"
@@ -30,8 +30,13 @@ export function InspectionSheet({ step }: { readonly step: TutorialStep }): Reac
 
   return (
     <Sheet
-      title={formatSheetTitle(step)}
-      subtitle={`${formatStepPosition(step.number)} · Inspection`}
+      title={step.title}
+      header={
+        <CompactSheetHeader
+          title={step.title}
+          subtitle={`${formatStepPosition(step.number)} · Inspection`}
+        />
+      }
       footer={
         <Button
           label={isLastStep ? lastStepLabel : "Continue"}

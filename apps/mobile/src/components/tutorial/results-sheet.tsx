@@ -12,8 +12,8 @@ import { ScrollView, View } from "react-native"
 
 import { CardNotice } from "@/components/card/card-notice"
 import { CheckResultView } from "@/components/check/check-result-view"
-import { ResultSheetHeader } from "@/components/check/result-sheet-header"
 import { Button } from "@/components/ui/button"
+import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
@@ -49,7 +49,7 @@ function ResultPage({ group }: { readonly group: ResultGroup }): ReactElement {
         )}
       </View>
       {panelNote ? <CardNotice icon="info" message={panelNote} /> : null}
-      <CheckResultView result={result} component={governingComponent} />
+      <CheckResultView keepsSheetOpen result={result} component={governingComponent} />
     </ScrollView>
   )
 }
@@ -84,7 +84,7 @@ export function ResultsSheet({ step, groups }: ResultsSheetProps): ReactElement 
       isScrollable={false}
       title={step.title}
       header={
-        <ResultSheetHeader
+        <CompactSheetHeader
           title={formatGroupTitle(group)}
           subtitle={`Result ${pageIndex + 1} of ${groups.length} · ${step.title}`}
         />

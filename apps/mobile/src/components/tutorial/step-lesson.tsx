@@ -15,7 +15,7 @@ export function StepLesson({ step }: { readonly step: TutorialStep }): ReactElem
   const panelNote = describePanelCount(step.number, project)
   return (
     <View className="gap-6 pt-2">
-      <Text className="font-semibold text-lg">{step.summary}</Text>
+      <Text className="font-medium text-lg">{step.summary}</Text>
       <LessonSection label="What is built" text={step.whatIsBuilt}>
         {panelNote ? <CardNotice icon="info" message={panelNote} /> : null}
         <StepItemTiles step={step} />

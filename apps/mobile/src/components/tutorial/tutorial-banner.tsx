@@ -26,6 +26,7 @@ import { useXraySync } from "./use-xray-sync"
 /** Window widths, at the standard text size, in which the longest title fits beside the button. */
 const MIN_INLINE_TITLE_WIDTH_PT = 350
 const MIN_ARROW_WIDTH_PT = 375
+const MAX_BANNER_WIDTH_PT = 512
 const OVERLINE_CLASS_NAME = "shrink font-semibold tracking-[0.3px] uppercase"
 
 export function TutorialBanner(): ReactElement {
@@ -34,7 +35,7 @@ export function TutorialBanner(): ReactElement {
   const theme = useTheme()
   const document = useDocument()
   const { width, fontScale } = useWindowDimensions()
-  const scaledWidth = width / (useTextScale() * fontScale)
+  const scaledWidth = Math.min(width, MAX_BANNER_WIDTH_PT) / (useTextScale() * fontScale)
   const isTitleInline = scaledWidth >= MIN_INLINE_TITLE_WIDTH_PT
   const step = getTutorialStep(document.project.tutorialStep)
   const title = (

@@ -7,15 +7,15 @@ import type { ViewOptions } from "@/stores/canvas-view-store"
 
 const FRAME_DURATION_MS = 400
 const LAST_FRAME_DURATION_MS = 900
-const WHOLE_HOUSE_VIEW = { hiddenComponentIds: null, showsAllStoreys: true, storey: 1 }
+const WHOLE_HOUSE_VIEW = { hiddenComponentIds: null, showsAllStoreys: true }
 
 interface StepReveal {
   readonly isRevealing: boolean
   readonly startReveal: (frames: readonly RevealFrame[]) => void
 }
 
-function getFrameView({ hiddenComponentIds, cutawayStorey }: RevealFrame): Partial<ViewOptions> {
-  return { hiddenComponentIds, showsAllStoreys: cutawayStorey === null, storey: cutawayStorey ?? 1 }
+function getFrameView({ hiddenComponentIds, isCutaway }: RevealFrame): Partial<ViewOptions> {
+  return { hiddenComponentIds, showsAllStoreys: !isCutaway, storey: 1 }
 }
 
 /** Shows frames on the canvas in turn, then calls `onFinish`. Reduced motion shows only the last. */

@@ -31,7 +31,7 @@ import { createBoxPart } from "../structure/block"
 import { readPenetrations, splitAtPenetration } from "./penetrations"
 import { createTubePart, getLineColor, getTubeBox, type Tube } from "./tube"
 
-const CABLE = { widthM: 0.02, minimumWidthPt: 0.7 }
+const CABLE = { widthM: 0.02, minimumWidthPt: 1.2 }
 const UTILITY_TRENCH_COLOR = getShade(MATERIAL_COLORS.soil, -0.45)
 
 function splitUprightTube(tube: Tube): Tube[] {

@@ -1,17 +1,18 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { IconButton } from "@/components/ui/icon-button"
-import { Text } from "@/components/ui/text"
 import { useCloseRoute } from "@/hooks/use-close-route"
 
-interface ResultSheetHeaderProps {
+import { IconButton } from "./icon-button"
+import { Text } from "./text"
+
+interface CompactSheetHeaderProps {
   readonly title: string
   readonly subtitle: string
 }
 
-/** Smaller than a sheet's own title, so that the verdict is the largest text. */
-export function ResultSheetHeader({ title, subtitle }: ResultSheetHeaderProps): ReactElement {
+/** A `Sheet` header with a smaller title, for content that has large text of its own. */
+export function CompactSheetHeader({ title, subtitle }: CompactSheetHeaderProps): ReactElement {
   const closeRoute = useCloseRoute()
   return (
     <View className="-mt-2 flex-row items-center gap-2">
