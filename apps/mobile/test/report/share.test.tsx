@@ -34,7 +34,7 @@ test("the quantities are shared as CSV", async () => {
     fileName: "=1+1.csv",
     mimeType: "text/csv",
     text: expect.stringContaining(
-      `"'=1+1",Structural,Strip footing,"0.30 m wide, 0.25 m deep",0.3,m³`,
+      `"'=1+1",Structural,Strip footing,"0.30 m wide, 0.25 m deep",0.3,m3`,
     ),
   })
 })

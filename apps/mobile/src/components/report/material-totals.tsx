@@ -22,8 +22,8 @@ export function MaterialTotals({ totals, unitSystem }: MaterialTotalsProps): Rea
         <View
           key={material}
           accessible
-          className="grow rounded-2xl bg-group px-3 py-2.5"
-          style={{ width: MIN_TILE_WIDTH_PT * textScale }}
+          className="w-[30%] grow rounded-2xl bg-group px-3 py-2.5"
+          style={{ minWidth: MIN_TILE_WIDTH_PT * textScale }}
         >
           <Text variant="caption">{material}</Text>
           <Text variant="figure">{formatAmount(amount, unitSystem)}</Text>

@@ -8,15 +8,16 @@ const MARK_SPACING_RATIO = 0.04
 const RADIUS_PER_SPACING = 0.45
 const STROKE_WIDTH_PER_SPACING = 0.07
 
-/** A mark moves east until it is alone in a grid cell of `spacingM`. */
+/** A mark moves along its component until it is alone in a grid cell of `spacingM`. */
 function layOutMarks(issues: readonly ReportIssue[], spacingM: number): SceneLabel[] {
   const getCellKey = ({ x, y }: Point): string =>
     `${Math.round(x / spacingM)},${Math.round(y / spacingM)}`
   const marksByCellKey = new Map<string, SceneLabel>()
-  for (const { issueNumber, positions } of issues) {
+  for (const { issueNumber, positions, components } of issues) {
+    const axis = components.some(({ w, h }) => h > w) ? "y" : "x"
     for (const { x, y } of positions) {
       const point = { x, y }
-      while (marksByCellKey.has(getCellKey(point))) point.x += spacingM
+      while (marksByCellKey.has(getCellKey(point))) point[axis] += spacingM
       const key = getCellKey(point)
       marksByCellKey.set(key, { ...point, key, text: [String(issueNumber)] })
     }

@@ -5,7 +5,7 @@ import {
   hasTrait,
   type ItemShape,
 } from "../../catalog"
-import { expandRectangle } from "../../geometry"
+import { expandRectangle, type Rectangle, uniteRectangles } from "../../geometry"
 import { getFootprint, isOnStorey, type PlacedComponent } from "../../project"
 import { buildPlanScene, type Scene } from "../../scene"
 import { addIssueMarks } from "./add-issue-marks"
@@ -34,7 +34,8 @@ const TRADE_PLAN_SIZE_PX = 215
 const STOREY_FOOTPRINT_SIZE_PT = 430
 const TRADE_FOOTPRINT_SIZE_PT = 330
 /** Crops the dimension lines. */
-const TRADE_PLAN_MARGIN_RATIO = 0.055
+const TRADE_PLAN_MARGIN_RATIO = 0.05
+const SYMBOL_MARGIN_M = 0.1
 /** A storey with fewer components is legible on one plan. */
 const MIN_TRADE_PLAN_COMPONENT_COUNT = 30
 
@@ -57,8 +58,18 @@ function buildPlan(
   })
 }
 
+/** Site work may stay cropped, because the whole lot would shrink the house. */
+function extendToComponents(bounds: Rectangle, components: readonly PlacedComponent[]): Rectangle {
+  const componentBounds = components
+    .filter(({ itemId }) => getCatalogItem(itemId).disciplineId !== "site")
+    .map((component) => expandRectangle(component, SYMBOL_MARGIN_M))
+  return uniteRectangles([bounds, ...componentBounds])
+}
+
 function isInTrade({ itemId }: PlacedComponent, { disciplineIds }: TradePlan): boolean {
-  const { disciplineId, shape } = getCatalogItem(itemId)
+  const { disciplineId, shape, appearance } = getCatalogItem(itemId)
+  // Fireblocking would read as a sprinkler pipe.
+  if (appearance.kind === "blocking") return false
   return disciplineIds.includes(disciplineId) && !OMITTED_TRADE_SHAPES.includes(shape)
 }
 
@@ -72,10 +83,8 @@ function renderTradePlans(
     .filter(({ itemId }) => hasTrait(itemId, "wall"))
     .map((wall) => ({ ...wall, storey: storey - 1 }))
   const footprint = getFootprint(context.document.project)
-  const bounds = expandRectangle(
-    footprint,
-    Math.max(footprint.w, footprint.h) * TRADE_PLAN_MARGIN_RATIO,
-  )
+  const marginM = Math.max(footprint.w, footprint.h) * TRADE_PLAN_MARGIN_RATIO
+  const bounds = extendToComponents(expandRectangle(footprint, marginM), components)
   return TRADE_PLANS.flatMap((trade) => {
     const tradeComponents = components.filter((component) => isInTrade(component, trade))
     if (tradeComponents.length === 0) return []
@@ -103,10 +112,9 @@ function renderStorey(context: ReportContext, storey: number): Content[] {
   const issues = listReportIssues(context)
     .slice(0, MAX_MARKED_ISSUE_COUNT)
     .filter((issue) => issue.components[0]?.storey === storey)
-  const scene = addIssueMarks(
-    buildPlan(context, storey, components, STOREY_FOOTPRINT_SIZE_PT),
-    issues,
-  )
+  const plan = buildPlan(context, storey, components, STOREY_FOOTPRINT_SIZE_PT)
+  const bounds = extendToComponents(plan.bounds, storeyComponents)
+  const scene = addIssueMarks({ ...plan, bounds }, issues)
   const disciplineIds = new Set(
     storeyComponents.map(({ itemId }) => getCatalogItem(itemId).disciplineId),
   )

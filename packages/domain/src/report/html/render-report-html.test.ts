@@ -56,6 +56,13 @@ test("a failed check shows its working and is an open issue with its fix", () =>
   expect(text).toMatch(/Bearing pressure 100 kPa, limit 75 kPa\. [^.]+0\.40 m/)
 })
 
+test("a plan widens to show a part outside the footprint", () => {
+  const components = [createTestComponent("pad-footing", { center: [-5, 5] })]
+  const html = renderReportHtml(createTestDocument({ components }), TIMESTAMP)
+  const [, westEdgeText] = html.match(/class="storey-plan">[^]*?viewBox="(\S+)/)
+  expect(Number(westEdgeText)).toBeLessThan(components[0].x)
+})
+
 test("a changed soil pressure is pointed out", () => {
   const document = createTestDocument({
     components: [createFooting({ allowablePressureKpa: 150 })],

@@ -60,7 +60,7 @@ export const lengthMethod: MeasurementMethod = {
 export const countMethod: MeasurementMethod = {
   name: "Counts",
   assumption:
-    "One for each placed item, and solar modules from the array’s size. Rooms, surveys, tests and inspections are not materials, so they are left out.",
+    "One for each placed item, and solar modules from the size of the array. Rooms, surveys, tests and inspections are not materials, so they are left out.",
   measureComponent: (component, analysis) => {
     if (!hasTrait(component.itemId, "solarArray")) {
       return [{ amount: { kind: "count", value: 1 }, size: describeSize(component, analysis) }]

@@ -43,7 +43,7 @@ export const roofAreaMethod: MeasurementMethod = {
 export const wallAreaMethod: MeasurementMethod = {
   name: "Wall coverings",
   assumption:
-    "Centre-line length × storey height, plus the gable ends, less windows and doors. Laps are not added.",
+    "Centre-line length times storey height, plus the gable ends, less windows and doors. Laps are not added.",
   measureComponent: (component, { index, model }) => {
     const topRuns =
       component.storey === model.settings.storeys ? listUncoveredRuns(component, index) : []

@@ -106,12 +106,14 @@ export const volumeMethod: MeasurementMethod = {
       volumeM3 += computeUncoveredVolumeM3(solid, covers)
       covers.push(solid)
     }
+    const isConcrete = hasTrait(component.itemId, "concrete")
+    const isPad = isConcrete && getCatalogItem(component.itemId).placementKind === "point"
     return [
       {
         amount: { kind: "volume", value: volumeM3 },
         size: describeSize(component),
-        pieceCount: getCatalogItem(component.itemId).placementKind === "point" ? 1 : undefined,
-        material: hasTrait(component.itemId, "concrete") ? "Concrete" : undefined,
+        pieceCount: isPad ? 1 : undefined,
+        material: isConcrete ? "Concrete" : undefined,
       },
     ]
   },
