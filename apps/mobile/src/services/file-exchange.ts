@@ -11,8 +11,12 @@ const UTI_BY_MIME_TYPE = {
 
 type MimeType = keyof typeof UTI_BY_MIME_TYPE
 
-/** iOS takes page margins from this option. Android takes them from the HTML's `@page` rule. */
-const PDF_MARGINS_PT = { top: 40, right: 40, bottom: 40, left: 40 }
+const PDF_OPTIONS = {
+  // iOS takes page margins from this option. Android takes them from the `@page` rule.
+  margins: { top: 40, right: 40, bottom: 40, left: 40 },
+  // Without it, Android scales the text by the system font size.
+  textZoom: 100,
+}
 
 interface TextFile {
   readonly fileName: string
@@ -50,7 +54,7 @@ export const deviceFileExchange: FileExchange = {
     await shareFile(file, mimeType)
   },
   sharePdf: async ({ fileName, html }) => {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS_PT })
+    const { uri } = await printToFileAsync({ html, ...PDF_OPTIONS })
     const file = new File(Paths.cache, fileName)
     await new File(uri).move(file, { overwrite: true })
     await shareFile(file, "application/pdf")
