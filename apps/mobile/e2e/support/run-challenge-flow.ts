@@ -9,6 +9,7 @@ export async function runChallengeFlow(page: Page, onScreen: (name: string) => P
   await onScreen("challenge-brief")
   await tapButton(page, "Start")
   await onScreen("challenge-start")
+  await tapButton(page, "Deselect")
   await tapButton(page, "Brief and hints")
   await tapButton(page, "Show hint 1 of 3")
   await onScreen("challenge-hints")

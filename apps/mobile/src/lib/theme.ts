@@ -24,9 +24,9 @@ const lightColors = {
   warningMuted: "#fdf3e4",
 }
 
-export type ColorToken = keyof typeof lightColors
+type ColorToken = keyof typeof lightColors
 
-export type ThemeColors = Readonly<Record<ColorToken, string>>
+type ThemeColors = Readonly<Record<ColorToken, string>>
 
 const darkColors: ThemeColors = {
   background: "#121212",

@@ -1,3 +1,4 @@
+import { DISCLAIMER } from "@housewright/domain/report"
 import Constants from "expo-constants"
 import type { ReactElement } from "react"
 import { Image, ScrollView, View } from "react-native"
@@ -13,7 +14,7 @@ const LOGO_SIZE = { width: 144, height: 144 }
 const SECTIONS = [
   {
     label: "For learning only",
-    text: "Assumptions are simplified for teaching. Results are not construction documents and do not replace professional engineering. Have real work designed and inspected by qualified people.",
+    text: DISCLAIMER,
   },
   {
     label: "Where the numbers come from",

@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { rejectWrites } from "../../dev/memory-storage"
 import { layOutCanvas } from "../canvas-driver"
 import { expectVerdict, placeItemAt } from "../card-driver"
 import { openProject, pressButton, readStoredDocument, restartApp } from "../render-app"
+import { doubleTapControl } from "../tap-control"
 import { openStepLesson, renderTutorialAtStep } from "../tutorial-driver"
 
 function getNextStepButton() {
@@ -63,11 +64,9 @@ test("quitting between results resumes at the same result with nothing doubled",
 test("a double tap places one step and turns one page", async () => {
   const services = await renderTutorialAtStep(4)
   const nextStepButton = getNextStepButton()
-  await userEvent.press(nextStepButton)
-  await userEvent.press(nextStepButton)
+  doubleTapControl(nextStepButton)
   const nextResultButton = await screen.findByRole("button", { name: "Next result" })
-  await userEvent.press(nextResultButton)
-  await userEvent.press(nextResultButton)
+  doubleTapControl(nextResultButton)
 
   expect(screen.getByText(/^Result 2 of 2/)).toBeOnTheScreen()
   const { history, components } = await readStoredDocument(services)

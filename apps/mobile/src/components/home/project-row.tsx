@@ -1,9 +1,10 @@
 import { TUTORIAL_STEP_COUNT } from "@housewright/domain/catalog"
 import type { ProjectSummary } from "@housewright/domain/project"
+import { formatCount } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { describeProject, formatIssueCount } from "@/components/project/project-labels"
+import { describeProject } from "@/components/project/project-labels"
 import { ProjectThumbnail } from "@/components/project/project-thumbnail"
 import { Badge, type BadgeProps } from "@/components/ui/badge"
 import { IconButton } from "@/components/ui/icon-button"
@@ -20,7 +21,7 @@ function listBadges({ project, passCount, failCount, issueCount }: ProjectSummar
   return [
     { label: `${passCount} PASS`, tone: passCount > 0 ? "pass" : "neutral" },
     { label: `${failCount} FAIL`, tone: failCount > 0 ? "fail" : "neutral" },
-    { label: formatIssueCount(issueCount), tone: issueCount > 0 ? "warning" : "neutral" },
+    { label: formatCount(issueCount, "issue"), tone: issueCount > 0 ? "warning" : "neutral" },
   ]
 }
 
@@ -78,6 +79,7 @@ export function ProjectRow({ summary, now }: ProjectRowProps): ReactElement {
         </View>
       </Pressable>
       <IconButton
+        ignoresDoubleTap
         icon="more-horizontal"
         tone="mutedForeground"
         accessibilityLabel={`Actions for ${project.name}`}

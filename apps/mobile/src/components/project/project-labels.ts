@@ -1,5 +1,5 @@
 import type { Project, ProjectMode, ProjectSummary } from "@housewright/domain/project"
-import { getTutorialStep } from "@housewright/domain/tutorial"
+import { formatCompletion, getTutorialStep } from "@housewright/domain/tutorial"
 import { formatFootprint } from "@housewright/domain/units"
 
 export type ProjectKind = ProjectMode | "challenge"
@@ -14,10 +14,6 @@ export function getProjectKind(project: Project): ProjectKind {
   return project.challenge ? "challenge" : project.mode
 }
 
-export function formatIssueCount(issueCount: number, noun = "issue"): string {
-  return `${issueCount} ${noun}${issueCount === 1 ? "" : "s"}`
-}
-
 export function formatTutorialStep(step: number): string {
   return `Step ${step}, ${getTutorialStep(step).title}`
 }
@@ -26,7 +22,7 @@ function describeProgress({ project, issueCount }: ProjectSummary): string {
   if (project.challenge) return project.challenge.solvedAt ? "Solved" : "In progress"
   if (project.mode === "free") return formatFootprint(project.widthM, project.depthM, project.units)
   if (!project.completedAt) return formatTutorialStep(project.tutorialStep)
-  return issueCount === 0 ? "Complete" : `Complete, ${formatIssueCount(issueCount, "open issue")}`
+  return formatCompletion(issueCount)
 }
 
 /** As in "Free build · 10 × 12 m" or "Tutorial · Step 5, Structural Frame". */

@@ -37,6 +37,7 @@ export function ProjectSequence({ document, ...headerProps }: ProjectSequencePro
           subtitle={document.project.name}
           action={
             <IconButton
+              ignoresDoubleTap
               icon="share"
               accessibilityLabel="Share"
               onPress={() => navigation.navigate("Share")}

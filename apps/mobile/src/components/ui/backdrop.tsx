@@ -3,6 +3,8 @@ import { Pressable } from "react-native"
 
 import { mergeClassNames } from "@/lib/merge-class-names"
 
+import { useDoubleTapGuard } from "./use-double-tap-guard"
+
 interface BackdropProps {
   readonly isDimmed?: boolean
   readonly onPress: () => void
@@ -10,13 +12,20 @@ interface BackdropProps {
 
 /** Hidden from screen readers, which close a modal with its own button or the escape gesture. */
 export function Backdrop({ isDimmed = true, onPress }: BackdropProps): ReactElement {
+  const { recordTouch, acceptPress } = useDoubleTapGuard(false)
+
+  function handlePress(): void {
+    if (acceptPress()) onPress()
+  }
+
   return (
     <Pressable
       aria-hidden
       tabIndex={-1}
       testID="backdrop"
       className={mergeClassNames("absolute inset-0", isDimmed && "bg-backdrop")}
-      onPress={onPress}
+      onPressIn={recordTouch}
+      onPress={handlePress}
     />
   )
 }

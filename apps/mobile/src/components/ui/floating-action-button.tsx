@@ -17,6 +17,7 @@ export function FloatingActionButton({
 }: FloatingActionButtonProps): ReactElement {
   return (
     <Pressable
+      ignoresDoubleTap
       className={mergeClassNames(
         "size-14 items-center justify-center rounded-full bg-primary shadow-lg",
         className,

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react"
+import type { ReactElement, ReactNode } from "react"
 import {
   type GestureResponderEvent,
   Pressable as NativePressable,
@@ -16,9 +16,10 @@ import Animated, {
 import { mergeClassNames } from "@/lib/merge-class-names"
 import { PRESS_SPRING } from "@/lib/springs"
 
+import { useDoubleTapGuard } from "./use-double-tap-guard"
+
 const AnimatedPressable = Animated.createAnimatedComponent(NativePressable)
 
-const DOUBLE_TAP_INTERVAL_MS = 350
 const CONTROL_PRESSED_SCALE = 0.95
 const ROW_PRESSED_SCALE = 0.985
 
@@ -28,7 +29,7 @@ export interface PressableProps extends Omit<
 > {
   readonly accessibilityLabel: string
   readonly onPress?: () => void
-  /** Ignores a touch that starts within `DOUBLE_TAP_INTERVAL_MS` of the last accepted one. */
+  /** Drops a second quick tap at the same position, on whichever control is there by then. */
   readonly ignoresDoubleTap?: boolean
   /** A full-width row shrinks less than a compact control. */
   readonly isRow?: boolean
@@ -47,25 +48,16 @@ export function Pressable({
   const isMotionReduced = useReducedMotion()
   const scale = useSharedValue(1)
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
-  // Native touch timestamps stay accurate while the first tap's action blocks the JavaScript
-  // thread. A screen reader activates a control without a touch, so it is never ignored.
-  const touchStartMs = useRef<number | null>(null)
-  const acceptedTouchStartMs = useRef(-Infinity)
+  const { recordTouch, acceptPress } = useDoubleTapGuard(ignoresDoubleTap)
 
   function handlePressIn(event: GestureResponderEvent): void {
-    touchStartMs.current = event.nativeEvent.timestamp
+    recordTouch(event)
     if (isMotionReduced) return
     scale.set(withSpring(isRow ? ROW_PRESSED_SCALE : CONTROL_PRESSED_SCALE, PRESS_SPRING))
   }
 
   function handlePress(): void {
-    const startMs = touchStartMs.current
-    touchStartMs.current = null
-    if (ignoresDoubleTap && startMs !== null) {
-      if (startMs - acceptedTouchStartMs.current < DOUBLE_TAP_INTERVAL_MS) return
-      acceptedTouchStartMs.current = startMs
-    }
-    onPress?.()
+    if (acceptPress()) onPress?.()
   }
 
   return (

@@ -1,4 +1,4 @@
-import * as Progress from "@rn-primitives/progress"
+import { Indicator as ProgressIndicator, Root as ProgressRoot } from "@rn-primitives/progress"
 import type { ReactElement } from "react"
 
 import { mergeClassNames } from "@/lib/merge-class-names"
@@ -23,16 +23,16 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme()
   return (
-    <Progress.Root
+    <ProgressRoot
       aria-label={accessibilityLabel}
       value={value}
       max={max}
       className={mergeClassNames("h-1 overflow-hidden rounded-full bg-border", className)}
     >
-      <Progress.Indicator
+      <ProgressIndicator
         className="h-full rounded-full"
         style={{ width: `${(value / max) * 100}%`, backgroundColor: color ?? colors.primary }}
       />
-    </Progress.Root>
+    </ProgressRoot>
   )
 }

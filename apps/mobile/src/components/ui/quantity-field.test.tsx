@@ -1,3 +1,4 @@
+import { catalogItems } from "@housewright/domain/catalog"
 import { fireEvent, render, screen } from "@testing-library/react-native"
 import { useState } from "react"
 
@@ -79,3 +80,25 @@ test("a value from outside replaces typed text", () => {
   expect(getInput()).toHaveDisplayValue("1.25 m")
   expect(onValidityChange).toHaveBeenLastCalledWith(true)
 })
+
+test.each(["metric", "imperial"])(
+  "the %s text of each catalog unit can be typed back",
+  (unitSystem) => {
+    const inputsByKind = new Map(
+      catalogItems.flatMap((item) => item.inputSchema).map((input) => [input.unit, input]),
+    )
+    for (const [kind, input] of inputsByKind) {
+      render(
+        <WidthField
+          kind={kind}
+          unitSystem={unitSystem}
+          value={input.max}
+          min={0}
+          max={input.max * 2}
+        />,
+      )
+      fireEvent.changeText(getInput(), getInput().props.value)
+    }
+    expect(onChange).toHaveBeenCalledTimes(inputsByKind.size)
+  },
+)

@@ -53,7 +53,7 @@ export function ScreenHeader({
         )}
       </View>
       {menu ? (
-        <Pressable className={titleClassName} {...menu}>
+        <Pressable ignoresDoubleTap className={titleClassName} {...menu}>
           {titleBlock}
         </Pressable>
       ) : (

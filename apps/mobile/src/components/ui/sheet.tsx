@@ -1,7 +1,11 @@
 import { type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from "react-native-keyboard-controller"
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from "react-native-keyboard-controller"
 import Animated from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
@@ -117,19 +121,21 @@ interface SheetTitleProps extends Pick<SheetProps, "title" | "subtitle" | "isLoc
 }
 
 function SheetTitle({ title, subtitle, isLocked, onClose }: SheetTitleProps): ReactElement {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   return (
     <View className="flex-row items-start gap-2">
       <View className="min-h-11 flex-1 justify-center">
-        <Text role="heading" variant="title" numberOfLines={3}>
+        <Text role="heading" variant="title" numberOfLines={isKeyboardVisible ? 1 : 3}>
           {title}
         </Text>
-        {subtitle ? (
+        {subtitle && !isKeyboardVisible ? (
           <Text variant="secondary" className="mt-0.5 mb-1.5">
             {subtitle}
           </Text>
         ) : null}
       </View>
       <IconButton
+        ignoresDoubleTap
         icon="x"
         accessibilityLabel="Close"
         disabled={isLocked}

@@ -1,6 +1,8 @@
 import { fireEvent, render, screen } from "@testing-library/react-native"
 
-import { Button } from "./button"
+import { Button } from "@/components/ui/button"
+
+import { tapControl } from "../tap-control"
 
 function renderButton(props = {}) {
   const onPress = jest.fn()
@@ -8,28 +10,23 @@ function renderButton(props = {}) {
   return { onPress, button: screen.getByRole("button", { name: "Place" }) }
 }
 
-function tapButton(button, timestampMs) {
-  fireEvent(button, "pressIn", { nativeEvent: { timestamp: timestampMs } })
-  fireEvent.press(button)
-}
-
 test("two quick taps make one action", () => {
   const { button, onPress } = renderButton()
-  tapButton(button, 1000)
-  tapButton(button, 1150)
+  tapControl(button, 1000)
+  tapControl(button, 150)
   expect(onPress).toHaveBeenCalledTimes(1)
 })
 
 test("two deliberate taps make two actions", () => {
   const { button, onPress } = renderButton()
-  tapButton(button, 1000)
-  tapButton(button, 1400)
+  tapControl(button, 1000)
+  tapControl(button, 400)
   expect(onPress).toHaveBeenCalledTimes(2)
 })
 
 test("an activation without a touch is never ignored", () => {
   const { button, onPress } = renderButton()
-  tapButton(button, 1000)
+  tapControl(button, 1000)
   fireEvent.press(button)
   expect(onPress).toHaveBeenCalledTimes(2)
 })
@@ -38,4 +35,18 @@ test("a disabled button does nothing", () => {
   const { button, onPress } = renderButton({ disabled: true })
   fireEvent.press(button)
   expect(onPress).not.toHaveBeenCalled()
+})
+
+test("the second quick tap does not reach a control that replaced the first", () => {
+  tapControl(renderButton().button, 1000)
+  const { button, onPress } = renderButton()
+  tapControl(button, 150)
+  expect(onPress).not.toHaveBeenCalled()
+})
+
+test("a quick tap at another position counts", () => {
+  tapControl(renderButton().button, 1000)
+  const { button, onPress } = renderButton()
+  tapControl(button, 150, 300)
+  expect(onPress).toHaveBeenCalledTimes(1)
 })
