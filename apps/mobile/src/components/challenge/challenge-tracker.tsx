@@ -13,6 +13,7 @@ import { useStores } from "@/hooks/use-stores"
 
 import { formatGoalCount } from "./challenge-labels"
 import { showStartingView } from "./show-starting-view"
+import { useIsTallWindow } from "./use-is-tall-window"
 import { useSolvedStateSync } from "./use-solved-state-sync"
 
 /** Stays mounted in Build. It marks the challenge, and shows the next goal while a tool hides the banner. */
@@ -30,6 +31,7 @@ function AttemptTracker({
   const navigation = useAppNavigation()
   const stores = useStores()
   const { project } = useDocument()
+  const isTallWindow = useIsTallWindow()
   const tool = useActiveTool()
   const { challenge, goals, metCount } = evaluation
   const nextGoal = goals.find((goal) => !goal.isMet)
@@ -37,7 +39,7 @@ function AttemptTracker({
   useEffect(() => showStartingView(stores), [stores])
   useSolvedStateSync(evaluation)
 
-  if (tool.type === "idle" || !nextGoal) return null
+  if (tool.type === "idle" || !isTallWindow || !nextGoal) return null
   const goalText = formatMessage(nextGoal.text, project.units)
 
   return (

@@ -1,10 +1,12 @@
-import { formatMessage, type Message, type UnitSystem } from "@housewright/domain/units"
+import type { Message, UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
+
+import { formatProse } from "./format-prose"
 
 const HINT_TITLES = ["Where to look", "The idea", "The answer"]
 
@@ -23,7 +25,7 @@ export function HintList({ hints, revealedCount, units, onReveal }: HintListProp
       {hints.slice(0, revealedCount).map((hint, index) => (
         <View key={HINT_TITLES[index]} className="gap-0.5 rounded-2xl bg-muted px-3.5 py-3">
           <Text className="font-semibold">{HINT_TITLES[index]}</Text>
-          <Text>{formatMessage(hint, units)}</Text>
+          <Text>{formatProse(hint, units)}</Text>
         </View>
       ))}
       {hiddenCount > 0 && (

@@ -1,6 +1,6 @@
 import { type Challenge, challenges } from "@housewright/domain/challenges"
 import { formatCount } from "@housewright/domain/systems"
-import { formatMessage, type UnitSystem } from "@housewright/domain/units"
+import type { UnitSystem } from "@housewright/domain/units"
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
@@ -13,6 +13,7 @@ import { PRESS_SPRING } from "@/lib/springs"
 import { useTheme } from "@/lib/theme"
 
 import { formatSolvedCount } from "./challenge-labels"
+import { formatProse } from "./format-prose"
 import { useSolvedCount } from "./use-solved-count"
 
 const AWARD_SPRING = { ...PRESS_SPRING, damping: 9, stiffness: 90, mass: 1 }
@@ -59,7 +60,7 @@ export function SolvedSummary({ challenge, hintCount, units }: SolvedSummaryProp
       </View>
       <View className="gap-1.5">
         <SectionLabel label="Why it works" />
-        <Text>{formatMessage(challenge.explanation, units)}</Text>
+        <Text>{formatProse(challenge.explanation, units)}</Text>
       </View>
     </>
   )

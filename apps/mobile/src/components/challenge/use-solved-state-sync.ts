@@ -6,7 +6,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
 import { useHaptics } from "@/hooks/use-haptics"
 import { useServices } from "@/hooks/use-services"
-import { useCanvasView, useProjects } from "@/hooks/use-stores"
+import { useCanvasView, useProjects, useToast } from "@/hooks/use-stores"
 
 /**
  * Stores `solvedAt` as soon as the last goal is met, and clears it when one is lost. The solved sheet
@@ -20,6 +20,7 @@ export function useSolvedStateSync({ challenge, isSolved }: ChallengeEvaluation)
   const document = useDocument()
   const dispatch = useProjects((state) => state.dispatch)
   const selectComponent = useCanvasView((view) => view.selectComponent)
+  const dismissToast = useToast((state) => state.dismissToast)
   const isSheetPending = useRef(false)
 
   const storeSolvedState = useEffectEvent(() => {
@@ -33,6 +34,7 @@ export function useSolvedStateSync({ challenge, isSolved }: ChallengeEvaluation)
     isSheetPending.current = false
     playHaptic("success")
     selectComponent(null)
+    dismissToast()
     navigation.navigate("Challenge", { challengeId: challenge.id })
   })
 

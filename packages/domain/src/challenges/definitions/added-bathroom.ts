@@ -7,7 +7,7 @@ import {
   NO_ISSUES_GOAL,
   requireAll,
   requireJoint,
-  requireSoundRuns,
+  requirePassingRuns,
   selectOnPaths,
   selectRetained,
 } from "../goals"
@@ -64,7 +64,7 @@ export const addedBathroom: Challenge = {
       id: "drains",
       text: ["Size every pipe down to the sewer"],
       evaluate: (attempt) =>
-        requireSoundRuns(attempt, "drain", selectRetained(attempt, BATHROOM_FIXTURE_IDS)),
+        requirePassingRuns(attempt, "drain", selectRetained(attempt, BATHROOM_FIXTURE_IDS)),
     },
     { id: "venting", text: ["Vent all three fixtures"], evaluate: evaluateVenting },
     NO_ISSUES_GOAL,

@@ -7,7 +7,7 @@ import {
   requirePassing,
   requireSafeCircuits,
   requireSmokeAlarms,
-  requireSoundRuns,
+  requirePassingRuns,
   selectPlaced,
   selectRetained,
 } from "../goals"
@@ -29,13 +29,13 @@ import type { Attempt, Challenge, Goal, GoalResult, StartingComponent } from "..
 const HEADER_TOLERANCE_M = 0.1
 
 function createComponents(): StartingComponent[] {
-  const soundHouse = [
+  const validHouse = [
     ...createBungalow(),
     ...createKitchenWiring(),
     ...createBathroom(),
     ...createDuctwork({ trunkSizeId: "rect-16x8", trunkElevationM: UNDER_GIRDER_ELEVATION_M }),
   ]
-  return overrideFields(soundHouse, {
+  return overrideFields(validHouse, {
     "header/living": { selectedOptions: { section: "spf-2-2x4" } },
     "small-appliance-circuit": { inputs: { wireGaugeAwg: 14 } },
     "building-drain": { inputs: { nominalDiameterMm: 50 } },
@@ -96,10 +96,10 @@ export const beforeTheDrywall: Challenge = {
   goals: [
     createFaultGoal("framing", evaluateHeader),
     createFaultGoal("plumbing", (attempt) =>
-      requireSoundRuns(attempt, "drain", selectRetained(attempt, BATHROOM_FIXTURE_IDS)),
+      requirePassingRuns(attempt, "drain", selectRetained(attempt, BATHROOM_FIXTURE_IDS)),
     ),
     createFaultGoal("ductwork", (attempt) =>
-      requireSoundRuns(attempt, "air", selectRetained(attempt, REGISTER_IDS)),
+      requirePassingRuns(attempt, "air", selectRetained(attempt, REGISTER_IDS)),
     ),
     createFaultGoal("wiring", (attempt) =>
       requireSafeCircuits(attempt, selectRetained(attempt, KITCHEN_OUTLET_IDS)),

@@ -20,6 +20,7 @@ function completeCottage() {
   attempt.placeAroundPerimeter("wall-assembly")
   attempt.placePoint("exterior-door", [4.5, 8])
   attempt.placePoint("egress-window", [1.75, 0])
+  attempt.placeAroundPerimeter("lap-siding")
 
   attempt.placeLine("building-drain", [4, 1], [5.5, 1])
   attempt.placePoint("drain-stack", [4, 1])
@@ -52,7 +53,7 @@ function completeCottage() {
   return { toiletId, extinguisherId }
 }
 
-test("starts as a sound 6 × 8 m frame in zone 5, flagged only for the work to come", () => {
+test("starts as a 6 × 8 m frame in zone 5, flagged only for the work to come", () => {
   expect(attempt.editor.document.project).toMatchObject({ widthM: 6, depthM: 8, climateZone: 5 })
   expect(attempt.listFlagIds()).toEqual([
     "bedroom-without-escape-window:room/1",

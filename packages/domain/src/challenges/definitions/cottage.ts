@@ -100,6 +100,7 @@ function evaluateWeatherproofing(attempt: Attempt): GoalResult {
       selectPlaced(attempt, "exterior-door").some((door) => door.hostId),
       "Place an exterior door in an outside wall.",
     ),
+    requirePerimeterCover(attempt, "lap-siding"),
   ])
 }
 
@@ -178,7 +179,7 @@ export const cottage: Challenge = {
   ],
   hints: [
     [
-      "Work in a builder’s order: roof, house wrap, door and escape window, then pipes, ducts and wires. “Fill footprint” and “Around perimeter” place a whole layer in one tap.",
+      "Work in a builder’s order: roof, house wrap, door, escape window and siding, then pipes, ducts and wires. “Fill footprint” and “Around perimeter” place a whole layer in one tap.",
     ],
     [
       "Build each system from its source. Building drain, stack, vent, toilet. Shutoff valve, cold pipe. Air handler, trunk, branch, register. Meter, panel, circuit, light, alarm cable, alarm. Issues names whatever is missing.",

@@ -24,6 +24,28 @@ test("a beam on a post solves it once the pad is widened", () => {
   expect(attempt.listUnmetIds()).toEqual([])
 })
 
+test("a beam and post drawn up to the ceiling of storey 1 also solve it", () => {
+  attempt.editComponent("post/middle", (post) => ({ ...post, verticalZone: "ceilingCavity" }))
+  const beamId = attempt.placeLine("beam", [0, 3.5], [8, 3.5])
+  attempt.editComponent(beamId, (beam) => ({ ...beam, verticalZone: "ceilingCavity" }))
+  attempt.applyHint(beamId)
+  attempt.applyHint("pad-footing/middle")
+  expect(attempt.listUnmetIds()).toEqual([])
+})
+
+test("two posts on new pads solve it", () => {
+  const beamId = placeBeam()
+  for (const x of [2.5, 5.5]) {
+    attempt.setInputs(attempt.placePoint("pad-footing", [x, 3.5]), { widthM: 0.9 })
+    attempt.editComponent(attempt.placePoint("post", [x, 3.5]), (post) => ({
+      ...post,
+      endStorey: 2,
+    }))
+  }
+  attempt.setOptions(beamId, { section: "lvl-2-9.5" })
+  expect(attempt.listUnmetIds()).toEqual([])
+})
+
 test("a clear span solves it once the footings under its ends are widened", () => {
   attempt.setOptions(placeBeam(), { section: "glulam-6.75-24" })
   expect(attempt.listUnmetIds()).toContain("load-path")

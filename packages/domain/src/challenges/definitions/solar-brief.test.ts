@@ -7,7 +7,7 @@ beforeEach(() => {
   attempt = createTestAttempt(solarBrief)
 })
 
-test("starts with a sound array that is too small, at 4.5 sun hours", () => {
+test("starts with a passing array that is too small, at 4.5 sun hours", () => {
   expect(attempt.listFlagIds()).toEqual([])
   expect(attempt.getResult("solar-array").inputs).toMatchObject({ peakSunHours: 4.5 })
   expect(attempt.getStatus()).toBe("The roof makes 5,256 kWh a year.")

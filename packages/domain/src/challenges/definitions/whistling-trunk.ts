@@ -9,7 +9,7 @@ import {
   requireAll,
   requireCondition,
   requireContinuous,
-  requireSoundRuns,
+  requirePassingRuns,
   selectPlaced,
   selectRetained,
   UNMET,
@@ -85,7 +85,7 @@ export const whistlingTrunk: Challenge = {
       id: "delivery",
       text: createMessage`Deliver ${AIRFLOW} under ${MAX_VELOCITY}`,
       evaluate: (attempt) =>
-        requireSoundRuns(attempt, "air", selectRetained(attempt, REGISTER_IDS)),
+        requirePassingRuns(attempt, "air", selectRetained(attempt, REGISTER_IDS)),
     },
     { id: "clearance", text: ["Get the trunk past the girder"], evaluate: evaluateClearance },
     NO_ISSUES_GOAL,

@@ -1,4 +1,4 @@
-import { hasTrait, type ItemTrait } from "../../catalog"
+import type { ItemTrait } from "../../catalog"
 import { getDistanceBetween, type PlacedComponent } from "../../project"
 import { filterByTrait, getItemNoun, listPath } from "../../systems"
 import { createMessage, createQuantity, isAtMost } from "../../units"
@@ -85,7 +85,7 @@ export function requireOutletBreakers(
 }
 
 /** As `requireContinuous`, and every drain or duct on the way must pass its check. */
-export function requireSoundRuns(
+export function requirePassingRuns(
   attempt: Attempt,
   kind: "drain" | "air",
   starts: readonly PlacedComponent[],

@@ -47,7 +47,7 @@ export function createArea(
   return withRectangle(createComponent(itemId, fields), rectangle)
 }
 
-/** Replaces fields of the components that `fieldsById` names, to put a fault into a sound house. */
+/** Replaces fields of the components that `fieldsById` names, to put a fault into a valid house. */
 export function overrideFields(
   components: readonly StartingComponent[],
   fieldsById: Readonly<Record<string, ComponentFields>>,
