@@ -1,6 +1,7 @@
 export { describeBlockedMove, getIndefiniteNoun } from "./describe-blocked-move"
 export * from "./edit-layers"
 export { type CardFields, listCardFields } from "./list-card-fields"
+export { listNextItems } from "./list-next-items"
 export { listPrerequisiteChain } from "./list-prerequisite-chain"
 export { type DraftPreview, previewDraft } from "./preview-draft"
 export type { CardField, ChoiceField, NumericField } from "./types"

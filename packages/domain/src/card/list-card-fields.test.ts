@@ -179,3 +179,14 @@ describe("size and position", () => {
     expect(applyChoice(movedDuct, "Runs in", "Floor").verticalZone).toBeUndefined()
   })
 })
+
+test.each([
+  [{}, "Rises from its footing to the beams under storey 1"],
+  [{ storey: 2 }, "Rises from the floor of storey 1 to the beams under storey 2"],
+  [
+    { endStorey: 3, verticalZone: "ceilingCavity" },
+    "Rises from its footing to the beams over storey 3",
+  ],
+])("a post with %j states its extent", (fields, expectedText) => {
+  expect(findField(createTestComponent("post", fields), "Ends under").hint).toEqual([expectedText])
+})

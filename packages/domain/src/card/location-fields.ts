@@ -1,6 +1,12 @@
 import { type CatalogItem, getCatalogItem } from "../catalog"
 import { getPointDistance, getSegmentAxis, type VerticalZone, verticalZones } from "../geometry"
-import { findFixedStorey, getEndStorey, getVerticalZone, withPath } from "../project"
+import {
+  type ComponentDraft,
+  findFixedStorey,
+  getEndStorey,
+  getVerticalZone,
+  withPath,
+} from "../project"
 import type { ChoiceField, FieldChoice, FieldContext } from "./types"
 
 interface ZoneChoices {
@@ -74,6 +80,13 @@ function findZoneChoices(item: CatalogItem): ZoneChoices | null {
   return isIndoorRun ? RUN_ZONES : null
 }
 
+/** A post's storeys name the floors that it carries, so it stands one level below the first. */
+function describePostExtent(post: ComponentDraft): string {
+  const base = post.storey === 1 ? "its footing" : `the floor of storey ${post.storey - 1}`
+  const level = getVerticalZone(post) === "ceilingCavity" ? "over" : "under"
+  return `Rises from ${base} to the beams ${level} storey ${getEndStorey(post)}`
+}
+
 function createZoneField({ draft }: FieldContext, item: CatalogItem): ChoiceField | null {
   const zones = findZoneChoices(item)
   return (
@@ -81,6 +94,7 @@ function createZoneField({ draft }: FieldContext, item: CatalogItem): ChoiceFiel
       type: "choice",
       id: "verticalZone",
       label: zones.label,
+      ...(item.traits.includes("post") && { hint: [describePostExtent(draft)] }),
       choices: createChoices(zones.labelsByZone),
       selectedId: getVerticalZone(draft),
       applyChoice: (choiceId) => ({

@@ -2,7 +2,7 @@ import { type ConnectionDefinition, getCatalogItem, type ItemId } from "../catal
 import { getCenter, UNIT_VECTORS } from "../geometry"
 import {
   type ComponentDraft,
-  createDraft,
+  createPlacementDraft,
   findMissingPrerequisiteGroups,
   getFacing,
   type PlacedComponent,
@@ -38,7 +38,7 @@ export function createTargetDraft(
   const itemId = findTargetItemId(document, component, definition)
   if (!itemId) return null
 
-  const draft = createDraft(itemId, document.project, component.storey)
+  const draft = createPlacementDraft(itemId, document.project, component.storey)
   const center = getCenter(component)
   const front = UNIT_VECTORS[getFacing(component)]
   const pointBehind = {

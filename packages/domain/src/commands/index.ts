@@ -29,3 +29,5 @@ export {
 export { EMPTY_HISTORY } from "./undo-history"
 export { assignHosts } from "./hosts"
 export { createTargetDraft } from "./create-target-draft"
+export { listHintEdits } from "./list-hint-edits"
+export { isDeepEqual } from "./is-deep-equal"

@@ -138,3 +138,12 @@ describe("a change of storey while placing", () => {
     )
   })
 })
+
+test.each([
+  ["header", "window"],
+  ["window", "header"],
+])("a %s that is tapped near a %s is centred on it", (itemId, placedItemId) => {
+  const placedDraft = tapItem(placedItemId, [0, 5], { neighbors: [westWall] })
+  const draft = tapItem(itemId, [0.1, 5.45], { neighbors: [westWall, placedDraft] })
+  expect(getCenter(draft).y).toBeCloseTo(5)
+})

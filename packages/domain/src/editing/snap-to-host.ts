@@ -6,6 +6,7 @@ import {
   getCenter,
   getCrossAxis,
   getDistanceToSegment,
+  getPointDistance,
   getSegmentAxis,
   type Point,
   type Segment,
@@ -30,6 +31,7 @@ interface HostSegment {
 }
 
 const MIN_HOST_DISTANCE_M = 0.4
+const MAX_OPENING_OFFSET_M = 0.6
 
 const FACINGS_BY_AXIS: Readonly<Record<Axis, Readonly<Record<1 | -1, CompassDirection>>>> = {
   x: { [-1]: "west", 1: "east" },
@@ -81,6 +83,18 @@ function findCenterOnSegment(segment: Segment, point: Point, extentM: number): P
   return { x: start.x, y: start.y, [axis]: positionM }
 }
 
+/** A header is centred on the opening at `point`, and an opening on the header there. */
+function alignWithOpening(item: CatalogItem, point: Point, { neighbors }: EditingContext): Point {
+  const isHeader = item.traits.includes("header")
+  if (!isHeader && !item.traits.includes("opening")) return point
+  const counterpart = neighbors.find(
+    (neighbor) =>
+      hasTrait(neighbor.itemId, isHeader ? "opening" : "header") &&
+      getPointDistance(point, getCenter(neighbor)) <= MAX_OPENING_OFFSET_M,
+  )
+  return counterpart ? getCenter(counterpart) : point
+}
+
 /** Puts a point item on the nearest wall, facing the side that `point` is on. */
 export function snapPointToHost(
   draft: ComponentDraft,
@@ -92,7 +106,11 @@ export function snapPointToHost(
   const host = findHostSegment(item, point, depthM / 2, context)
   if (!host) return null
 
-  const center = findCenterOnSegment(host.segment, point, hasFacing(item) ? widthM : 0)
+  const center = findCenterOnSegment(
+    host.segment,
+    alignWithOpening(item, point, context),
+    hasFacing(item) ? widthM : 0,
+  )
   const crossAxis = getCrossAxis(getSegmentAxis(host.segment))
   const isOnCenterLine = Math.abs(point[crossAxis] - center[crossAxis]) <= host.widthM / 2
   const sidePoint = isOnCenterLine ? getCenter(getFootprint(context.settings)) : point
@@ -117,7 +135,7 @@ export function snapLineToHost(
   if (!host) return null
   const lengthM = getLengthM(draft)
   const axis = getSegmentAxis(host.segment)
-  const center = findCenterOnSegment(host.segment, point, lengthM)
+  const center = findCenterOnSegment(host.segment, alignWithOpening(item, point, context), lengthM)
   return withPath(draft, [
     { ...center, [axis]: center[axis] - lengthM / 2 },
     { ...center, [axis]: center[axis] + lengthM / 2 },

@@ -51,3 +51,19 @@ export function createDraft(itemId: ItemId, settings: HouseSettings, storey = 1)
       return fitBounds(draft)
   }
 }
+
+/**
+ * The draft that a learner starts from. A pipe, duct or conduit riser spans every storey, so that it
+ * connects to its source below and to what it serves above.
+ */
+export function createPlacementDraft(
+  itemId: ItemId,
+  settings: HouseSettings,
+  storey: number,
+): ComponentDraft {
+  const { placementKind, verticalZone } = getCatalogItem(itemId)
+  const isServiceRiser = placementKind === "riser" && verticalZone === "wallCavity"
+  return isServiceRiser && settings.storeys > 1
+    ? { ...createDraft(itemId, settings), endStorey: settings.storeys }
+    : createDraft(itemId, settings, storey)
+}

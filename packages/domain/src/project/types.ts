@@ -39,6 +39,8 @@ export interface Project extends HouseSettings {
   readonly tutorialStep: number
   /** One status per tutorial step. Empty for a project that was created as a free build. */
   readonly stepStatuses: readonly StepStatus[]
+  /** How many components of each item the placed steps left. Fewer than this unlocks the item. */
+  readonly tutorialItemCounts: Readonly<Partial<Record<ItemId, number>>>
   readonly completedAt: string | null
   /** Input names that no command may change, and "climateZone". */
   readonly lockedInputs: readonly string[]
@@ -74,10 +76,17 @@ export interface PlacedComponent extends ComponentDraft {
   readonly placedAt: string
 }
 
+export interface DerivedTerm {
+  readonly itemId: ItemId
+  readonly value: number
+}
+
 /** A value that the model supplies for one input, with where it came from. */
 export interface DerivedInput {
   readonly value: number
   readonly source: Message
+  /** What each component adds to `value`, where a diagram draws the sum term by term. */
+  readonly terms?: readonly DerivedTerm[]
 }
 
 /**
@@ -146,6 +155,8 @@ export interface ProjectSummary {
 /** One side of an undo entry. `null` means that the record does not exist on that side. */
 export interface DocumentPatch {
   readonly componentsById: Readonly<Record<string, PlacedComponent | null>>
+  /** Index in the component list of each component that exists on this side. */
+  readonly componentIndexesById: Readonly<Record<string, number>>
   readonly conflictsById: Readonly<Record<string, Conflict | null>>
   readonly project: Partial<Project>
 }

@@ -1,5 +1,8 @@
+import { roundUpToMultiple } from "../units"
 export const SERVICE_VOLTAGE_V = 240
 export const BRANCH_VOLTAGE_V = 120
+/** Household outlets and lights may not be on a larger breaker, whatever the wire. */
+export const MAX_OUTLET_BREAKER_A = 20
 export const BREAKER_RATINGS_A: readonly number[] = [15, 20, 30, 40, 50, 60, 70]
 export const PANEL_RATINGS_A: readonly number[] = [100, 150, 200]
 export const EV_CHARGER_LOADS_VA: readonly number[] = [16, 24, 32, 40, 48].map(
@@ -11,6 +14,12 @@ export const INVERTER_SIZES_KW: readonly number[] = [
   1, 1.2, 1.5, 1.8, 2, 2.5, 3, 3.8, 4, 5, 6, 7.6, 9, 10, 11.4,
 ]
 export const SOLAR_MODULE_KW = 0.4
+/** The length is foreshortened by the roof's slope. */
+export const SOLAR_MODULE_PLAN_SIZE_M = { width: 1.1, length: 1.55 }
+
+export function countSolarModules(arrayKwDc: number): number {
+  return roundUpToMultiple(arrayKwDc / SOLAR_MODULE_KW, 1)
+}
 
 /** Copper cable: NEC 240.4(D) and the 60 °C column of Table 310.16. */
 const COPPER_WIRES = [

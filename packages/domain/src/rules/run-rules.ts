@@ -1,8 +1,10 @@
 import type { RuleFlag } from "../project"
 import { flagBedroomsWithoutEscapeWindow } from "./bedroom-without-escape-window"
 import { flagBedroomsWithoutSmokeAlarm } from "./bedroom-without-smoke-alarm"
+import { flagBreakersOverOutletLimit } from "./breaker-over-outlet-limit"
 import { flagCircuitsWithoutPanel } from "./circuit-without-panel"
 import { flagNarrowingDrains } from "./drain-narrows"
+import { flagUphillDrains } from "./drain-runs-uphill"
 import { flagDrainsWithoutSewer } from "./drain-without-sewer"
 import { flagDrainsWithoutVent } from "./drain-without-vent"
 import { flagDuctsWithoutAirHandler } from "./duct-without-air-handler"
@@ -13,6 +15,7 @@ import { flagMissingPrerequisites } from "./missing-prerequisite"
 import { flagFixturesWithoutDrain } from "./no-sanitary-connection"
 import { flagMissingWaterSupply } from "./no-water-supply"
 import { flagOpenPerimeters } from "./open-perimeter"
+import { flagOpeningsWithoutHeader } from "./opening-without-header"
 import { flagTypedDemandsBelowModel } from "./typed-demand-below-model"
 import type { Rule, RuleContext } from "./types"
 import { flagUninsulatedRoof } from "./uninsulated-roof"
@@ -32,6 +35,7 @@ const ESSENTIAL_LINK_RULES = [
 const OTHER_LINK_RULES = [
   flagUnsupportedPosts,
   flagUnsupportedFraming,
+  flagOpeningsWithoutHeader,
   flagUnpoweredDevices,
   flagDuctsWithoutAirHandler,
   flagDrainsWithoutSewer,
@@ -44,6 +48,7 @@ const INDEPENDENT_RULES = [
   flagOpenPerimeters,
   flagUninsulatedRoof,
   flagDrainsWithoutVent,
+  flagUphillDrains,
   flagBedroomsWithoutEscapeWindow,
   flagBedroomsWithoutSmokeAlarm,
   flagInvertersOverPanelLimit,
@@ -63,12 +68,14 @@ export function runRules(context: RuleContext): RuleFlag[] {
   const essentialLinkFlags = applyRules(ESSENTIAL_LINK_RULES, context)
   const prerequisiteFlags = omitExplained(flagMissingPrerequisites(context), essentialLinkFlags)
   const narrowingFlags = flagNarrowingDrains(context)
+  const failedCheckFlags = omitExplained(flagFailedChecks(context), narrowingFlags)
   return [
     ...essentialLinkFlags,
     ...prerequisiteFlags,
     ...omitExplained(applyRules(OTHER_LINK_RULES, context), prerequisiteFlags),
     ...narrowingFlags,
-    ...omitExplained(flagFailedChecks(context), narrowingFlags),
+    ...failedCheckFlags,
+    ...omitExplained(flagBreakersOverOutletLimit(context), failedCheckFlags),
     ...applyRules(INDEPENDENT_RULES, context),
   ]
 }

@@ -1,6 +1,7 @@
 import { findFlags } from "../../test/analyze-test-house"
 import { createTestComponent } from "../../test/create-test-component"
 import { createEastWestLine } from "../../test/create-test-frame"
+import { formatMessage } from "../units"
 
 const beam = createEastWestLine("beam", 2, [1, 5])
 const westPost = createTestComponent("post", { center: [1, 2] })
@@ -61,6 +62,17 @@ test.each([
   [2, 0],
   [3, 1],
 ])("supports on storey 1 leave a storey %i beam %i flags", (storey, flagCount) => {
-  const components = [{ ...beam, storey }, westPost, createEastWall("bearing-wall")]
+  const components = [
+    { ...beam, storey },
+    { ...westPost, endStorey: 2 },
+    createEastWall("bearing-wall"),
+  ]
   expect(findFlags("unsupported-beam", components)).toHaveLength(flagCount)
+})
+
+test("a crawlspace post and a foundation wall do not reach a storey 2 beam", () => {
+  const components = [{ ...beam, storey: 2 }, westPost, createEastWall("foundation-wall")]
+  const [flag] = findFlags("unsupported-beam", components)
+  expect(flag.text).toBe("This beam has no support under either end.")
+  expect(formatMessage(flag.remedy, "metric")).toMatch(/The post there does not reach this beam/)
 })

@@ -1,6 +1,7 @@
-import type { RuleFlag } from "../project"
+import { getCenter, getPointDistance } from "../geometry"
+import { type PlacedComponent, type RuleFlag, selectByTrait } from "../project"
 import { SUPPORT_TOLERANCE_M, type UnsupportedComponent } from "../systems"
-import { createQuantity } from "../units"
+import { createMessage, createQuantity, type Message } from "../units"
 import { createSupportFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 
@@ -9,7 +10,21 @@ function describeLooseEnds({ points }: UnsupportedComponent, runCount: number): 
   return points.length === 1 ? "one end" : "either end"
 }
 
-export function flagUnsupportedBeams({ structure }: RuleContext): RuleFlag[] {
+/** On the plan, a post that ends at another level looks like a support. */
+function describeRemedy(
+  { points }: UnsupportedComponent,
+  posts: readonly PlacedComponent[],
+): Message {
+  const hasPostAtEnd = posts.some((post) =>
+    points.some((point) => getPointDistance(point, getCenter(post)) <= SUPPORT_TOLERANCE_M),
+  )
+  const note = hasPostAtEnd
+    ? "The post there does not reach this beam: change its storeys or its top on its card."
+    : "A partition cannot carry it."
+  return createMessage`Put a post, a bearing wall or a foundation wall within ${createQuantity(SUPPORT_TOLERANCE_M, "length")} of each marked point. ${note}`
+}
+
+export function flagUnsupportedBeams({ structure, index }: RuleContext): RuleFlag[] {
   return [...structure.unsupportedById.values()]
     .filter(({ kind }) => kind === "beam")
     .map((beam) => {
@@ -17,11 +32,7 @@ export function flagUnsupportedBeams({ structure }: RuleContext): RuleFlag[] {
       return createSupportFlag("unsupported-beam", beam, {
         severity: "error",
         message: [`This beam has no support under ${describeLooseEnds(beam, runCount)}.`],
-        remedy: [
-          "Put a post, a bearing wall or a foundation wall within ",
-          createQuantity(SUPPORT_TOLERANCE_M, "length"),
-          " of each marked point. A partition cannot carry it.",
-        ],
+        remedy: describeRemedy(beam, selectByTrait(index, "post")),
       })
     })
 }

@@ -1,5 +1,6 @@
 import type { ItemTrait } from "../../catalog"
 import { getDistanceBetween, type PlacedComponent } from "../../project"
+import { MAX_OUTLET_BREAKER_A } from "../../reference"
 import { filterByTrait, getItemNoun, listPath } from "../../systems"
 import { createMessage, createQuantity, isAtMost } from "../../units"
 import type { Attempt, GoalResult } from "../types"
@@ -16,7 +17,6 @@ const DESTINATIONS: Readonly<Record<PathKind, { trait: ItemTrait; noun: string }
 
 /** The plan gap that a fitting bridges. */
 const MAX_JOINT_GAP_M = 0.6
-const MAX_OUTLET_BREAKER_A = 20
 
 /** The components with `trait` on the paths from `starts`, once each. */
 export function selectOnPaths(

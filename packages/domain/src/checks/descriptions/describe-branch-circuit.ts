@@ -1,3 +1,4 @@
+import { BRANCH_VOLTAGE_V, MAX_OUTLET_BREAKER_A } from "../../reference"
 import { createMessage, createQuantity } from "../../units"
 import { BREAKER_LOAD_FACTOR } from "../check-branch-circuit"
 import type { BranchCircuitEvaluation } from "../types"
@@ -7,6 +8,11 @@ import type { CheckWorking } from "./types"
 const LOAD_PERCENT = createQuantity(BREAKER_LOAD_FACTOR * 100, "percent")
 
 function interpretCircuit({ inputs, computed, outcome }: BranchCircuitEvaluation): string {
+  const isOverOutletLimit =
+    inputs.voltageV === BRANCH_VOLTAGE_V && inputs.breakerRatingA > MAX_OUTLET_BREAKER_A
+  if (outcome === "pass" && isOverOutletLimit) {
+    return `The wire is protected, but household outlets and lights are not: their breaker may be at most ${MAX_OUTLET_BREAKER_A} A.`
+  }
   if (outcome === "pass")
     return "The circuit can carry this load for hours, and its breaker would trip before the wire overheats."
   if (inputs.breakerRatingA > computed.maxBreakerA) {

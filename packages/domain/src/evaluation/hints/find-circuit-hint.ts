@@ -4,19 +4,21 @@ import {
   checkBranchCircuit,
 } from "../../checks"
 import { type ComponentDraft, withInputs, withoutInput } from "../../project"
-import { BRANCH_VOLTAGE_V, BREAKER_RATINGS_A, getWireGaugeForBreaker } from "../../reference"
+import {
+  BRANCH_VOLTAGE_V,
+  BREAKER_RATINGS_A,
+  getWireGaugeForBreaker,
+  MAX_OUTLET_BREAKER_A,
+} from "../../reference"
 import { createMessage, createQuantity, isAtMost, roundUpToMultiple } from "../../units"
 import type { Hint } from "./types"
-
-/** Household outlets and lights may not be on a larger breaker, whatever the wire. */
-const MAX_OUTLET_BREAKER_A = 20
 
 /** Keeps a wire that is already thick enough. A lower gauge number is a thicker wire. */
 function selectWireGauge(inputs: BranchCircuitInputs, breakerRatingA: number): number {
   return Math.min(inputs.wireGaugeAwg, getWireGaugeForBreaker(breakerRatingA))
 }
 
-function findLargerBreaker(inputs: BranchCircuitInputs): number | undefined {
+function findPassingBreaker(inputs: BranchCircuitInputs): number | undefined {
   const maxRatingA = inputs.voltageV === BRANCH_VOLTAGE_V ? MAX_OUTLET_BREAKER_A : Infinity
   return BREAKER_RATINGS_A.find((breakerRatingA) => {
     const wireGaugeAwg = selectWireGauge(inputs, breakerRatingA)
@@ -33,13 +35,33 @@ function createWireHint(draft: ComponentDraft, { breakerRatingA }: BranchCircuit
   }
 }
 
+/** Thicker wire would pass the check and leave the outlets unprotected, so the breaker comes down. */
+function createSmallerBreakerHint(draft: ComponentDraft, inputs: BranchCircuitInputs): Hint {
+  const breakerRatingA = findPassingBreaker(inputs)
+  const breaker = createQuantity(breakerRatingA ?? MAX_OUTLET_BREAKER_A, "current")
+  const wire = createQuantity(getWireGaugeForBreaker(breaker.value), "wireGauge")
+  if (breakerRatingA === undefined) {
+    return {
+      message: createMessage`Split this load among several circuits, each with a breaker of at most ${breaker} on ${wire} wire.`,
+      draft: null,
+    }
+  }
+  return {
+    message: createMessage`Use a ${breaker} breaker with ${wire} wire.`,
+    draft: withInputs(withoutInput(draft, "wireGaugeAwg"), { breakerRatingA }),
+  }
+}
+
 export function findCircuitHint(
   draft: ComponentDraft,
   { inputs, computed }: BranchCircuitEvaluation,
 ): Hint {
+  if (inputs.voltageV === BRANCH_VOLTAGE_V && inputs.breakerRatingA > MAX_OUTLET_BREAKER_A) {
+    return createSmallerBreakerHint(draft, inputs)
+  }
   if (isAtMost(inputs.loadVa, computed.capacityVa)) return createWireHint(draft, inputs)
 
-  const breakerRatingA = findLargerBreaker(inputs)
+  const breakerRatingA = findPassingBreaker(inputs)
   if (breakerRatingA === undefined) {
     const circuitCount = createQuantity(Math.ceil(inputs.loadVa / computed.capacityVa), "count")
     const wire = createQuantity(selectWireGauge(inputs, inputs.breakerRatingA), "wireGauge")

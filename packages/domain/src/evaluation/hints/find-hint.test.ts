@@ -199,3 +199,14 @@ test.each([
     draft: null,
   })
 })
+
+test("a beam that needs another material is also offered posts", () => {
+  expect(readHint("beam", {}, createSpan(7)).text).toMatch(
+    /^Change the section to .*\. Or add posts underneath: this section can span 3\.30 m\.$/,
+  )
+})
+
+test("a 30 A breaker on 14 AWG outlet wiring is made smaller, and not rewired", () => {
+  const inputs = { breakerRatingA: 30, wireGaugeAwg: 14, otherLoadVa: 1000 }
+  expect(readHint("branch-circuit", { inputs }).text).toBe("Use a 15 A breaker with 14 AWG wire.")
+})

@@ -8,7 +8,7 @@ import {
   withOptions,
 } from "../../project"
 import { type BeamMaterial, type BeamSection, beamSections, getBeamSection } from "../../reference"
-import { createMessage, createQuantity, roundDownToMultiple } from "../../units"
+import { createMessage, createQuantity, type Message, roundDownToMultiple } from "../../units"
 import { checkMember, computeFramingLoads } from "../check-member"
 import { findInputDefinition } from "./find-input-definition"
 import { roundLength } from "./round-length"
@@ -44,19 +44,23 @@ const listReplacements = memoizeByReference((current: BeamSection): readonly Bea
 function findBeamHint(
   draft: ComponentDraft,
   current: BeamSection,
-  { inputs }: BeamEvaluation,
+  evaluation: BeamEvaluation,
 ): Hint | null {
-  const maxWidthM = hasTrait(draft.itemId, "header")
-    ? Math.max(current.widthM, MAX_HEADER_WIDTH_M)
-    : Infinity
+  const { inputs } = evaluation
+  const isHeader = hasTrait(draft.itemId, "header")
+  const maxWidthM = isHeader ? Math.max(current.widthM, MAX_HEADER_WIDTH_M) : Infinity
   const section = listReplacements(current).find(
     (candidate) =>
       candidate.widthM <= maxWidthM &&
       checkMember(candidate, inputs.spanM, inputs).outcome === "pass",
   )
   if (!section) return null
+  const alternative =
+    isHeader || section.material === current.material
+      ? []
+      : createMessage` Or add posts underneath${describeMaxSpan(evaluation)}.`
   return {
-    message: createMessage`Change the section to ${section.name}.`,
+    message: createMessage`Change the section to ${section.name}.${alternative}`,
     draft: withOptions(draft, { section: section.id }),
   }
 }
@@ -103,15 +107,18 @@ function computeMaxSpanM({ inputs, computed }: BeamEvaluation): number {
   return inputs.spanM * spanRatio
 }
 
+function describeMaxSpan(evaluation: BeamEvaluation): Message {
+  const { lengthsM, text } = roundLength(computeMaxSpanM(evaluation), roundDownToMultiple)
+  return lengthsM.metric > 0 ? createMessage`: this section can span ${text}` : []
+}
+
 function createSupportHint(draft: ComponentDraft, evaluation: BeamEvaluation): Hint {
   const support = evaluation.inputs.framing
     ? "Add a beam or bearing wall underneath"
     : "Add posts underneath"
   const remedy = hasTrait(draft.itemId, "header") ? "Narrow the opening" : support
-  const { lengthsM, text } = roundLength(computeMaxSpanM(evaluation), roundDownToMultiple)
-  const reach = lengthsM.metric > 0 ? createMessage`: this section can span ${text}` : []
   return {
-    message: createMessage`No listed size carries this load over this span. ${remedy}${reach}.`,
+    message: createMessage`No listed size carries this load over this span. ${remedy}${describeMaxSpan(evaluation)}.`,
     draft: null,
   }
 }

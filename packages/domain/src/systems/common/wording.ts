@@ -24,8 +24,10 @@ export function joinPhrases(phrases: readonly string[], conjunction: "and" | "or
 }
 
 export function formatCount(count: number, noun: string): string {
-  if (count === 1) return `1 ${noun}`
-  return `${count} ${noun}${noun.endsWith("ch") || noun.endsWith("x") ? "es" : "s"}`
+  // Some item names, such as "anchor bolts", are plural already.
+  if (count === 1 || /[^s]s$/.test(noun)) return `${count} ${noun}`
+  if (/[^aeiou]y$/.test(noun)) return `${count} ${noun.slice(0, -1)}ies`
+  return `${count} ${noun}${/(ch|x|ss)$/.test(noun) ? "es" : "s"}`
 }
 
 /** Counts components by item: "2 toilets and 1 bathtub". */

@@ -1,4 +1,9 @@
-import type { DerivedInputs } from "../../project"
+import {
+  type DerivedInputs,
+  type DerivedTerm,
+  getStoredInput,
+  type PlacedComponent,
+} from "../../project"
 import {
   createDerivedInput,
   type DerivedInputsById,
@@ -8,6 +13,13 @@ import { filterByTrait } from "../common/filter-by-trait"
 import { listServedComponents, type Network } from "../common/network"
 import { describeComponents } from "../common/wording"
 
+function listTerms(components: readonly PlacedComponent[], inputName: string): DerivedTerm[] {
+  return components.map((component) => ({
+    itemId: component.itemId,
+    value: getStoredInput(component, inputName),
+  }))
+}
+
 /** A circuit carries its own devices and everything that it feeds through junction boxes. */
 export function deriveCircuitInputs(power: Network): DerivedInputsById {
   const derivedInputsById = new Map<string, DerivedInputs>()
@@ -16,12 +28,12 @@ export function deriveCircuitInputs(power: Network): DerivedInputsById {
     const devices = filterByTrait(servedComponents, "electricalLoad")
     const loadedCircuits = servedComponents.filter((served) => served.inputs.otherLoadVa)
     if (devices.length + loadedCircuits.length === 0) continue
-    derivedInputsById.set(circuit.id, {
-      connectedLoadVa: createDerivedInput(
-        sumStoredInputs(devices, "loadVa") + sumStoredInputs(loadedCircuits, "otherLoadVa"),
-        `From ${describeComponents(devices.concat(loadedCircuits))}`,
-      ),
-    })
+    const connectedLoad = createDerivedInput(
+      sumStoredInputs(devices, "loadVa") + sumStoredInputs(loadedCircuits, "otherLoadVa"),
+      `From ${describeComponents(devices.concat(loadedCircuits))}`,
+    )
+    const terms = [...listTerms(devices, "loadVa"), ...listTerms(loadedCircuits, "otherLoadVa")]
+    derivedInputsById.set(circuit.id, { connectedLoadVa: { ...connectedLoad, terms } })
   }
   return derivedInputsById
 }

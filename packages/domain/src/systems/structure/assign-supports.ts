@@ -126,6 +126,7 @@ function canHoldBeamEnd(support: Member, beam: Member): boolean {
   const { kind, component } = support
   return (
     (kind === "post" || kind === "wall" || kind === "foundationWall") &&
+    support.topLevel >= beam.baseLevel &&
     (isOnStorey(component, beam.baseLevel) || isOnStorey(component, beam.baseLevel - 1)) &&
     !listLoadPathMembers(support).includes(beam)
   )
@@ -133,7 +134,7 @@ function canHoldBeamEnd(support: Member, beam: Member): boolean {
 
 /**
  * A beam end with nothing directly under it may be framed into a post or wall of its own storey or
- * the one below, provided that this member does not itself rest on the beam.
+ * the one below, provided that this member reaches the beam's level and does not rest on the beam.
  */
 function attachLooseEnds(beam: Member, findNeighbors: (member: Member) => Member[]): void {
   for (const positionM of [beam.run.startM, beam.run.endM]) {
