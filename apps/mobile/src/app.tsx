@@ -8,6 +8,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 
 import { ErrorRecovery } from "@/components/error/error-recovery"
+import { ToastTimer } from "@/components/toast/toast-timer"
 import { ServicesContext } from "@/hooks/use-services"
 import { useStartup } from "@/hooks/use-startup"
 import { StoresContext } from "@/hooks/use-stores"
@@ -42,6 +43,7 @@ function AppContent(): ReactElement | null {
   return (
     <>
       <StatusBar style={navigationTheme.dark ? "light" : "dark"} />
+      <ToastTimer />
       <ErrorBoundary FallbackComponent={ErrorRecovery}>
         <NavigationContainer theme={navigationTheme}>
           <RootNavigator />

@@ -1,6 +1,6 @@
-import type { Command, CommandOutcome } from "@housewright/domain/commands"
+import type { Command, CommandOutcome, ProjectDocument } from "@housewright/domain/commands"
 
-import { getCommandFeedback } from "@/lib/get-command-feedback"
+import { type FeedbackAction, getCommandFeedback } from "@/lib/get-command-feedback"
 
 import { useHaptics } from "./use-haptics"
 import { useSheetNavigation } from "./use-sheet-navigation"
@@ -23,14 +23,23 @@ export function useRunCommand({ keepsSheetOpen = false }: RunCommandOptions = {}
   const playHaptic = useHaptics()
   const { isSheetOpen, showSheet } = useSheetNavigation()
 
+  function runAction(action: FeedbackAction, { history }: ProjectDocument): void {
+    const { document, dispatch } = stores.projects.getState()
+    if (action.label !== "Undo") showSheet(action.sheet)
+    // After a later command, an undo would revert that one instead.
+    else if (document?.history === history) dispatch({ type: "undo" })
+  }
+
   return (command) => {
+    const previousDocument = stores.projects.getState().document
     const outcome = stores.projects.getState().dispatch(command)
     const { document } = stores.projects.getState()
-    if (!document) return outcome
+    if (!previousDocument || !document) return outcome
 
     const { sheet, toast, haptic } = getCommandFeedback({
       command,
       outcome,
+      previousDocument,
       document,
       isFromSheet: isSheetOpen() && !keepsSheetOpen,
     })
@@ -40,7 +49,7 @@ export function useRunCommand({ keepsSheetOpen = false }: RunCommandOptions = {}
       const { message, action } = toast
       stores.toast.getState().showToast({
         message,
-        action: action && { label: action.label, onPress: () => showSheet(action.sheet) },
+        action: action && { label: action.label, onPress: () => runAction(action, document) },
       })
     }
     return outcome

@@ -1,19 +1,24 @@
-import type {
-  Command,
-  CommandOutcome,
-  Connection,
-  ProjectDocument,
+import {
+  type Command,
+  type CommandOutcome,
+  type Connection,
+  listIssues,
+  type ProjectDocument,
 } from "@housewright/domain/commands"
 import type { CheckResult } from "@housewright/domain/project"
-import { getItemNoun } from "@housewright/domain/systems"
+import { formatCount, getItemNoun } from "@housewright/domain/systems"
 import { formatMessage } from "@housewright/domain/units"
 
 import type { SheetRoute } from "@/hooks/use-sheet-navigation"
 import type { HapticPattern } from "@/services/haptics"
 
+export type FeedbackAction =
+  | { readonly label: "Undo" }
+  | { readonly label: "Change" | "View"; readonly sheet: SheetRoute }
+
 interface FeedbackToast {
   readonly message: string
-  readonly action?: { readonly label: string; readonly sheet: SheetRoute }
+  readonly action?: FeedbackAction
 }
 
 interface CommandFeedback {
@@ -25,6 +30,7 @@ interface CommandFeedback {
 interface CommandRun<Outcome extends CommandOutcome = CommandOutcome> {
   readonly command: Command
   readonly outcome: Outcome
+  readonly previousDocument: ProjectDocument
   /** The document after the command. */
   readonly document: ProjectDocument
   /** An edit from a sheet changes inputs. One from the canvas is a drag. */
@@ -36,6 +42,18 @@ type AppliedRun = CommandRun<Extract<CommandOutcome, { status: "applied" }>>
 function getComponentNoun(document: ProjectDocument, componentId: string): string {
   const component = document.analysis.index.componentsById.get(componentId)
   return component ? getItemNoun(component.itemId) : "component"
+}
+
+/** "2 strip footings", or a count of `mixedNoun` when the components are of several items. */
+function countComponents(
+  document: ProjectDocument,
+  componentIds: readonly string[],
+  mixedNoun: string,
+): string {
+  const [noun = mixedNoun, otherNoun] = new Set(
+    componentIds.map((id) => getComponentNoun(document, id)),
+  )
+  return formatCount(componentIds.length, otherNoun ? mixedNoun : noun)
 }
 
 function findWorstResult(results: readonly CheckResult[]): CheckResult | undefined {
@@ -66,16 +84,77 @@ function createOutcomeToast(
   flippedResults: readonly CheckResult[],
 ): FeedbackToast | undefined {
   const result = findWorstResult(flippedResults)
-  if (!result) return undefined
-  const likeCount = flippedResults.filter(({ outcome }) => outcome === result.outcome).length
+  if (!result || document.project.challenge?.hidesIssues) return undefined
+  const likeIds = flippedResults
+    .filter(({ outcome }) => outcome === result.outcome)
+    .map(({ componentId }) => componentId)
   const verb = result.outcome === "fail" ? "fails" : "passes"
   return {
     message:
-      likeCount > 1
-        ? `${likeCount} checks now ${result.outcome}`
+      likeIds.length > 1
+        ? `${countComponents(document, likeIds, "check")} now ${result.outcome}`
         : `The ${getComponentNoun(document, result.componentId)} now ${verb}`,
     action: { label: "View", sheet: createResultSheet(result) },
   }
+}
+
+function createNewIssuesToast({
+  previousDocument,
+  document,
+}: AppliedRun): FeedbackToast | undefined {
+  const previousIds = new Set(listIssues(previousDocument).flags.map(({ id }) => id))
+  const newCount = listIssues(document).flags.filter(({ id }) => !previousIds.has(id)).length
+  if (newCount === 0 || document.project.challenge?.hidesIssues) return undefined
+  return {
+    message: formatCount(newCount, "new issue"),
+    action: { label: "View", sheet: { name: "Issues", params: undefined } },
+  }
+}
+
+/** From a card the toast offers Undo, because Sequence opens cards too and has no toolbar. */
+function createDeletionToast(run: AppliedRun, componentId: string): FeedbackToast {
+  const { previousDocument, document, outcome, isFromSheet } = run
+  const effect = createOutcomeToast(document, outcome.flippedResults) ?? createNewIssuesToast(run)
+  const deletion = `Deleted the ${getComponentNoun(previousDocument, componentId)}`
+  return {
+    message: effect ? `${deletion}. ${effect.message}` : deletion,
+    action: isFromSheet ? { label: "Undo" } : effect?.action,
+  }
+}
+
+function listIdsMissingFrom(document: ProjectDocument, other: ProjectDocument): string[] {
+  return document.components
+    .map(({ id }) => id)
+    .filter((id) => !other.analysis.index.componentsById.has(id))
+}
+
+/** What an undo or a redo changed may be on another storey, or hidden. */
+function createHistoryToast({ command, previousDocument, document }: AppliedRun): FeedbackToast {
+  const name = command.type === "undo" ? "Undo" : "Redo"
+  const restoredIds = listIdsMissingFrom(document, previousDocument)
+  const [verb, source, componentIds] =
+    restoredIds.length > 0
+      ? ["restored", document, restoredIds]
+      : ["removed", previousDocument, listIdsMissingFrom(previousDocument, document)]
+  const [firstId, secondId] = componentIds
+  if (!firstId) return { message: command.type === "undo" ? "Change undone" : "Change redone" }
+  const subject = secondId
+    ? countComponents(source, componentIds, "component")
+    : `the ${getComponentNoun(source, firstId)}`
+  return { message: `${name} ${verb} ${subject}` }
+}
+
+function createToast(
+  run: AppliedRun,
+  flippedResults: readonly CheckResult[],
+): FeedbackToast | undefined {
+  const { command, document } = run
+  if (command.type === "delete") return createDeletionToast(run, command.componentId)
+  const isHistoryMove = command.type === "undo" || command.type === "redo"
+  return (
+    createOutcomeToast(document, flippedResults) ??
+    (isHistoryMove ? createHistoryToast(run) : createConnectionToast(run))
+  )
 }
 
 /** The result that a placement or an input edit shows. */
@@ -97,10 +176,12 @@ function getHapticPattern(
 }
 
 function getAppliedFeedback(run: AppliedRun): CommandFeedback {
-  const { command, outcome, document } = run
+  const { command, outcome } = run
   const subjectResult = findSubjectResult(run)
-  const flippedResults = outcome.flippedResults.filter((result) => result !== subjectResult)
-  const toast = createOutcomeToast(document, flippedResults) ?? createConnectionToast(run)
+  const flippedResults = outcome.flippedResults.filter(
+    ({ componentId }) => !subjectResult || !outcome.componentIds.includes(componentId),
+  )
+  const toast = createToast(run, flippedResults)
 
   if (outcome.openedConflictIds.length > 0) {
     const params = { conflictIds: outcome.openedConflictIds }

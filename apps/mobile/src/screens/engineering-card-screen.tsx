@@ -1,4 +1,4 @@
-import { createDraft } from "@housewright/domain/project"
+import { createPlacementDraft } from "@housewright/domain/project"
 import type { ReactElement } from "react"
 
 import { CardSheet } from "@/components/card/card-sheet"
@@ -19,7 +19,7 @@ export function EngineeringCardScreen({
     const draft =
       armedDraft?.itemId === params.itemId
         ? armedDraft
-        : createDraft(params.itemId, project, storey)
+        : createPlacementDraft(params.itemId, project, storey)
     return <CardSheet key={params.itemId} savedDraft={draft} />
   }
 

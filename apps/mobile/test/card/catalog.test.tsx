@@ -72,3 +72,14 @@ describe("a blocked move", () => {
     expect(screen.getByLabelText("Fixture units")).toHaveDisplayValue("12")
   })
 })
+
+test("a free build lists what is ready to build, starting with the lot", async () => {
+  await renderBuild()
+  await pressButton("Catalog")
+  await pressButton("Lot boundary and setbacks")
+  await pressButton("Place")
+  await pressButton("Fill footprint")
+  await pressButton("Catalog")
+  expect(screen.getByRole("button", { name: "Buried-utility markings" })).toBeOnTheScreen()
+  expect(screen.queryByRole("button", { name: "Lot boundary and setbacks" })).toBeNull()
+})

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native"
 
 import { createTestComponent } from "../../../../packages/domain/test/create-test-component"
+import { tapPlan } from "../canvas-driver"
 import { createTestDocument } from "../create-test-document"
-import { pressButton, renderBuild } from "../render-app"
+import { pressButton, readStoredDocument, renderBuild } from "../render-app"
 
 async function openIssues(options: Parameters<typeof createTestDocument>[0]) {
   await renderBuild(createTestDocument(options))
@@ -36,4 +37,36 @@ test("work of a later tutorial step is listed as coming up", async () => {
   await openIssues({ mode: "tutorial", components: [createTestComponent("exterior-stud-wall")] })
   expect(screen.getByRole("heading", { name: "Coming up" })).toBeOnTheScreen()
   expect(screen.getByRole("button", { name: /^Step \d+: Exterior stud wall/ })).toBeOnTheScreen()
+})
+
+function createFootings(inputsList) {
+  return inputsList.map((inputs, index) =>
+    createTestComponent("strip-footing", { center: [5, 2 * index], inputs }),
+  )
+}
+
+test("components that lack the same prerequisite share one row", async () => {
+  await openIssues({ components: createFootings([{}, {}, {}, {}]) })
+  expect(
+    screen.getByRole("button", { name: /^Error: Strip footing\. 4 components/ }),
+  ).toBeOnTheScreen()
+})
+
+test("Fix all gives each failing component of an item its own hint, in one undo entry", async () => {
+  const footings = createFootings([{ wallLoadKnPerM: 45 }, { wallLoadKnPerM: 60 }, {}])
+  const services = await renderBuild(createTestDocument({ components: footings }))
+  await tapPlan({ x: 5, y: 0 })
+  await pressButton("Check result: FAIL")
+  await pressButton("Fix all 2")
+
+  const { components, history } = await readStoredDocument(services)
+  expect(components.map(({ inputs }) => inputs.widthM)).toEqual([0.6, 0.8, undefined])
+  expect(history.entries).toHaveLength(1)
+})
+
+test("an item that a flag suggests starts on the storey of the flagged component", async () => {
+  await openIssues({ storeys: 2, components: [createTestComponent("beam", { storey: 2 })] })
+  await pressButton("Add a post")
+  await pressButton("Close catalog")
+  expect(screen.getByRole("button", { name: "Storey 2" })).toBeOnTheScreen()
 })

@@ -1,8 +1,10 @@
 import { traceComponent } from "@housewright/domain/analysis"
-import { getCatalogItem, getDiscipline } from "@housewright/domain/catalog"
+import { getCatalogItem } from "@housewright/domain/catalog"
 import { summarizeCheck } from "@housewright/domain/checks"
+import { listIssues, type ProjectDocument } from "@housewright/domain/commands"
 import type { PlacedComponent } from "@housewright/domain/project"
-import { formatMessage } from "@housewright/domain/units"
+import { describeComponent } from "@housewright/domain/sequence"
+import { formatMessage, type Message } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -40,15 +42,27 @@ function SelectionAction({ icon, label, ...pressableProps }: SelectionActionProp
   )
 }
 
+/** A failing result, else the component's first flag, else a passing result, else its position. */
+function describeStatus(document: ProjectDocument, component: PlacedComponent): Message {
+  const { project, resultsByComponentId } = document
+  if (project.challenge?.hidesIssues) return describeComponent(component, project)
+  const result = resultsByComponentId.get(component.id)
+  const flag = listIssues(document).flags.find(({ componentId }) => componentId === component.id)
+  if (flag && result?.outcome !== "fail") return flag.message
+  return result ? summarizeCheck(result) : describeComponent(component, project)
+}
+
 export function SelectionBar({ component }: { readonly component: PlacedComponent }): ReactElement {
   const navigation = useAppNavigation()
   const runCommand = useRunCommand()
-  const { project, analysis, resultsByComponentId } = useDocument()
+  const document = useDocument()
+  const { project, analysis, resultsByComponentId } = document
   const setTool = useCanvasView((view) => view.setTool)
   const selectComponent = useCanvasView((view) => view.selectComponent)
   const componentId = component.id
   const { name, disciplineId, connections } = getCatalogItem(component.itemId)
-  const result = resultsByComponentId.get(componentId)
+  // While a challenge hides its issues, the learner has to open a card to see a verdict.
+  const result = project.challenge?.hidesIssues ? undefined : resultsByComponentId.get(componentId)
 
   function duplicateComponent(): void {
     const outcome = runCommand({ type: "duplicate", componentId })
@@ -58,11 +72,7 @@ export function SelectionBar({ component }: { readonly component: PlacedComponen
   return (
     <CanvasPanel
       title={name}
-      subtitle={
-        result
-          ? formatMessage(summarizeCheck(result), project.units)
-          : getDiscipline(disciplineId).name
-      }
+      subtitle={formatMessage(describeStatus(document, component), project.units)}
       leading={<DisciplineIcon disciplineId={disciplineId} />}
       trailing={
         <View className="flex-row items-center">

@@ -50,7 +50,15 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
           />
         )}
         <TextSection label="What it is" text={item.card.whatItIs} />
-        {evaluation ? <CheckDiagram evaluation={evaluation} unitSystem={unitSystem} /> : picture}
+        {evaluation ? (
+          <CheckDiagram
+            evaluation={evaluation}
+            derivedInputs={form.derivedInputs}
+            unitSystem={unitSystem}
+          />
+        ) : (
+          picture
+        )}
         <CardInputs item={item} form={form} isReadOnly={isReadOnly} />
       </View>
       {showsLowerSections && (
@@ -66,7 +74,7 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
               message="To change a connection, first save your changes with Edit."
             />
           )}
-          <CardPosition form={form} isPlaced={isPlaced} isReadOnly={isReadOnly} />
+          <CardPosition form={form} componentId={componentId} isReadOnly={isReadOnly} />
           {evaluation && picture}
           <CardText card={item.card} />
         </>

@@ -5,17 +5,41 @@ import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
+import { useAppNavigation } from "@/hooks/use-app-navigation"
+import { useDocument } from "@/hooks/use-document"
+import { useCanvasView } from "@/hooks/use-stores"
 
 import { FieldList } from "./field-list"
 import type { CardForm } from "./use-card-form"
 
 interface CardPositionProps {
   readonly form: CardForm
-  readonly isPlaced: boolean
+  readonly componentId: string | undefined
   readonly isReadOnly: boolean
 }
 
-export function CardPosition({ form, isPlaced, isReadOnly }: CardPositionProps): ReactElement {
+/** Selects the component without a touch on the canvas, which leads to Trace and Duplicate. */
+function ShowInHouseButton({ componentId }: { readonly componentId: string }): ReactElement {
+  const navigation = useAppNavigation()
+  const component = useDocument().analysis.index.componentsById.get(componentId)
+  const focusComponent = useCanvasView((view) => view.focusComponent)
+  return (
+    <Button
+      size="small"
+      variant="secondary"
+      icon="crosshair"
+      label="Show in the house"
+      className="max-w-full self-start"
+      onPress={() => {
+        if (component) focusComponent(component)
+        navigation.popTo("Build")
+      }}
+    />
+  )
+}
+
+export function CardPosition({ form, componentId, isReadOnly }: CardPositionProps): ReactElement {
+  const isPlaced = componentId !== undefined
   const { draft, fields, unitSystem, hasPosition } = form
   const listProps = { unitSystem, isReadOnly, onValidityChange: form.setFieldValidity }
   return (
@@ -23,6 +47,7 @@ export function CardPosition({ form, isPlaced, isReadOnly }: CardPositionProps):
       <SectionLabel label={hasExtent(draft) ? "Size and position" : "Position"} />
       <FieldList fields={fields.layout} onChange={form.changeDraft} {...listProps} />
       <FieldList fields={fields.coordinates} onChange={form.changePosition} {...listProps} />
+      {isPlaced && !form.hasChanges && <ShowInHouseButton componentId={componentId} />}
       {!isPlaced && (
         <Text variant="secondary">
           {hasPosition

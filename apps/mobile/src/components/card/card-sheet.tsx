@@ -1,13 +1,13 @@
 import { getCatalogItem, getStageIndex } from "@housewright/domain/catalog"
 import type { ComponentDraft } from "@housewright/domain/project"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { View } from "react-native"
 
 import { CheckWorking } from "@/components/check/check-working"
 import { Button } from "@/components/ui/button"
 import { FieldError } from "@/components/ui/field-error"
 import { Sheet } from "@/components/ui/sheet"
-import { useCanvasView } from "@/hooks/use-stores"
+import { useCanvasView, useToast } from "@/hooks/use-stores"
 
 import { CardBody } from "./card-body"
 import { CardOverline } from "./card-overline"
@@ -21,9 +21,19 @@ interface CardSheetProps {
   readonly componentId?: string
 }
 
+/** A toast's action opens a sheet in place of the card, which would drop the card's changes. */
+function useActionToastDismissal(hasChanges: boolean): void {
+  const hasActionToast = useToast(({ toast }) => toast?.action !== undefined)
+  const dismissToast = useToast((state) => state.dismissToast)
+  useEffect(() => {
+    if (hasChanges && hasActionToast) dismissToast()
+  }, [hasChanges, hasActionToast, dismissToast])
+}
+
 export function CardSheet({ savedDraft, componentId }: CardSheetProps): ReactElement {
   const item = getCatalogItem(savedDraft.itemId)
   const form = useCardForm(savedDraft, componentId)
+  useActionToastDismissal(form.hasChanges)
   const [showsWorking, setShowsWorking] = useState(false)
   const isReadOnly = useCanvasView(
     ({ timelineStage }) =>

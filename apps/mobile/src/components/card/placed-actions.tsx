@@ -1,10 +1,8 @@
-import { getCatalogItem } from "@housewright/domain/catalog"
 import type { ReactElement } from "react"
 
 import { Button } from "@/components/ui/button"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useRunCommand } from "@/hooks/use-run-command"
-import { useStores } from "@/hooks/use-stores"
 
 import type { CardForm } from "./use-card-form"
 
@@ -16,7 +14,6 @@ interface PlacedActionsProps {
 export function PlacedActions({ componentId, form }: PlacedActionsProps): ReactElement {
   const navigation = useAppNavigation()
   const runCommand = useRunCommand()
-  const { projects, toast } = useStores()
   const hasError = form.error !== null
 
   /** Returns false when the edit was rejected, or when another sheet has replaced the card. */
@@ -34,18 +31,9 @@ export function PlacedActions({ componentId, form }: PlacedActionsProps): ReactE
       navigation.replace("CheckResult", { componentId: form.hostDraft?.id ?? componentId })
   }
 
-  /** The toast offers Undo because the card also opens from Sequence, which has no toolbar. */
   function handleDelete(): void {
-    navigation.pop()
     runCommand({ type: "delete", componentId })
-    const { document, dispatch } = projects.getState()
-    const undoDeletion = (): void => {
-      if (projects.getState().document?.history === document?.history) dispatch({ type: "undo" })
-    }
-    toast.getState().showToast({
-      message: `${getCatalogItem(form.draft.itemId).name} deleted`,
-      action: { label: "Undo", onPress: undoDeletion },
-    })
+    navigation.pop()
   }
 
   return (

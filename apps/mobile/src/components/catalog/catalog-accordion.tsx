@@ -5,7 +5,7 @@ import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { DisciplineSection } from "./discipline-section"
-import { STEP_SECTION_ID, StepSection } from "./step-section"
+import { NEXT_SECTION_ID, NextSection } from "./next-section"
 
 /** Leaves the row above the highlighted item in view. */
 const HIGHLIGHT_MARGIN_PT = 56
@@ -18,7 +18,7 @@ export function CatalogAccordion({
   const insets = useSafeAreaInsets()
   const scrollViewRef = useRef<ScrollView>(null)
   const contentRef = useRef<View>(null)
-  const [expandedIds, setExpandedIds] = useState([STEP_SECTION_ID])
+  const [expandedIds, setExpandedIds] = useState([NEXT_SECTION_ID])
   const [revealedItemId, setRevealedItemId] = useState<ItemId | null>(null)
 
   if (highlightedItemId !== revealedItemId) {
@@ -55,7 +55,7 @@ export function CatalogAccordion({
           className="px-4 pb-4"
           onValueChange={setExpandedIds}
         >
-          <StepSection />
+          <NextSection />
           {catalogTree.map((section) => (
             <DisciplineSection
               key={section.discipline.id}

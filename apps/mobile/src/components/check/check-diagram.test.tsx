@@ -46,6 +46,23 @@ describe("CheckDiagram", () => {
     expect(listLabels()).toEqual(expect.arrayContaining(expectedLabels))
   })
 
+  test.each([
+    [{}, ["2 receptacle outlets 360 VA", "1 light 60 VA"]],
+    [{ connectedLoadVa: 900 }, ["Connected 900 VA"]],
+  ])("a circuit with the inputs %j stacks %j", (inputs, expectedEntries) => {
+    const outlet = { itemId: "receptacle", value: 180 }
+    const terms = [outlet, { itemId: "light-fixture", value: 60 }, outlet]
+    const derivedInputs = { connectedLoadVa: { value: 420, source: [], terms } }
+    const draft = { ...createDraft("branch-circuit", SETTINGS), inputs }
+    const evaluation = evaluateComponent(draft, derivedInputs, SETTINGS)
+    render(
+      <CheckDiagram evaluation={evaluation} derivedInputs={derivedInputs} unitSystem="metric" />,
+    )
+    for (const entry of expectedEntries) {
+      expect(screen.getByText(entry, { includeHiddenElements: true })).toBeOnTheScreen()
+    }
+  })
+
   test("follows the unit system", () => {
     renderDiagram("wall-assembly", {}, "imperial")
     expect(listLabels()).toEqual(expect.arrayContaining(["70 °F", "Total R-26.1", "minimum R-25"]))

@@ -13,7 +13,11 @@ import { RValueDiagram } from "./diagrams/r-value-diagram"
 import { ServiceLoadDiagram } from "./diagrams/service-load-diagram"
 import { SolarDiagram } from "./diagrams/solar-diagram"
 
-function DiagramContent({ evaluation, unitSystem }: DiagramProps<CheckEvaluation>): ReactElement {
+function DiagramContent({
+  evaluation,
+  derivedInputs,
+  unitSystem,
+}: DiagramProps<CheckEvaluation>): ReactElement {
   switch (evaluation.checkType) {
     case "footing":
       return <FootingDiagram evaluation={evaluation} unitSystem={unitSystem} />
@@ -22,7 +26,13 @@ function DiagramContent({ evaluation, unitSystem }: DiagramProps<CheckEvaluation
     case "serviceLoad":
       return <ServiceLoadDiagram evaluation={evaluation} unitSystem={unitSystem} />
     case "branchCircuit":
-      return <BranchCircuitDiagram evaluation={evaluation} unitSystem={unitSystem} />
+      return (
+        <BranchCircuitDiagram
+          evaluation={evaluation}
+          derivedInputs={derivedInputs}
+          unitSystem={unitSystem}
+        />
+      )
     case "duct":
       return <DuctDiagram evaluation={evaluation} unitSystem={unitSystem} />
     case "plumbing":
@@ -34,11 +44,9 @@ function DiagramContent({ evaluation, unitSystem }: DiagramProps<CheckEvaluation
   }
 }
 
-/** The picture of a check, drawn from its evaluation alone. It fills the width of its parent. */
-export function CheckDiagram({
-  evaluation,
-  unitSystem,
-}: DiagramProps<CheckEvaluation>): ReactElement {
+/** The picture of a check. It fills the width of its parent. */
+export function CheckDiagram(props: DiagramProps<CheckEvaluation>): ReactElement {
+  const { evaluation, unitSystem } = props
   const summary = formatMessage(summarizeCheck(evaluation), unitSystem)
   return (
     <View
@@ -47,7 +55,7 @@ export function CheckDiagram({
       aria-label={`${CHECK_NAMES[evaluation.checkType]} diagram. ${summary}.`}
     >
       <View aria-hidden className="overflow-hidden rounded-2xl bg-muted">
-        <DiagramContent evaluation={evaluation} unitSystem={unitSystem} />
+        <DiagramContent {...props} />
       </View>
     </View>
   )

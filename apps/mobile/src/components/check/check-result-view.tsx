@@ -1,8 +1,10 @@
-import type { CheckResult, ComponentDraft, PlacedComponent } from "@housewright/domain/project"
+import { type ComponentEdit, listHintEdits } from "@housewright/domain/commands"
+import type { CheckResult, PlacedComponent } from "@housewright/domain/project"
 import { format } from "date-fns/format"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { Button } from "@/components/ui/button"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
 import { type RunCommandOptions, useRunCommand } from "@/hooks/use-run-command"
@@ -21,14 +23,15 @@ export function CheckResultView({
   component,
   keepsSheetOpen,
 }: CheckResultViewProps): ReactElement {
-  const { analysis } = useDocument()
+  const document = useDocument()
   const runCommand = useRunCommand({ keepsSheetOpen })
   const revealItem = useCanvasView((state) => state.revealItem)
+  const itemEdits = result.outcome === "fail" ? listHintEdits(document, component) : []
 
-  function applyHint(draft: ComponentDraft): void {
+  function applyEdits(edits: readonly ComponentEdit[]): void {
     // A component that the timeline hides cannot be edited, so it is revealed first.
     revealItem(component.itemId)
-    runCommand({ type: "edit", edits: [{ componentId: component.id, draft }] })
+    runCommand({ type: "edit", edits })
   }
 
   return (
@@ -36,8 +39,20 @@ export function CheckResultView({
       <CheckWorking
         evaluation={result}
         draft={component}
-        derivedInputs={analysis.getDerivedInputs(component.id)}
-        onApplyHint={applyHint}
+        derivedInputs={document.analysis.getDerivedInputs(component.id)}
+        secondaryHintAction={
+          itemEdits.length > 1 && (
+            <Button
+              size="small"
+              variant="secondary"
+              className="bg-card"
+              label={`Fix all ${itemEdits.length}`}
+              accessibilityHint="Applies its own hint to every failing component of this kind"
+              onPress={() => applyEdits(itemEdits)}
+            />
+          )
+        }
+        onApplyHint={(draft) => applyEdits([{ componentId: component.id, draft }])}
       />
       <Text variant="caption">
         {`Checked ${format(result.ranAt, "d MMM yyyy 'at' HH:mm")}. Figures are rounded.`}

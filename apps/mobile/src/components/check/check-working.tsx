@@ -2,7 +2,7 @@ import { CHECK_DISCLAIMER, type CheckEvaluation, describeCheck } from "@housewri
 import { describeInputSources, findHintForEvaluation } from "@housewright/domain/evaluation"
 import type { ComponentDraft, DerivedInputs } from "@housewright/domain/project"
 import { formatMessage } from "@housewright/domain/units"
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { SectionLabel } from "@/components/ui/section-label"
@@ -22,6 +22,7 @@ interface CheckWorkingProps {
   readonly derivedInputs: DerivedInputs
   /** Without it, a hint has no Apply button. */
   readonly onApplyHint?: (fixedDraft: ComponentDraft) => void
+  readonly secondaryHintAction?: ReactNode
 }
 
 /** A check's verdict, diagram, hint and arithmetic, in the open project's units. */
@@ -30,6 +31,7 @@ export function CheckWorking({
   draft,
   derivedInputs,
   onApplyHint,
+  secondaryHintAction,
 }: CheckWorkingProps): ReactElement {
   const { project } = useDocument()
   const unitSystem = project.units
@@ -41,11 +43,16 @@ export function CheckWorking({
     <View className="gap-6">
       <View className="gap-3">
         <CheckVerdict description={description} unitSystem={unitSystem} />
-        <CheckDiagram evaluation={evaluation} unitSystem={unitSystem} />
+        <CheckDiagram
+          evaluation={evaluation}
+          derivedInputs={derivedInputs}
+          unitSystem={unitSystem}
+        />
         {hint && (
           <HintCard
             message={hint.message}
             unitSystem={unitSystem}
+            secondaryAction={secondaryHintAction}
             onApply={fixedDraft && onApplyHint ? () => onApplyHint(fixedDraft) : undefined}
           />
         )}

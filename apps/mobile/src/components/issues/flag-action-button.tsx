@@ -23,6 +23,7 @@ export function FlagActionButton({ action, component }: FlagActionButtonProps): 
   const closeRoute = useCloseRoute()
   const { showSheet } = useSheetNavigation()
   const showCatalogItem = useCanvasView((state) => state.showCatalogItem)
+  const setViewOptions = useCanvasView((state) => state.setViewOptions)
   const revealItem = useCanvasView((state) => state.revealItem)
   const componentId = component.id
 
@@ -61,6 +62,8 @@ export function FlagActionButton({ action, component }: FlagActionButtonProps): 
           label={`Add ${getIndefiniteNoun(action.itemId)}`}
           accessibilityHint="Opens the catalog"
           onPress={() => {
+            // The new item is then placed on the storey of the flagged component.
+            setViewOptions({ storey: component.storey })
             showCatalogItem(action.itemId)
             closeRoute()
           }}

@@ -9,6 +9,7 @@ import { useDocument } from "@/hooks/use-document"
 import { useCanvasView } from "@/hooks/use-stores"
 
 import { FlagActionButton } from "./flag-action-button"
+import type { ListedFlag } from "./group-flags"
 import { IssueRow, type IssueStatus } from "./issue-row"
 
 const STATUSES_BY_SEVERITY: Readonly<Record<RuleFlag["severity"], IssueStatus>> = {
@@ -17,7 +18,7 @@ const STATUSES_BY_SEVERITY: Readonly<Record<RuleFlag["severity"], IssueStatus>> 
 }
 
 interface FlagRowProps {
-  readonly flag: RuleFlag
+  readonly flag: ListedFlag
   /** True when a later tutorial step will clear the flag, so that there is nothing to fix. */
   readonly isUpcoming: boolean
 }
@@ -36,7 +37,11 @@ export function FlagRow({ flag, isUpcoming }: FlagRowProps): ReactElement | null
     <IssueRow
       status={status}
       title={getCatalogItem(component.itemId).name}
-      detail={formatMessage(describeComponent(component, project), project.units)}
+      detail={
+        flag.componentCount > 1
+          ? `${flag.componentCount} components`
+          : formatMessage(describeComponent(component, project), project.units)
+      }
       message={formatMessage(flag.message, project.units)}
       remedy={isUpcoming ? undefined : formatMessage(flag.remedy, project.units)}
       action={

@@ -1,13 +1,15 @@
 import type { ProjectIssues } from "@housewright/domain/commands"
-import type { Conflict, RuleFlag } from "@housewright/domain/project"
+import type { Conflict } from "@housewright/domain/project"
 import type { ReactElement } from "react"
 import { SectionList, useWindowDimensions } from "react-native"
 
 import { SectionLabel } from "@/components/ui/section-label"
+import { useDocument } from "@/hooks/use-document"
 
 import { AllClear } from "./all-clear"
 import { ConflictRow } from "./conflict-row"
 import { FlagRow } from "./flag-row"
+import { groupFlags, type ListedFlag } from "./group-flags"
 
 /** Leaves the top of the plan in view. */
 const MAX_HEIGHT_FRACTION = 0.56
@@ -15,14 +17,15 @@ const MAX_HEIGHT_FRACTION = 0.56
 interface IssueSection {
   readonly key: "open" | "upcoming" | "resolved"
   readonly label?: string
-  readonly data: readonly (RuleFlag | Conflict)[]
+  readonly data: readonly (ListedFlag | Conflict)[]
 }
 
 export function IssueList({ issues }: { readonly issues: ProjectIssues }): ReactElement {
   const { height } = useWindowDimensions()
+  const { index } = useDocument().analysis
   const sections: IssueSection[] = [
-    { key: "open", data: [...issues.openConflicts, ...issues.flags] },
-    { key: "upcoming", label: "Coming up", data: issues.upcomingFlags },
+    { key: "open", data: [...issues.openConflicts, ...groupFlags(issues.flags, index)] },
+    { key: "upcoming", label: "Coming up", data: groupFlags(issues.upcomingFlags, index) },
     { key: "resolved", label: "Resolved", data: issues.resolvedConflicts },
   ]
 

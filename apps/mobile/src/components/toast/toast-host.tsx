@@ -1,11 +1,10 @@
-import { type ReactElement, useEffect } from "react"
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
 import { Toast } from "@/components/ui/toast"
 import { useToast } from "@/hooks/use-stores"
 
-const TOAST_DURATION_MS = 4500
 const TOP_GAP_PT = 4
 
 /** Shows the current toast over the header's title, clear of the back button and the action. */
@@ -13,13 +12,6 @@ export function ToastHost(): ReactElement | null {
   const toast = useToast((state) => state.toast)
   const dismissToast = useToast((state) => state.dismissToast)
   const insets = useSafeAreaInsets()
-
-  useEffect(() => {
-    if (!toast) return undefined
-    AccessibilityInfo.announceForAccessibility(toast.message)
-    const timer = setTimeout(dismissToast, TOAST_DURATION_MS)
-    return () => clearTimeout(timer)
-  }, [toast, dismissToast])
 
   if (!toast) return null
   const { id, message, action } = toast
@@ -30,7 +22,10 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <View className="absolute inset-x-14" style={[styles.host, { top: insets.top + TOP_GAP_PT }]}>
+    <View
+      className="absolute inset-x-14"
+      style={[action ? styles.withAction : styles.withoutAction, { top: insets.top + TOP_GAP_PT }]}
+    >
       <Toast
         key={id}
         message={message}
@@ -40,4 +35,7 @@ export function ToastHost(): ReactElement | null {
   )
 }
 
-const styles = StyleSheet.create({ host: { pointerEvents: "box-none" } })
+const styles = StyleSheet.create({
+  withAction: { pointerEvents: "box-none" },
+  withoutAction: { pointerEvents: "none" },
+})

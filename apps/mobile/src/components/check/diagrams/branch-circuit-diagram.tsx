@@ -16,9 +16,10 @@ import {
   DiagramFrame,
   type DiagramProps,
 } from "./diagram-frame"
-import { Label, LimitLine, StackedBar, Stroke } from "./diagram-marks"
+import { Label, LimitLine, StackedBar, stackSegments, Stroke } from "./diagram-marks"
 import { useDiagramPalette } from "./diagram-palette"
 import { formatCriterion } from "./format-criterion"
+import { listCircuitLoads } from "./list-circuit-loads"
 
 type CircuitDiagramProps = DiagramProps<BranchCircuitEvaluation>
 
@@ -104,29 +105,31 @@ function Wiring({ evaluation, unitSystem }: CircuitDiagramProps): ReactElement {
 /** The breaker and its wire, above the loads stacked against 80% and 100% of the rating. */
 export function BranchCircuitDiagram({
   evaluation,
+  derivedInputs,
   unitSystem,
 }: CircuitDiagramProps): ReactElement {
   const palette = useDiagramPalette()
-  const { loadVa, otherLoadVa = 0, breakerRatingA, voltageV } = evaluation.inputs
+  const { loadVa, breakerRatingA, voltageV } = evaluation.inputs
   const loading = getCriterion(evaluation, "circuitLoad")
   const { valueText, limitText } = formatCriterion(loading, unitSystem)
   const ratingVa = breakerRatingA * voltageV
   const widthPerVa = Math.min(RATING_WIDTH / ratingVa, CONTENT_WIDTH / loadVa)
-  const loads = [
-    { name: "Connected", color: palette.electric, partVa: loadVa - otherLoadVa },
-    { name: "Other", color: palette.appliance, partVa: otherLoadVa },
-  ]
-
-    .map(({ name, color, partVa }) => ({
-      color,
-      label: `${name} ${formatQuantity(partVa, "apparentPower", unitSystem)}`,
-      width: partVa * widthPerVa,
-    }))
+  const loads = listCircuitLoads(evaluation, derivedInputs?.connectedLoadVa, palette)
+  const legend = loads.map(({ name, color, valuesVa }) => {
+    const totalVa = valuesVa.reduce((sumVa, valueVa) => sumVa + valueVa, 0)
+    return { color, label: `${name} ${formatQuantity(totalVa, "apparentPower", unitSystem)}` }
+  })
+  const segments = loads.flatMap(({ color, valuesVa }) =>
+    valuesVa.map((valueVa) => ({ color, width: valueVa * widthPerVa })),
+  )
+  const dividerPath = stackSegments(segments, CONTENT_LEFT)
+    .map(({ x }) => `M${x} ${BAR_TOP + 5}v${BAR_HEIGHT - 10}`)
+    .join("")
   const capacityX = CONTENT_LEFT + CAPACITY_WIDTH
   const ratingX = CONTENT_LEFT + RATING_WIDTH
 
   return (
-    <DiagramFrame height={HEIGHT} legend={loads}>
+    <DiagramFrame height={HEIGHT} legend={legend}>
       <Wiring evaluation={evaluation} unitSystem={unitSystem} />
       <Label
         x={CONTENT_LEFT}
@@ -157,7 +160,8 @@ export function BranchCircuitDiagram({
         fill={palette.fail}
         fillOpacity={0.3}
       />
-      <StackedBar x={CONTENT_LEFT} y={BAR_TOP + 5} height={BAR_HEIGHT - 10} segments={loads} />
+      <StackedBar x={CONTENT_LEFT} y={BAR_TOP + 5} height={BAR_HEIGHT - 10} segments={segments} />
+      <Stroke path={dividerPath} color={palette.track} width={1} />
       <Label x={(capacityX + ratingX) / 2} y={BAR_TOP - 9}>
         margin
       </Label>

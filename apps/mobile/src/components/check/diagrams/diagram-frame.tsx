@@ -1,4 +1,5 @@
 import type { CheckEvaluation } from "@housewright/domain/checks"
+import type { DerivedInputs } from "@housewright/domain/project"
 import type { UnitSystem } from "@housewright/domain/units"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
@@ -16,6 +17,8 @@ export const CENTER_X = DIAGRAM_WIDTH / 2
 
 export interface DiagramProps<Evaluation extends CheckEvaluation> {
   readonly evaluation: Evaluation
+  /** Lets a diagram draw the terms of a summed input. */
+  readonly derivedInputs?: DerivedInputs
   readonly unitSystem: UnitSystem
 }
 
