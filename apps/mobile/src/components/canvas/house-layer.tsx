@@ -1,10 +1,11 @@
 import { listIssues } from "@housewright/domain/commands"
 import { getDrawnRegion } from "@housewright/domain/editing"
-import { containsPoint } from "@housewright/domain/geometry"
+import { containsPoint, type Rectangle } from "@housewright/domain/geometry"
 import {
   buildGrid,
   buildIssueMarks,
   buildViewScene,
+  getCullingRegion,
   type Scene,
   type SceneView,
 } from "@housewright/domain/scene"
@@ -21,9 +22,9 @@ interface HouseLayerProps extends LayerProps {
   readonly view: SceneView
 }
 
-/** A separate hook, so that the scene is memoized on `view` and survives a camera change. */
-function useScene(view: SceneView): Scene {
-  return buildViewScene(view, useTextScale())
+/** A separate hook, so that the scene is memoized on `view` and on the culling region's values. */
+function useScene(view: SceneView, { x, y, w, h }: Rectangle): Scene {
+  return buildViewScene(view, useTextScale(), { x, y, w, h })
 }
 
 function IssueMarks({ view }: Pick<HouseLayerProps, "view">): ReactElement | null {
@@ -34,8 +35,8 @@ function IssueMarks({ view }: Pick<HouseLayerProps, "view">): ReactElement | nul
 }
 
 export function HouseLayer({ view, camera, viewport }: HouseLayerProps): ReactElement {
-  const { paths, labels } = useScene(view)
   const region = getDrawnRegion(camera, viewport)
+  const { paths, labels } = useScene(view, getCullingRegion(view, region))
   return (
     <>
       <SceneLayer testID="canvas-scene" camera={camera} viewport={viewport} region={region}>

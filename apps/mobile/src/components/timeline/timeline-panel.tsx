@@ -5,7 +5,7 @@ import {
   STAGE_LABELS,
   stages,
 } from "@housewright/domain/catalog"
-import type { PlacedComponent } from "@housewright/domain/project"
+import { type ProjectDocument, summarizeProject } from "@housewright/domain/commands"
 import { type ReactElement, useEffect } from "react"
 
 import { CanvasPanel } from "@/components/build/canvas-panel"
@@ -18,11 +18,16 @@ import { StageSlider } from "./stage-slider"
 
 const STAGE_DURATION_MS = 1400
 
-function describeStage(
-  stage: Stage,
-  components: readonly PlacedComponent[],
-  isIsometric: boolean,
-): string {
+function describeChecks(document: ProjectDocument): string {
+  const { passCount, failCount } = summarizeProject(document)
+  if (failCount > 0) return failCount === 1 ? "1 check fails" : `${failCount} checks fail`
+  return passCount === 1 ? "1 check passes" : `${passCount} checks pass`
+}
+
+function describeStage(stage: Stage, document: ProjectDocument, isIsometric: boolean): string {
+  const { project, components, resultsByComponentId } = document
+  const showsChecks = resultsByComponentId.size > 0 && !project.challenge?.hidesIssues
+  if (stage === "complete" && showsChecks) return describeChecks(document)
   if (stage === "roughIn" && isIsometric) return "structure shown in X-ray"
   const addedCount = components.filter(
     ({ itemId }) => getCatalogItem(itemId).stage === stage,
@@ -32,7 +37,7 @@ function describeStage(
 }
 
 export function TimelinePanel({ stage }: { readonly stage: Stage }): ReactElement {
-  const { components } = useDocument()
+  const document = useDocument()
   const playHaptic = useHaptics()
   const isIsometric = useCanvasView((view) => view.viewMode === "isometric")
   const isPlaying = useCanvasView((view) => view.isTimelinePlaying)
@@ -60,7 +65,7 @@ export function TimelinePanel({ stage }: { readonly stage: Stage }): ReactElemen
   return (
     <CanvasPanel
       title={STAGE_LABELS[stage]}
-      subtitle={`Stage ${stageIndex + 1} of ${stages.length} · ${describeStage(stage, components, isIsometric)}`}
+      subtitle={`Stage ${stageIndex + 1} of ${stages.length} · ${describeStage(stage, document, isIsometric)}`}
       trailing={
         <IconButton
           variant="muted"

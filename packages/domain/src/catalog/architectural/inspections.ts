@@ -1,4 +1,5 @@
 import { defineGroup } from "../define-group"
+import { facingOption } from "../inputs"
 import { finalInspectionText, roughInInspectionText } from "./inspections-text"
 
 export const architecturalInspectionsItems = defineGroup("architectural", "Inspections", [
@@ -17,7 +18,7 @@ export const architecturalInspectionsItems = defineGroup("architectural", "Inspe
     verticalZone: "room",
     hosts: ["building-stakeout"],
     shape: "inspection",
-    appearance: { kind: "model", model: "clipboard" },
+    appearance: { kind: "model", model: "clipboard", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...roughInInspectionText,
   },
@@ -37,9 +38,10 @@ export const architecturalInspectionsItems = defineGroup("architectural", "Inspe
     placementKind: "point",
     verticalZone: "room",
     hosts: ["building-stakeout"],
+    optionSchema: [facingOption],
     shape: "inspection",
-    appearance: { kind: "model", model: "certificate" },
-    body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
+    appearance: { kind: "model", material: "trim", model: "certificate" },
+    body: { width: 0.32, depth: 0.04, height: 0.4, offsetM: 1.15 },
     ...finalInspectionText,
   },
 ])

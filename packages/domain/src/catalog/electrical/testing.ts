@@ -16,7 +16,7 @@ export const electricalTestingItems = defineGroup("electrical", "Testing", [
     verticalZone: "room",
     hosts: ["service-panel"],
     shape: "gauge",
-    appearance: { kind: "model", model: "multimeter" },
+    appearance: { kind: "model", model: "multimeter", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...electricalTestText,
   },

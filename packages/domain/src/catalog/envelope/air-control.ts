@@ -24,7 +24,7 @@ export const envelopeAirControlItems = defineGroup("envelope", "Air control", [
     verticalZone: "room",
     hosts: ["exterior-door"],
     shape: "gauge",
-    appearance: { kind: "model", model: "blowerDoor" },
+    appearance: { kind: "model", model: "blowerDoor", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...blowerDoorTestText,
   },

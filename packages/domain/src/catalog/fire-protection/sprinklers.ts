@@ -58,7 +58,7 @@ export const fireProtectionSprinklersItems = defineGroup("fireProtection", "Spri
     verticalZone: "room",
     hosts: ["sprinkler-riser"],
     shape: "gauge",
-    appearance: { kind: "model", model: "gauge" },
+    appearance: { kind: "model", model: "gauge", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...sprinklerFlowTestText,
   },

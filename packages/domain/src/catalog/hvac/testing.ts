@@ -17,7 +17,7 @@ export const hvacTestingItems = defineGroup("hvac", "Testing", [
     verticalZone: "room",
     hosts: ["air-handler"],
     shape: "gauge",
-    appearance: { kind: "model", model: "flowHood" },
+    appearance: { kind: "model", model: "flowHood", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...airBalanceTestText,
   },

@@ -11,7 +11,7 @@ export const lifeSafetyTestingItems = defineGroup("lifeSafety", "Testing", [
     verticalZone: "room",
     hosts: ["smoke-alarm"],
     shape: "gauge",
-    appearance: { kind: "model", model: "clipboard" },
+    appearance: { kind: "model", model: "clipboard", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...alarmTestText,
   },

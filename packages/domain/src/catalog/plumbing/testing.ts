@@ -11,7 +11,7 @@ export const plumbingTestingItems = defineGroup("plumbing", "Testing", [
     verticalZone: "room",
     hosts: ["drain-stack"],
     shape: "gauge",
-    appearance: { kind: "model", model: "gauge" },
+    appearance: { kind: "model", model: "gauge", coveredBy: "lining" },
     body: { width: 0.3, depth: 0.3, height: 0.4, offsetM: 0 },
     ...plumbingLeakTestText,
   },

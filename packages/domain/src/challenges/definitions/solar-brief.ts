@@ -27,18 +27,14 @@ const PEAK_SUN_HOURS = 4.5
 const FEWEST_MODULE_COUNT = 18
 
 function createSolarSystem(): StartingComponent[] {
-  const southSlope = { x: 0.5, y: 3.75, w: 9, h: 3.25 }
+  const southSlope = { x: 0.25, y: 3.75, w: 9.5, h: 3.1 }
   const selectedOptions = { facing: "east" }
   return [
     createArea("solar-racking", southSlope),
-    createArea(
-      "solar-array",
-      { ...southSlope, w: 5.5 },
-      {
-        inputs: { arrayKwDc: 4, peakSunHours: PEAK_SUN_HOURS },
-        connectedTo: ["solar-conduit"],
-      },
-    ),
+    createArea("solar-array", southSlope, {
+      inputs: { arrayKwDc: 4, peakSunHours: PEAK_SUN_HOURS },
+      connectedTo: ["solar-conduit"],
+    }),
     createPoint("solar-conduit", [10.15, 6], { connectedTo: ["solar-inverter"] }),
     createPoint("solar-inverter", [10.25, 5.5], {
       inputs: { inverterKwAc: 3.8, peakSunHours: PEAK_SUN_HOURS },

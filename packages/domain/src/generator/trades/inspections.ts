@@ -14,7 +14,6 @@ const INSPECTIONS: readonly (readonly [ItemId, ItemId])[] = [
   ["sprinkler-flow-test", "sprinkler-riser"],
   ["alarm-test", "smoke-alarm"],
   ["blower-door-test", "exterior-door"],
-  ["final-inspection", "fire-extinguisher"],
 ]
 
 export function addInspections(house: HouseBuilder): void {

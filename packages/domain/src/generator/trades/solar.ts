@@ -7,16 +7,19 @@ import {
   getIntervalLength,
   type Rectangle,
 } from "../../geometry"
-import { getClimateZone, INVERTER_SIZES_KW, SOLAR_MODULE_KW } from "../../reference"
+import {
+  getClimateZone,
+  INVERTER_SIZES_KW,
+  SOLAR_MODULE_KW,
+  SOLAR_MODULE_PLAN_SIZE_M,
+} from "../../reference"
 import { addOutsideWall, getRoofLocation, type HouseBuilder } from "../building"
 import { type FloorPlan, getFirst } from "../layout"
 
 const FOOTPRINT_PER_MODULE_M2 = 5
 const MAX_MODULE_COUNT = 20
 const MAX_COLUMN_COUNT = 10
-const MODULE_WIDTH_M = 1.1
-/** The length of a module as the plan shows it, foreshortened by the roof's slope. */
-const MODULE_PLAN_LENGTH_M = 1.55
+const { width: MODULE_WIDTH_M, length: MODULE_PLAN_LENGTH_M } = SOLAR_MODULE_PLAN_SIZE_M
 const RAKE_CLEARANCE_M = 0.3
 const RIDGE_CLEARANCE_M = 0.15
 /** The plumbing vents pass through the roof within this distance of a wing's north edge. */

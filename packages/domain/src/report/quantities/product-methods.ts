@@ -2,9 +2,9 @@ import type { HouseAnalysis } from "../../analysis"
 import { getCatalogItem, hasTrait, type ItemShape } from "../../catalog"
 import { resolveInputs } from "../../evaluation"
 import { getSelectedOption, getStoredInput, type PlacedComponent } from "../../project"
-import { getDuctSize, SOLAR_MODULE_KW } from "../../reference"
+import { countSolarModules, getDuctSize, SOLAR_MODULE_KW } from "../../reference"
 import { findSolarGroups } from "../../systems"
-import { createMessage, createQuantity, type Message, roundUpToMultiple } from "../../units"
+import { createMessage, createQuantity, type Message } from "../../units"
 import { getRunLengthM } from "./member-geometry"
 import type { MaterialName, MeasurementMethod } from "./types"
 
@@ -66,7 +66,7 @@ export const countMethod: MeasurementMethod = {
       return [{ amount: { kind: "count", value: 1 }, size: describeSize(component, analysis) }]
     }
     const arrayKwDc = getOwnArraySizeKw(component, analysis)
-    const moduleCount = roundUpToMultiple(arrayKwDc / SOLAR_MODULE_KW, 1)
+    const moduleCount = countSolarModules(arrayKwDc)
     const size = createMessage`${createQuantity(SOLAR_MODULE_KW, "power")} modules`
     return [{ amount: { kind: "count", value: moduleCount }, size }]
   },

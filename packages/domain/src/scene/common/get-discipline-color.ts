@@ -5,7 +5,7 @@ import { memoizeByKey } from "./memoize-by-key"
 import { SCENE_PALETTES } from "./scene-palettes"
 
 const MINIMUM_TEXT_CONTRAST = 4.5
-export const MINIMUM_LINE_CONTRAST = 3
+const MINIMUM_LINE_CONTRAST = 3
 /** Share of the discipline's colour in the background of a chip that holds its name. */
 const CHIP_TINT_RATIO = 0.2
 

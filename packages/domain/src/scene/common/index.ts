@@ -1,6 +1,7 @@
 export { ensureContrast, mixColors, shadeColor } from "./color"
-export { getDisciplineColor, MINIMUM_LINE_CONTRAST } from "./get-discipline-color"
+export { getDisciplineColor } from "./get-discipline-color"
 export { getStairLayout } from "./get-stair-layout"
+export { listSolarModules } from "./list-solar-modules"
 export { memoizeByKey } from "./memoize-by-key"
 export { mergePaths } from "./merge-paths"
 export {

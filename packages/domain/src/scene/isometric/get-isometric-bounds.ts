@@ -19,6 +19,9 @@ import { projectViewBox, rotateBox } from "./drawing"
 import { SITE_DEPTH_M } from "./shapes"
 
 const YARD = { sideM: 3, frontM: 4 }
+const HOUSE_MARGIN_M = 1.8
+/** Room above the walls for the eaves of a narrow roof. */
+const MIN_ROOF_CLEARANCE_M = 1
 
 function getDefaultYard(footprint: Rectangle): Rectangle {
   return { ...expandRectangle(footprint, YARD.sideM), h: YARD.sideM + footprint.h + YARD.frontM }
@@ -39,21 +42,24 @@ export function getSiteRectangle(
   ])
 }
 
-/** The region that "fit" frames. It ignores the components, so an edit never moves the camera. */
+/**
+ * The region that "fit" frames: the whole yard until a wall stands, and then the house with a narrow
+ * margin. No other edit moves the camera.
+ */
 export function getIsometricBounds({
   settings,
+  components,
   rotation,
   storey,
-}: Pick<IsometricOptions, "settings" | "rotation" | "storey">): Rectangle {
+}: Pick<IsometricOptions, "settings" | "components" | "rotation" | "storey">): Rectangle {
   const footprint = getFootprint(settings)
+  const hasWalls = selectByTrait(getComponentIndex(components), "exteriorWall").length > 0
+  const yard = hasWalls ? expandRectangle(footprint, HOUSE_MARGIN_M) : getDefaultYard(footprint)
   const roofRiseM = getRoofRiseM(Math.min(footprint.w, footprint.h))
   const topM =
     storey === "all"
-      ? getZoneDatumM("roof", settings.storeys) + roofRiseM / 2
+      ? getZoneDatumM("roof", settings.storeys) + Math.max(roofRiseM / 2, MIN_ROOF_CLEARANCE_M)
       : getZoneDatumM("roof", storey)
-  const boxes = [
-    createBox(getDefaultYard(footprint), -SITE_DEPTH_M, 0),
-    createBox(footprint, 0, topM),
-  ]
+  const boxes = [createBox(yard, -SITE_DEPTH_M, 0), createBox(footprint, 0, topM)]
   return uniteRectangles(boxes.map((box) => projectViewBox(rotateBox(box, settings, rotation))))
 }

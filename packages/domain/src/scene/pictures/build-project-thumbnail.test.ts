@@ -40,3 +40,9 @@ test("a thumbnail survives storage as JSON", () => {
   const thumbnail = buildProjectThumbnail(TEST_SETTINGS, [createTestComponent("roof-truss")])
   expect(sceneSchema.parse(JSON.parse(JSON.stringify(thumbnail)))).toEqual(thumbnail)
 })
+
+test("a finished house fills most of the thumbnail's width", () => {
+  const { settings, components } = generateTestHouse(10, 12, 2)
+  const houseWidthM = (settings.widthM + settings.depthM) * Math.cos(Math.PI / 6)
+  expect(houseWidthM / buildProjectThumbnail(settings, components).bounds.w).toBeGreaterThan(0.7)
+})

@@ -1,6 +1,6 @@
 import { getCatalogItem, type ItemId, type ItemTrait, type ShapeKind } from "../../catalog"
-import type { HouseSettings, PlacedComponent } from "../../project"
-import { getSiteRectangle } from "../isometric"
+import { expandRectangle, uniteRectangles } from "../../geometry"
+import { getFootprint, type HouseSettings, type PlacedComponent } from "../../project"
 import { COS_30, getLongestSideM, type View } from "../isometric/drawing"
 import { getShapeKind } from "../isometric/layout"
 import { createViewPart, paintParts, type ViewPart } from "../isometric/rendering"
@@ -10,6 +10,8 @@ import { getPictureBounds } from "./get-picture-bounds"
 import { listWholeHouseParts } from "./list-whole-house-parts"
 
 const MAX_JSON_LENGTH = 11_500
+/** Just wide enough for the entry steps. */
+const YARD_WIDTH_M = 1.8
 const NOMINAL_WIDTH_PT = 130
 const RESOLUTION_PT = 2.6
 /** A project with at most this many components shows all of them. */
@@ -24,13 +26,11 @@ const OUTLINE_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
   "backfill",
   "deck",
   "excavation",
-  "paving",
   "rafters",
   "shingles",
   "siding",
   "slab",
   "solarArray",
-
   "truss",
   "window",
 ])
@@ -67,11 +67,14 @@ export function buildProjectThumbnail(
   settings: HouseSettings,
   components: readonly PlacedComponent[],
 ): Scene {
-  const siteRectangle = getSiteRectangle(settings, components)
-  const scale = NOMINAL_WIDTH_PT / ((siteRectangle.w + siteRectangle.h) * COS_30)
   const hasFloor = components.some((component) => getShapeKind(component) === "deck")
   const isIncluded = (itemId: ItemId): boolean =>
     components.length <= MAX_UNFILTERED_COUNT || isOutlineItem(itemId, hasFloor)
+  const siteRectangle = uniteRectangles([
+    expandRectangle(getFootprint(settings), YARD_WIDTH_M),
+    ...components.filter(({ itemId }) => isIncluded(itemId)),
+  ])
+  const scale = NOMINAL_WIDTH_PT / ((siteRectangle.w + siteRectangle.h) * COS_30)
 
   for (let attemptIndex = 0; ; attemptIndex++) {
     const resolutionM = (RESOLUTION_PT / scale) * COARSENING_RATIO ** attemptIndex

@@ -50,6 +50,18 @@ test("a room's name avoids the symbol in its middle", () => {
   expect(containsPoint(light, labels.at(-1), 0.2)).toBe(false)
 })
 
+test("a room's name avoids a cable through its middle", () => {
+  const cable = createTestComponent("branch-circuit")
+  const { labels } = buildPlanScene(createTestPlanOptions([createTestComponent("room"), cable]))
+  expect(containsPoint(cable, labels.at(-1), 0.2)).toBe(false)
+})
+
+test("a wall has its doorway before the timeline reaches the door", () => {
+  const wall = createTestComponent("bearing-wall")
+  const door = createTestComponent("interior-door", { hostId: wall.id })
+  expect(listComponentPaths([wall, door], { lastStage: "frame" })).toHaveLength(2)
+})
+
 test.each([
   ["a later stage", { lastStage: "frame" }],
   ["a hidden discipline", { hiddenDisciplineIds: ["plumbing"] }],

@@ -20,9 +20,15 @@ import type { PlanEntry } from "./list-plan-entries"
 const CHARACTER_WIDTH_PT = 6.5
 const LABEL_HEIGHT_PT = 13
 const SYMBOL_CLEARANCE_PT = 5
+const LINE_CLEARANCE_PT = 1
 const WALL_CLEARANCE_PT = 3
 /** Candidate label centres as shares of a room's size, best first. */
-const LABEL_POSITION_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74]
+const LABEL_POSITION_RATIOS = [0.5, 0.38, 0.62, 0.26, 0.74, 0.16, 0.84]
+
+export interface RoomLabel extends SceneLabel {
+  /** The estimated outline of the text. */
+  readonly bounds: Rectangle
+}
 
 function getRoomName(room: ComponentDraft): string {
   const { name, optionSchema } = getCatalogItem(room.itemId)
@@ -62,7 +68,7 @@ function createRoomLabel(
   room: PlacedComponent,
   obstacles: readonly Rectangle[],
   labelPointM: number,
-): SceneLabel[] {
+): RoomLabel[] {
   const name = getRoomName(room)
   const lengthM = name.length * CHARACTER_WIDTH_PT * labelPointM
   const heightM = LABEL_HEIGHT_PT * labelPointM
@@ -71,13 +77,17 @@ function createRoomLabel(
   const [w, h] = isVertical ? [heightM, lengthM] : [lengthM, heightM]
   const roomObstacles = obstacles.filter((obstacle) => intersectRectangles(room, obstacle))
   const bounds = findLabelBounds(interior, w, h, roomObstacles)
-  return bounds ? [{ key: room.id, ...getCenter(bounds), text: [name], isVertical }] : []
+  return bounds ? [{ key: room.id, ...getCenter(bounds), text: [name], isVertical, bounds }] : []
 }
 
 function listObstacles({ component, prominence }: PlanEntry, scale: number): readonly Rectangle[] {
-  if (prominence !== "full") return []
   const { placementKind, shape } = getCatalogItem(component.itemId)
   if (shape === "duct" || shape === "stair") return getPlanRectangles(component)
+  if (prominence !== "full") return []
+  if (shape === "pipe" || shape === "cable")
+    return getPlanRectangles(component).map((segment) =>
+      expandRectangle(segment, LINE_CLEARANCE_PT / scale),
+    )
   return placementKind === "point" ? [expandRectangle(component, SYMBOL_CLEARANCE_PT / scale)] : []
 }
 
@@ -86,7 +96,7 @@ export function createRoomLabels(
   entries: readonly PlanEntry[],
   scale: number,
   textScale: number,
-): SceneLabel[] {
+): RoomLabel[] {
   const obstacles = entries.flatMap((entry) => listObstacles(entry, scale))
   return entries
     .filter(({ component }) => hasTrait(component.itemId, "room"))

@@ -1,4 +1,4 @@
-import { getCatalogItem } from "../../catalog"
+import { getCatalogItem, hasTrait } from "../../catalog"
 import { expandRectangle, type Point, type Rectangle } from "../../geometry"
 import { getComponentIndex, getFootprint, type HouseSettings, selectByTrait } from "../../project"
 import { createQuantity } from "../../units"
@@ -13,8 +13,16 @@ import type { PlanOptions, SceneLabel, ScenePath } from "../types"
 import { drawComponent, getItemStyle } from "./draw-component"
 import { drawWall } from "./draw-lines"
 import { drawStair } from "./draw-stair"
-import { listVisibleComponents } from "./list-plan-entries"
-import { createPlanStyle, DASHED, type PlanStyle, type Prominence, strokePath } from "./plan-style"
+import { drawWallOpening } from "./draw-symbol"
+import { listVisibleComponents, type PlanEntry } from "./list-plan-entries"
+import {
+  createPlanStyle,
+  DASHED,
+  FLOOR_COLORS,
+  type PlanStyle,
+  type Prominence,
+  strokePath,
+} from "./plan-style"
 
 /** The margin that holds the dimension lines, as a share of the footprint's longer side. */
 const PLAN_MARGIN_RATIO = 0.13
@@ -45,6 +53,26 @@ export function drawFootprint(options: PlanOptions): ScenePath {
     fill: style.floorColor,
   })
   return { ...outline, fillOpacity: FLOOR_OPACITY }
+}
+
+/** Opaque floors, which keep the grid out of the rooms until a discipline is being worked on. */
+export function drawRoomFloors(entries: readonly PlanEntry[], options: PlanOptions): ScenePath[] {
+  if (options.activeDisciplineId !== null) return []
+  return entries
+    .filter(({ component }) => hasTrait(component.itemId, "room"))
+    .map(({ component }) => ({ d: formatRectangle(component), fill: FLOOR_COLORS[options.theme] }))
+}
+
+/** The gap in a visible wall for each door that the timeline or a filter hides. */
+export function drawEmptyDoorways(options: PlanOptions): ScenePath[] {
+  const index = getComponentIndex(options.components)
+  return selectByTrait(index, "opening")
+    .filter(({ itemId, storey, hostId = "" }) => {
+      if (storey !== options.storey || isItemVisible(itemId, options)) return false
+      const wall = index.componentsById.get(hostId)
+      return getCatalogItem(itemId).shape === "door" && wall && isItemVisible(wall.itemId, options)
+    })
+    .map((door) => drawWallOpening(door, createNeutralStyle(options)))
 }
 
 /** The walls of the storey below, faintly, and the stairs that arrive from it. */

@@ -1,6 +1,6 @@
 import { type Axis, createCenteredRectangle, getCorners, type Rectangle } from "../../geometry"
 import { type ComponentDraft, getSpanAxis, getStoredInput } from "../../project"
-import { formatPolyline, formatRectangle } from "../common"
+import { formatPolyline, formatRectangle, listSolarModules } from "../common"
 import type { ScenePath } from "../types"
 import { drawDashedOutline } from "./draw-lines"
 import { DASHED, type DashPattern, DOTTED, type PlanStyle, strokePath } from "./plan-style"
@@ -10,7 +10,7 @@ const PROPERTY_LINE_DASHES: DashPattern = [14, 5, 1, 5]
 const PROPERTY_LINE_PT = 1.5
 const STAKE_SIZE_PT = 6
 const PAVING_JOINT_SPACING_M = 1.5
-const SOLAR_MODULE_SIZE_M = { width: 1.1, height: 1.75 }
+const RAIL_SPACING_M = 0.85
 const SURFACE_FILL_OPACITY = 0.07
 
 /** Lines that run along `axis` and divide `rectangle` into equal strips of about `spacingM`. */
@@ -91,14 +91,15 @@ export function drawPaving(draft: ComponentDraft, style: PlanStyle): ScenePath[]
 }
 
 export function drawRails(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const rails = formatParallelLines(draft, "x", SOLAR_MODULE_SIZE_M.height / 2, style)
+  const rails = formatParallelLines(draft, "x", RAIL_SPACING_M, style)
   return drawPatternedArea(draft, rails, style)
 }
 
 export function drawSolarArray(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  if (style.prominence !== "full") return drawDashedOutline(draft, style)
-  const modules =
-    formatParallelLines(draft, "x", SOLAR_MODULE_SIZE_M.height, style) +
-    formatParallelLines(draft, "y", SOLAR_MODULE_SIZE_M.width, style)
-  return drawPatternedArea(draft, modules, style)
+  const d = listSolarModules(draft)
+    .map((module) => formatRectangle(module))
+    .join("")
+  if (style.prominence !== "full") return [strokePath(d, style, { color: style.midColor })]
+  const modules = strokePath(d, style, { fill: style.lineColor })
+  return [...drawDashedOutline(draft, style), { ...modules, fillOpacity: SURFACE_FILL_OPACITY }]
 }

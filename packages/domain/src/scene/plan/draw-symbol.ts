@@ -68,7 +68,7 @@ export function drawSymbol(
   return [strokePath(d, { ...style, pointM }, { fill })]
 }
 
-function drawWallOpening(draft: ComponentDraft, style: PlanStyle): ScenePath {
+export function drawWallOpening(draft: ComponentDraft, style: PlanStyle): ScenePath {
   const depthM = Math.max(MIN_OPENING_DEPTH_PT * style.detailPointM, MIN_OPENING_DEPTH_M)
   return { d: formatRectangle(getFrame(draft, 0, depthM)), fill: style.floorColor }
 }

@@ -1,5 +1,6 @@
 import { createTestComponent } from "../../../test/create-test-component"
 import { createTestPlanOptions } from "../../../test/create-test-plan-options"
+import { getCatalogItem } from "../../catalog"
 import { listPlanEntries } from "./list-plan-entries"
 
 function getFirstProminence(components, overrides) {
@@ -19,6 +20,24 @@ test.each([
   const components = [createTestComponent(itemId), createTestComponent(coverItemId)]
   expect(getFirstProminence(components)).toBe(expectedProminence)
 })
+
+test.each([
+  ["alarm-test", "gypsum-board"],
+  ["soil-test-pit", "backfill"],
+])(
+  "a generated %s leaves the plan with %s, until its discipline is active",
+  (itemId, laterItemId) => {
+    const components = [
+      { ...createTestComponent(itemId), generatorKey: itemId },
+      createTestComponent(laterItemId),
+    ]
+    const activeDisciplineId = getCatalogItem(itemId).disciplineId
+    expect(listPlanEntries(createTestPlanOptions(components))).toHaveLength(1)
+    expect(listPlanEntries(createTestPlanOptions(components, { activeDisciplineId }))).toHaveLength(
+      2,
+    )
+  },
+)
 
 describe("a footing and a subfloor", () => {
   const subfloor = createTestComponent("subfloor")

@@ -19,8 +19,15 @@ interface CoverRule {
 /** Lets a floor cover the footings and backfill that lie just outside its edge. */
 const COVER_MARGIN_M = 0.75
 const RUN_SHAPES: readonly ItemShape[] = ["duct", "pipe", "cable"]
-/** Drawn quietly in a closed house, because they lie over the rooms without being in them. */
-const OVERLAID_SHAPES: readonly ItemShape[] = ["solarArray", "gauge", "inspection"]
+/** Surveys, tests and inspections, which leave nothing behind in the finished house. */
+const TEMPORARY_SHAPES: readonly ItemShape[] = [
+  "gauge",
+  "inspection",
+  "marking",
+  "pit",
+  "stakeout",
+  "fence",
+]
 
 function isRun(item: CatalogItem): boolean {
   return RUN_SHAPES.includes(item.shape)
@@ -57,7 +64,7 @@ const COVER_RULES: readonly CoverRule[] = [
   },
   {
     isCover: ({ shape }) => shape === "lining" || shape === "lawn",
-    isAffected: (item) => isRun(item) || OVERLAID_SHAPES.includes(item.shape),
+    isAffected: (item) => isRun(item) || item.shape === "solarArray",
     prominence: "concealed",
   },
 ]
@@ -74,9 +81,23 @@ export function listVisibleComponents(options: PlanOptions): PlacedComponent[] {
   )
 }
 
+/** Drops generated temporary work that later work has removed, unless its discipline is active. */
+function removeTemporaryWork(
+  components: readonly PlacedComponent[],
+  { activeDisciplineId }: PlanOptions,
+): PlacedComponent[] {
+  const kinds = new Set(components.map(({ itemId }) => getCatalogItem(itemId).appearance.kind))
+  return components.filter(({ itemId, generatorKey }) => {
+    if (!generatorKey) return true
+    const { shape, appearance, disciplineId } = getCatalogItem(itemId)
+    const isRemoved = appearance.coveredBy !== undefined && kinds.has(appearance.coveredBy)
+    return !isRemoved || !TEMPORARY_SHAPES.includes(shape) || disciplineId === activeDisciplineId
+  })
+}
+
 /** The components that the plan shows, each with how strongly it is drawn. */
 export const listPlanEntries = memoizeByReference((options: PlanOptions): readonly PlanEntry[] => {
-  const components = listVisibleComponents(options)
+  const components = removeTemporaryWork(listVisibleComponents(options), options)
   const coversByRule = new Map(
     COVER_RULES.map((rule) => [
       rule,

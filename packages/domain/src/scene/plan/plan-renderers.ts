@@ -40,6 +40,7 @@ export const planLayers = [
   "duct",
   "pipe",
   "cable",
+  "labelMask",
   "casework",
   "partition",
   "wall",
@@ -152,6 +153,7 @@ export function getPlanRenderer(item: CatalogItem): PlanRenderer {
   const renderer = RENDERERS_BY_SHAPE[item.shape]
   if (item.placementKind === "riser") return RISER_RENDERERS_BY_SHAPE[item.shape] ?? renderer
   if (item.placementKind === "area") return AREA_RENDERERS_BY_SHAPE[item.shape] ?? renderer
+  if (item.traits.includes("foundationWall")) return RENDERERS_BY_SHAPE.member
   if (item.traits.includes("bearingWall")) return { ...renderer, layer: "wall" }
   const isInsideWall = renderer.layer === "framing" && item.verticalZone === "wallCavity"
   return isInsideWall ? RENDERERS_BY_SHAPE.bead : renderer

@@ -34,14 +34,17 @@ export const DOTTED: DashPattern = [0.5, 4]
 
 const COLOR_STRENGTHS: Readonly<Record<Prominence, number>> = {
   full: 1,
-  concealed: 0.5,
+  concealed: 0.4,
   dimmed: 0.3,
   covered: 0.13,
 }
 const MIN_DETAIL_SCALE = 20
 const MID_STRENGTH = 0.5
 const TINT_STRENGTH = 0.16
-const FLOOR_COLORS: Readonly<Record<SceneTheme, string>> = { light: "#ffffff", dark: "#1c1c1c" }
+export const FLOOR_COLORS: Readonly<Record<SceneTheme, string>> = {
+  light: "#ffffff",
+  dark: "#1c1c1c",
+}
 
 export function createPlanStyle(
   color: string,

@@ -1,4 +1,4 @@
-import { type ComponentIndex, type PlacedComponent, withoutInput } from "../../project"
+import { type ComponentIndex, type PlacedComponent, withInputs, withoutInput } from "../../project"
 import { buildNetwork, selectNetworkComponents } from "../common/network"
 import { findSolarGroups, listTypedMembers, type SolarGroup } from "./solar-groups"
 
@@ -23,6 +23,16 @@ function listOverruledMembers(
   return typedMembers.filter(({ inputs }) => inputs[inputName] !== winner?.inputs[inputName])
 }
 
+/** An array is drawn from its own `arrayKwDc`, so it also stores a size typed on its inverter. */
+function copySizeToArray(
+  { inverter, arrays: [array] }: SolarGroup,
+  changedById: Map<string, PlacedComponent>,
+): void {
+  const arrayKwDc = inverter ? changedById.get(inverter.id)?.inputs.arrayKwDc : undefined
+  if (array && arrayKwDc !== undefined)
+    changedById.set(array.id, withInputs(changedById.get(array.id) ?? array, { arrayKwDc }))
+}
+
 /**
  * Extends a change so that an array and its inverter never hold different typed values for one
  * input. Returns `changedComponents`, with each overruled value dropped from them or their partners.
@@ -43,6 +53,7 @@ export function reconcileSolarInputs(
         changedById.set(member.id, withoutInput(changedById.get(member.id) ?? member, inputName))
       }
     }
+    copySizeToArray(group, changedById)
   }
   return [...changedById.values()]
 }

@@ -26,10 +26,16 @@ const getScenePartCache = memoizeByReference<View, WeakMap<Part, ScenePart>>(() 
 
 /** Faded parts are a backdrop, so they gain no detail from zooming in. */
 const FADED_RESOLUTION_M = 0.245
+/** In a large footprint, single studs and shingles only add up to a haze. */
+const FADED_RESOLUTION_M_PER_M2 = 0.0005
 
 const getFadedView = memoizeByReference((view: View): View => ({
   ...view,
-  resolutionM: Math.max(view.resolutionM, FADED_RESOLUTION_M),
+  resolutionM: Math.max(
+    view.resolutionM,
+    FADED_RESOLUTION_M,
+    view.widthM * view.depthM * FADED_RESOLUTION_M_PER_M2,
+  ),
 }))
 
 function getKind(itemId: ItemId): ShapeKind {
@@ -43,7 +49,10 @@ export function isSeeThrough({ isXray, activeDisciplineId }: IsometricOptions): 
 
 function isItemFaded(itemId: ItemId, options: IsometricOptions): boolean {
   if (options.activeDisciplineId) return isItemDimmed(itemId, options)
-  return options.isXray && ROLES_BY_KIND[getKind(itemId)] !== "service"
+  // A foundation's own drain and vents fade with it, so that they do not compete with the trades.
+  const { stage, disciplineId } = getCatalogItem(itemId)
+  const isFoundationWork = stage === "foundation" && disciplineId !== "plumbing"
+  return options.isXray && (isFoundationWork || ROLES_BY_KIND[getKind(itemId)] !== "service")
 }
 
 /** Reuses a part's object while its clip is unchanged, which keeps its path data cached. */

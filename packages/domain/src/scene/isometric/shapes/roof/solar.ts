@@ -1,3 +1,6 @@
+import { intersectRectangles } from "../../../../geometry"
+import type { ComponentDraft } from "../../../../project"
+import { listSolarModules } from "../../../common"
 import {
   closeOutline,
   distributePositions,
@@ -7,8 +10,9 @@ import {
   LAYERS,
   type Painter,
 } from "../../drawing"
+import type { Gable } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { interpolateRange, type PlanRanges } from "../plan-ranges"
+import { getPlanRanges, interpolateRange, type PlanRanges } from "../plan-ranges"
 import {
   createRoofPart,
   createSlope,
@@ -20,22 +24,23 @@ import {
   splitAtRidge,
 } from "./roof-parts"
 
-const MODULE = { widthM: 1.1, lengthM: 1.7, gapM: 0.07, liftM: 0.14, cellM: 0.26 }
-const RAIL = { spacingM: MODULE.lengthM / 2, liftM: 0.1, widthM: 0.06, mountSpacingM: 1.2 }
+const MODULE = { liftM: 0.14, cellM: 0.26, shadowOpacity: 0.3 }
+const RAIL = { spacingM: 0.85, liftM: 0.1, widthM: 0.06, mountSpacingM: 1.2 }
 
-function listModules({ x, y }: RoofPatch): PlanRanges[] {
-  const columns = divideRange(x, MODULE.widthM, MODULE.gapM)
-  return splitAtRidge(y)
-    .flatMap((slope) => divideRange(slope, MODULE.lengthM, MODULE.gapM))
-    .flatMap((row) => columns.map((column) => ({ x: column, y: row })))
+/** The modules of `array` on one roof. A module that crosses the ridge is drawn in two pieces. */
+function listModules(array: ComponentDraft, gable: Gable): PlanRanges[] {
+  return listSolarModules(array)
+    .flatMap((module) => intersectRectangles(module, gable.rectangle) ?? [])
+    .map((module) => getPlanRanges(module, gable.ridgeAxis, gable.ridgeOffsetM))
+    .flatMap(({ x, y }) => splitAtRidge(y).map((slope) => ({ x, y: slope })))
 }
 
-function drawModules(painter: Painter, patch: RoofPatch, color: string): void {
-  const { gable } = patch
-  const modules = listModules(patch)
+function drawModules(painter: Painter, array: ComponentDraft, gable: Gable): void {
+  const color = getItemColor(array.itemId)
+  const modules = listModules(array, gable)
   const outlines = modules.map(({ x, y }) => createSlope(gable, x, y, MODULE.liftM))
-  for (const slope of splitAtRidge(patch.y))
-    painter.fillPolygon(createSlope(gable, patch.x, slope), "#000000", 0.3)
+  for (const { x, y } of modules)
+    painter.fillPolygon(createSlope(gable, x, y), "#000000", MODULE.shadowOpacity)
   for (const outline of outlines) painter.fillPolygon(outline, getShade(color, -0.7))
   for (const { x, y } of painter.canResolve(MODULE.cellM) ? modules : []) {
     const cellLines = [
@@ -59,7 +64,7 @@ function drawModules(painter: Painter, patch: RoofPatch, color: string): void {
 export const solarArrayShape = defineContextualShape(readRoofPatches, (draft, patches) =>
   patches.map((patch) =>
     createRoofPart(patch.gable, LAYERS.roofEquipment, (painter) =>
-      drawModules(painter, patch, getItemColor(draft.itemId)),
+      drawModules(painter, draft, patch.gable),
     ),
   ),
 )

@@ -1,10 +1,5 @@
 import type { Box } from "../../../../geometry"
-import {
-  ensureContrast,
-  memoizeByKey,
-  MINIMUM_LINE_CONTRAST,
-  SCENE_PALETTES,
-} from "../../../common"
+import { ensureContrast, memoizeByKey, SCENE_PALETTES } from "../../../common"
 import type { SceneTheme } from "../../../types"
 import {
   createCenteredRange,
@@ -23,6 +18,8 @@ import {
   type Vector3,
 } from "../../drawing"
 
+/** Against the bare canvas. The faded house behind a run in X-ray lowers it to about 3. */
+const RUN_CONTRAST = 4.2
 const MINIMUM_WIDTH_PT = 1.3
 /** From this diameter on screen a tube is a cylinder instead of a line. */
 const CYLINDER_DIAMETER_PT = 8
@@ -40,7 +37,7 @@ export interface Tube {
 
 /** `color`, shaded until a thin line of it stands out on the canvas. */
 export const getLineColor = memoizeByKey((color: string, theme: SceneTheme) =>
-  ensureContrast(color, SCENE_PALETTES[theme].background, MINIMUM_LINE_CONTRAST),
+  ensureContrast(color, SCENE_PALETTES[theme].background, RUN_CONTRAST),
 )
 
 function getTubeAxis({ start, end }: Tube): FaceAxis {
