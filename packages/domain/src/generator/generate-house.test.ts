@@ -8,11 +8,14 @@ import {
   containsPoint,
   expandRectangle,
   getCenter,
+  getDistanceToRectangle,
+  getFloorLevelM,
   intersectRectangles,
   UNIT_VECTORS,
   uniteRectangles,
 } from "../geometry"
 import {
+  getComponentBoxes,
   getDistanceBetween,
   getFacing,
   type HouseSettings,
@@ -264,3 +267,20 @@ test.each([{ widthM: 3.9 }, { depthM: NaN }, { storeys: 4 }, { climateZone: 0 }]
     expect(() => createHouse({ ...USUAL_SETTINGS, ...change })).toThrow(RangeError)
   },
 )
+
+test.each([1, 2])("every cable rises through storey %d indoors and at a wall", (storey) => {
+  const components = createHouse(USUAL_SETTINGS)
+  const walls = components.filter((wall) => wall.storey === storey && hasTrait(wall.itemId, "wall"))
+  const levelM = getFloorLevelM(storey) + 1
+  const exposedRises = components
+    .filter(({ itemId }) => getCatalogItem(itemId).shape === "cable")
+    .flatMap((cable) => getComponentBoxes(cable))
+    .filter(({ minZ, maxZ }) => minZ < levelM && maxZ > levelM)
+    .map(({ minX, minY }) => ({ x: minX, y: minY }))
+    .filter(
+      (point) =>
+        !containsPoint(uniteRectangles(walls), point) ||
+        walls.every((wall) => getDistanceToRectangle(point, wall) > 0.15),
+    )
+  expect(exposedRises).toEqual([])
+})

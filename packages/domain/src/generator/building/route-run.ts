@@ -8,6 +8,7 @@ import {
   getPointDistance,
   type PathVertex,
   type Point,
+  type Rectangle,
 } from "../../geometry"
 import {
   type ComponentDraft,
@@ -26,6 +27,8 @@ export interface RunRoute {
   readonly source: PlacedComponent
   /** Where the run leaves `source`. Defaults to its centre. */
   readonly start?: Point
+  /** Where the run leaves the level of `source` for its own. Defaults to `start`. */
+  readonly risePoint?: Point
   /** Points to pass before the first device. */
   readonly waypoints?: readonly Point[]
   /** The components that the run passes, in order. Each is connected to it. */
@@ -45,6 +48,19 @@ export function routeThroughPoints(points: readonly Point[], firstAxis: Axis): P
   })
 }
 
+function routeAtElevation(
+  points: readonly Point[],
+  firstAxis: Axis,
+  elevationM: number,
+): PathVertex[] {
+  return routeThroughPoints(points, firstAxis).map((point) => ({ ...point, elevationM }))
+}
+
+/** A run drops at the `center` of an indoor device, and inside the wall for an outdoor one. */
+function getDropPoint(center: Point, { w, h }: Rectangle): Point {
+  return { x: clampValue(center.x, 0, w), y: clampValue(center.y, 0, h) }
+}
+
 /** The vertical distance from the level `runZ` to the nearest part of `component`. */
 function getDropM(runZ: number, component: ComponentDraft): number {
   const { minZ, maxZ } = getElevationRange(component)
@@ -57,19 +73,28 @@ export function addRun(
   house: HouseBuilder,
   itemId: ItemId,
   { storey, label }: ComponentLocation,
-  { source, start = getCenter(source), waypoints = [], devices, firstAxis = "y", fields }: RunRoute,
+  {
+    source,
+    start = getCenter(source),
+    risePoint = start,
+    waypoints = [],
+    devices,
+    firstAxis = "y",
+    fields,
+  }: RunRoute,
 ): PlacedComponent {
   const draft = house.createDraft(itemId, storey, { ...fields, connectedTo: [source.id] })
   const runZ = getElevationRange(draft).minZ
   const path: PathVertex[] = [
-    { ...start, elevationM: getDropM(runZ, source) },
-    ...routeThroughPoints([start, ...waypoints], firstAxis),
+    ...routeAtElevation([start, risePoint], firstAxis, getDropM(runZ, source)),
+    ...routeThroughPoints([risePoint, ...waypoints], firstAxis),
   ]
-  let position = waypoints.at(-1) ?? start
+  let position = waypoints.at(-1) ?? risePoint
   for (const device of devices) {
     const center = getCenter(device)
-    path.push(...routeThroughPoints([position, center], firstAxis))
-    path.push({ ...center, elevationM: getDropM(runZ, device) })
+    const dropPoint = getDropPoint(center, house.plan.footprint)
+    path.push(...routeThroughPoints([position, dropPoint], firstAxis))
+    path.push(...routeAtElevation([dropPoint, center], firstAxis, getDropM(runZ, device)))
     position = center
   }
   const run = house.addDraft(withRoundedPath(draft, path), label)

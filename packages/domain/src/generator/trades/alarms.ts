@@ -1,4 +1,4 @@
-import { getCenter, type Point } from "../../geometry"
+import { getCenter, getCorners, getPointDistance, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import {
   addAgainstWall,
@@ -9,7 +9,9 @@ import {
   sortFromNearerEnd,
 } from "../building"
 import {
+  type FloorPlan,
   getCeilingLineM,
+  getEdgePath,
   getFirst,
   getPassage,
   type Room,
@@ -40,6 +42,16 @@ function addWingAlarms(house: HouseBuilder, wing: Wing, storey: number): PlacedC
   ]
 }
 
+/** The end of a wall on `storey` that is nearest to `point`. A cable can rise there past any door. */
+function findWallEnd(plan: FloorPlan, storey: number, point: Point): Point {
+  const wallEnds = plan.interiorWalls
+    .filter((wall) => wall.storey === storey)
+    .flatMap((wall) => getEdgePath(wall))
+  return [...getCorners(plan.footprint), ...wallEnds].reduce((nearest, wallEnd) =>
+    getPointDistance(wallEnd, point) < getPointDistance(nearest, point) ? wallEnd : nearest,
+  )
+}
+
 /** Alarms on one chain of cables, which starts at a junction box on a lighting circuit. */
 export function addAlarms(house: HouseBuilder): void {
   const { plan } = house
@@ -60,7 +72,13 @@ export function addAlarms(house: HouseBuilder): void {
     for (const wing of [...plan.wings].reverse()) {
       const alarms = sortFromNearerEnd(addWingAlarms(house, wing, storey), start)
       const devices = storey === 1 && wing.isMain ? [waterflowAlarm, ...alarms] : alarms
-      source = addRun(house, "alarm-cable", getStoreyLocation(storey), { source, start, devices })
+      const risePoint = source.storey === storey ? start : findWallEnd(plan, storey, start)
+      source = addRun(house, "alarm-cable", getStoreyLocation(storey), {
+        source,
+        start,
+        risePoint,
+        devices,
+      })
       start = getCenter(getFirst(alarms.slice(-1), "alarms"))
     }
   }
