@@ -6,6 +6,7 @@ import {
   type NewDocumentOptions,
 } from "../src/commands"
 import type { ComponentDraft, PlacedComponent } from "../src/project"
+import { addDesignLoads } from "../src/tutorial"
 import { formatMessage } from "../src/units"
 import { createTestComponent, TEST_SETTINGS } from "./create-test-component"
 import { createTestContext } from "./create-test-context"
@@ -19,7 +20,7 @@ export function createTestEditor(options: Partial<NewDocumentOptions> = {}) {
   )
 
   function runCommand(command: Command) {
-    const result = applyCommand(document, command, context)
+    const result = applyCommand(document, command, context, addDesignLoads)
     document = result.document
     return result.outcome
   }

@@ -16,13 +16,20 @@ export interface Stores {
 }
 
 /** Copies progress into the settings, where it outlives the project. */
-function recordProgress(project: Project, state: SettingsState): void {
+function recordProgress(
+  project: Project,
+  previousProject: Project | undefined,
+  state: SettingsState,
+): void {
   const { furthestTutorialStep, solvedChallengeIds } = state.settings
   if (project.mode === "tutorial" && project.tutorialStep > furthestTutorialStep) {
     state.recordTutorialStep(project.tutorialStep)
   }
-  if (project.challenge?.solvedAt && !solvedChallengeIds.includes(project.challenge.challengeId)) {
-    state.recordSolvedChallenge(project.challenge.challengeId)
+  // A project that arrives solved, as a student's file does, is not this learner's solution.
+  const wasUnsolved = previousProject?.id === project.id && !previousProject.challenge?.solvedAt
+  const { challenge } = project
+  if (wasUnsolved && challenge?.solvedAt && !solvedChallengeIds.includes(challenge.challengeId)) {
+    state.recordSolvedChallenge(challenge.challengeId)
   }
 }
 
@@ -38,7 +45,7 @@ export function createStores(services: Services): Stores {
     if (document.project.id !== previousDocument?.project.id) {
       canvasView.getState().resetView(document)
     }
-    recordProgress(document.project, settings.getState())
+    recordProgress(document.project, previousDocument?.project, settings.getState())
   })
 
   return { projects, settings, canvasView, toast }

@@ -1,3 +1,4 @@
+import { verifySolvedState } from "@housewright/domain/challenges"
 import {
   applyCommand,
   type Command,
@@ -6,6 +7,7 @@ import {
   summarizeProject,
 } from "@housewright/domain/commands"
 import type { ProjectSummary } from "@housewright/domain/project"
+import { addDesignLoads } from "@housewright/domain/tutorial"
 import { createStore, type StoreApi } from "zustand"
 
 import type { Services } from "@/services/services"
@@ -96,12 +98,13 @@ export function createProjectsStore(
     }
 
     function applyAndSave(previousDocument: ProjectDocument, command: Command): CommandOutcome {
-      const { document, outcome } = applyCommand(previousDocument, command, services)
-      if (outcome.status === "applied") {
+      const result = applyCommand(previousDocument, command, services, addDesignLoads)
+      if (result.outcome.status === "applied") {
+        const document = verifySolvedState(result.document)
         void saveQueue.saveChange(previousDocument, document)
         set((list) => putListedProject(list, document))
       }
-      return outcome
+      return result.outcome
     }
 
     async function tryWrite(write: () => Promise<void>): Promise<boolean> {

@@ -1,10 +1,14 @@
 import { challenges, createChallengeDocument, findChallenge } from "@housewright/domain/challenges"
+import { applyCommand } from "@housewright/domain/commands"
 import { exportProjectFile } from "@housewright/domain/persistence"
+import { withInputs } from "@housewright/domain/project"
 import { screen } from "@testing-library/react-native"
 
 import { rejectWrites } from "../../dev/memory-storage"
+import { layOutCanvas } from "../canvas-driver"
 import { fillCard } from "../card-driver"
 import { createFakeServices, createPickedFile } from "../fakes/create-fake-services"
+import { openTab } from "../form-actions"
 import { pressButton, readStoredDocument, renderApp, renderBuild, restartApp } from "../render-app"
 
 function createStartingDocument(challengeId: string, units: "metric" | "imperial" = "metric") {
@@ -149,6 +153,44 @@ test("an imported file that only claims to be solved does not count", async () =
 
   expect(screen.getByText(/In progress/)).toBeOnTheScreen()
   expect(screen.getByText(/0 of 12 solved/)).toBeOnTheScreen()
+})
+
+test("a student's solved file is marked, and is not the educator's own attempt", async () => {
+  const document = createStartingDocument("soft-ground")
+  const footing = document.analysis.index.componentsById.get(
+    findChallenge("soft-ground")!.focusId!,
+  )!
+  const edits = [{ componentId: footing.id, draft: withInputs(footing, { widthM: 0.6 }) }]
+  const solution = applyCommand(document, { type: "edit", edits }, createFakeServices())
+  const { fileExchange } = await renderApp()
+  fileExchange.pickFile.mockResolvedValue(
+    createPickedFile(exportProjectFile(solution.document).text),
+  )
+  await pressButton("Import project")
+
+  expect(screen.getByText("Challenge · Solved")).toBeOnTheScreen()
+  expect(screen.getByText(/0 of 12 solved/)).toBeOnTheScreen()
+  await pressButton("Challenges")
+  await pressButton("Soft ground, Not started")
+  expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen()
+})
+
+test("a solution made from the Sequence tab counts without opening Build", async () => {
+  const services = await renderBuild(createStartingDocument("soft-ground"))
+  await restartApp(services)
+  await openTab("Sequence")
+  await pressButton(/Strip footing.*FAIL/)
+  fillCard({ "Footing width": "0.6" })
+  await pressButton("Edit")
+
+  await restartApp(services)
+  expect(screen.getByText(/1 of 12 solved/)).toBeOnTheScreen()
+})
+
+test("a challenge on the roof opens in 3D", async () => {
+  await renderBuild(createStartingDocument("solar-brief"))
+  await layOutCanvas()
+  expect(screen.getByLabelText(/^3D view showing/)).toBeOnTheScreen()
 })
 
 test("a challenge that cannot be stored stays on its brief", async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { rejectWrites } from "../../dev/memory-storage"
 import { layOutCanvas } from "../canvas-driver"
 import { expectVerdict, placeItemAt } from "../card-driver"
+import { selectOption } from "../form-actions"
 import { openProject, pressButton, readStoredDocument, restartApp } from "../render-app"
 import { doubleTapControl } from "../tap-control"
 import { openStepLesson, renderTutorialAtStep } from "../tutorial-driver"
@@ -102,4 +103,21 @@ test("a step that cannot be saved is rolled back and opens no review", async () 
   await screen.findByText("Could not save — try again")
   await waitFor(() => expect(getNextStepButton()).toBeEnabled())
   expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled()
+})
+
+test("the learner's footing is checked against the finished house as soon as it is placed", async () => {
+  await renderTutorialAtStep(4)
+  await placeItemAt("strip-footing", { x: 0, y: 0 })
+  expect(screen.getByText("Sized for the finished house")).toBeOnTheScreen()
+})
+
+test("after a move to a colder zone, the next step upgrades the insulation and says so", async () => {
+  await renderTutorialAtStep(8)
+  await pressButton("Project menu")
+  await pressButton("Project settings")
+  await selectOption(/^Zone 8/)
+  await pressButton("Save")
+  await pressButton("Next step")
+  expect(screen.getByText("Insulation upgraded for zone 8")).toBeOnTheScreen()
+  expect(screen.getByLabelText("Issues, 0 open", { includeHiddenElements: true })).toBeTruthy()
 })

@@ -58,7 +58,7 @@ export function createProgressCommand(
 }
 
 /**
- * Replaces the `solvedAt` of an imported document with what its house earns. A challenge that this
+ * Replaces the `solvedAt` of an edited or imported document with what its house earns. A challenge that this
  * version does not know cannot be marked, so its project becomes a free build.
  */
 export function verifySolvedState(document: ProjectDocument): ProjectDocument {
@@ -68,5 +68,6 @@ export function verifySolvedState(document: ProjectDocument): ProjectDocument {
   if (!evaluation)
     return { ...document, project: { ...project, challenge: null, lockedInputs: [] } }
   const solvedAt = evaluation.isSolved ? (project.challenge.solvedAt ?? project.updatedAt) : null
+  if (solvedAt === project.challenge.solvedAt) return document
   return { ...document, project: { ...project, challenge: { ...project.challenge, solvedAt } } }
 }

@@ -1,5 +1,5 @@
 import { analyzeHouse } from "../analysis"
-import type { Conflict, DomainContext, PlacedComponent, UndoHistory } from "../project"
+import type { Conflict, DomainContext, PlacedComponent, Project, UndoHistory } from "../project"
 import { reconcileSolarInputs } from "../systems"
 import { findFlippedResults, mergeResults } from "./check-results"
 import { retestChangedConflicts } from "./conflict-records"
@@ -13,6 +13,9 @@ import { planDuplication, planPlacement } from "./plan-placement"
 import { planBatch, planProjectUpdate } from "./plan-project-update"
 import type { Command, CommandOutcome, CommandResult, ProjectDocument } from "./types"
 import { getLatestEntry, recordChange } from "./undo-history"
+
+/** Completes a component that the learner placed or edited, with data from a later layer. */
+type PrepareComponent = (component: PlacedComponent, project: Project) => PlacedComponent
 
 const APPLIED = {
   status: "applied",
@@ -55,6 +58,16 @@ function createNextRevision(
 
 function getOpenConflictIds(conflicts: readonly Conflict[]): string[] {
   return conflicts.filter(({ status }) => status === "open").map(({ id }) => id)
+}
+
+function preparePlan(
+  { project }: ProjectDocument,
+  plan: CommandPlan,
+  prepareComponent: PrepareComponent,
+): CommandPlan {
+  if (plan.status !== "planned") return plan
+  const components = plan.components.map((component) => prepareComponent(component, project))
+  return { ...plan, components }
 }
 
 function commitPlan(
@@ -135,14 +148,17 @@ export function applyCommand(
   document: ProjectDocument,
   command: Command,
   context: DomainContext,
+  prepareComponent: PrepareComponent = (component) => component,
 ): CommandResult {
+  const commitLearnerPlan = (plan: CommandPlan): CommandResult =>
+    commitPlan(document, preparePlan(document, plan, prepareComponent), context)
   switch (command.type) {
     case "place":
-      return commitPlan(document, planPlacement(document, command, context), context)
+      return commitLearnerPlan(planPlacement(document, command, context))
     case "duplicate":
-      return commitPlan(document, planDuplication(document, command.componentId, context), context)
+      return commitLearnerPlan(planDuplication(document, command.componentId, context))
     case "edit":
-      return commitPlan(document, planEdits(document, command.edits), context)
+      return commitLearnerPlan(planEdits(document, command.edits))
     case "delete":
       return commitPlan(document, planDeletion(document, command.componentId), context)
     case "connect":

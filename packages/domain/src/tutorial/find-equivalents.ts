@@ -36,14 +36,17 @@ function isRelocatable(itemId: ItemId, referenceIndex: ComponentIndex): boolean 
   return isUnique && (disciplineId === "site" || placementKind === "point")
 }
 
-function isCoveredBy(reference: PlacedComponent, components: readonly PlacedComponent[]): boolean {
+export function isCoveredBy(
+  reference: PlacedComponent,
+  components: readonly PlacedComponent[],
+): boolean {
   const covers = components.flatMap(getPlanRectangles)
   return getPlanRectangles(reference).every((area) =>
     isAreaCovered(area, covers, SUPPORT_TOLERANCE_M),
   )
 }
 
-function isCenteredOn(component: PlacedComponent, reference: PlacedComponent): boolean {
+export function isCenteredOn(component: PlacedComponent, reference: PlacedComponent): boolean {
   return getPlanRectangles(reference).some((area) =>
     containsPoint(area, getCenter(component), SUPPORT_TOLERANCE_M),
   )

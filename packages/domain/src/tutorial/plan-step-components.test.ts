@@ -1,7 +1,7 @@
 import { assert, constantFrom, array, nat, property, tuple } from "fast-check"
 
 import { createTestTutorial } from "../../test/create-test-tutorial"
-import { getLengthM } from "../project"
+import { getLengthM, translateComponent } from "../project"
 import { getReferenceHouse } from "./reference-house"
 import { createBuildUpToCommand, createGoToStepCommand } from "./step-commands"
 
@@ -37,7 +37,7 @@ describe("a component that the learner placed", () => {
     })
   })
 
-  test("fails in its own step when the finished house would overload it", () => {
+  test("fails from the moment it is placed when the finished house would overload it", () => {
     const tutorial = createTutorialAtStep(4, { storeys: 3 })
     const footingId = tutorial.placeItem("strip-footing", {
       line: [
@@ -46,9 +46,29 @@ describe("a component that the learner placed", () => {
       ],
       inputs: { widthM: 0.4 },
     })
-    expect(tutorial.document.resultsByComponentId.get(footingId)?.outcome).toBe("pass")
+    expect(tutorial.document.resultsByComponentId.get(footingId)?.outcome).toBe("fail")
     tutorial.placeStep()
     expect(tutorial.document.resultsByComponentId.get(footingId)?.outcome).toBe("fail")
+  })
+
+  test("takes the load of the wall that it is moved under, and loses it when moved away", () => {
+    const tutorial = createTutorialAtStep(4)
+    const componentId = tutorial.placeItem("strip-footing", {
+      line: [
+        [2, 1],
+        [5, 1],
+      ],
+    })
+    const moveFooting = (y: number) => {
+      const draft = translateComponent(tutorial.getComponent(componentId), { x: 0, y })
+      tutorial.runCommand({ type: "edit", edits: [{ componentId, draft }] })
+      return tutorial.getComponent(componentId)
+    }
+    const reference = getReferenceHouse(tutorial.document.project).find(
+      ({ generatorKey }) => generatorKey === "strip-footing/north",
+    )!
+    expect(moveFooting(-1).designInputs).toEqual({ ...reference.designInputs })
+    expect(moveFooting(1).designInputs).toBeUndefined()
   })
 
   test("is extended when it covers part of a wall", () => {
@@ -152,6 +172,26 @@ test.each([7, 10, 13])(
     expectCompleteHouse(tutorial)
   },
 )
+
+test.each([5, 7, 10, 14])(
+  "a colder zone chosen at step %i is met by the next step",
+  (stepNumber) => {
+    const tutorial = createTutorialAtStep(stepNumber, { climateZone: 1 })
+    tutorial.runCommand({ type: "updateProject", changes: { climateZone: 8 } })
+    tutorial.placeStep()
+    expect(tutorial.listFaults()).toEqual([])
+    expectCompleteHouse(tutorial)
+  },
+)
+
+test("an assembly that the learner made fail is not repaired by the next step", () => {
+  const tutorial = createTutorialAtStep(8)
+  const wall = tutorial.listComponents("wall-assembly")[0]!
+  const draft = { ...wall, layers: wall.layers!.slice(0, 1) }
+  tutorial.runCommand({ type: "edit", edits: [{ componentId: wall.id, draft }] })
+  tutorial.placeStep()
+  expect(tutorial.getComponent(wall.id).layers).toEqual(draft.layers)
+})
 
 test("no order of steps, jumps, deletions, undo and redo doubles or loses a component", () => {
   const actionArbitrary = constantFrom<(tutorial: TestTutorial, seed: number) => unknown>(

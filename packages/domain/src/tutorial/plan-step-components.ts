@@ -4,6 +4,7 @@ import { type DomainContext, getComponentIndex, type PlacedComponent } from "../
 import { type Equivalent, findEquivalents } from "./find-equivalents"
 import { getReferenceHouse } from "./reference-house"
 import { resizeNewComponents } from "./resize-new-components"
+import { upgradeAssemblies } from "./upgrade-assemblies"
 
 /** The learner's component takes over the reference's role, and the loads that will reach it. */
 function adoptComponent({ reference, component }: Equivalent): PlacedComponent {
@@ -48,7 +49,7 @@ function matchGeneratorKeys(
 
 /**
  * The components that complete the steps in `stepNumbers`: new ones, the learner's that stand in
- * for generated ones, and earlier ones that gain a connection or a host.
+ * for generated ones, and earlier ones that gain a connection, a host or a colder zone's layers.
  */
 export function planStepComponents(
   document: ProjectDocument,
@@ -62,9 +63,11 @@ export function planStepComponents(
     ({ id, itemId }) =>
       !idsByReferenceId.has(id) && stepNumbers.includes(getCatalogItem(itemId).tutorialStep),
   )
-  if (missingReferences.length === 0) return []
+  const upgradedAssemblies = upgradeAssemblies(document)
+  if (missingReferences.length === 0) return upgradedAssemblies
 
   const componentsById = new Map(analysis.index.componentsById)
+  for (const assembly of upgradedAssemblies) componentsById.set(assembly.id, assembly)
   const findCounterpart = (referenceId: string): PlacedComponent | undefined =>
     componentsById.get(idsByReferenceId.get(referenceId) ?? "")
 

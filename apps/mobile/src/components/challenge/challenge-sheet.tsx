@@ -27,7 +27,7 @@ export function ChallengeSheet({
   const isOverBuild = useNavigationState(({ routes }) =>
     routes.some(({ name }) => name === "Build"),
   )
-  const projectId = useAttemptProjectId(challenge.id)
+  const projectId = useAttemptProjectId(challenge.id, isOverBuild)
   const document = useAttemptDocument(projectId)
   const defaultUnits = useSettings(({ settings }) => settings.units)
   const { isPending, openAttempt, restartAttempt, setRevealedHintCount } = useChallengeActions(

@@ -14,7 +14,7 @@ import { useStores } from "@/hooks/use-stores"
 import { formatGoalCount } from "./challenge-labels"
 import { showStartingView } from "./show-starting-view"
 import { useIsTallWindow } from "./use-is-tall-window"
-import { useSolvedStateSync } from "./use-solved-state-sync"
+import { useSolvedSheet } from "./use-solved-sheet"
 
 /** Stays mounted in Build. It marks the challenge, and shows the next goal while a tool hides the banner. */
 export function ChallengeTracker(): ReactElement | null {
@@ -37,7 +37,7 @@ function AttemptTracker({
   const nextGoal = goals.find((goal) => !goal.isMet)
 
   useEffect(() => showStartingView(stores), [stores])
-  useSolvedStateSync(evaluation)
+  useSolvedSheet(evaluation)
 
   if (tool.type === "idle" || !isTallWindow || !nextGoal) return null
   const goalText = formatMessage(nextGoal.text, project.units)

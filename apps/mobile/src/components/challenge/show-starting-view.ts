@@ -1,4 +1,5 @@
 import { evaluateChallenge } from "@housewright/domain/challenges"
+import { getVerticalZone } from "@housewright/domain/project"
 
 import type { Stores } from "@/stores/create-stores"
 
@@ -14,5 +15,6 @@ export function showStartingView({ projects, canvasView }: Stores): void {
   const component = focusId && document.analysis.index.componentsById.get(focusId)
   if (!component || evaluation.isSolved) return
   focusComponent(component)
+  if (getVerticalZone(component) === "roof") setViewOptions({ viewMode: "isometric" })
   if (!zoomsToFocus) clearPendingFocus()
 }

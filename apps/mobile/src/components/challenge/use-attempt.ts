@@ -1,15 +1,26 @@
 import type { ProjectDocument } from "@housewright/domain/commands"
+import type { Project } from "@housewright/domain/project"
 import { useEffect, useState } from "react"
 
-import { useProjects } from "@/hooks/use-stores"
+import { useProjects, useSettings } from "@/hooks/use-stores"
 
-/** The open project if it belongs to the challenge, or else the last edited one that does. */
-export function useAttemptProjectId(challengeId: string): string | undefined {
+/**
+ * The open project if it belongs to the challenge, or else the last edited one that does. An imported
+ * solution is not the learner's own attempt, so it counts only with `includesImported`.
+ */
+export function useAttemptProjectId(
+  challengeId: string,
+  includesImported = false,
+): string | undefined {
+  const isSolvedHere = useSettings(({ settings }) =>
+    settings.solvedChallengeIds.includes(challengeId),
+  )
+  const isAttempt = ({ challenge }: Project): boolean =>
+    challenge?.challengeId === challengeId &&
+    (!challenge.solvedAt || isSolvedHere || includesImported)
   return useProjects(
     ({ document, summaries }) =>
-      [document, ...summaries].find(
-        (entry) => entry?.project.challenge?.challengeId === challengeId,
-      )?.project.id,
+      [document, ...summaries].find((entry) => entry && isAttempt(entry.project))?.project.id,
   )
 }
 

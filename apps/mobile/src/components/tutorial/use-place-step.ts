@@ -4,6 +4,7 @@ import {
   getTutorialStep,
   isXrayStep,
   planRevealFrames,
+  upgradeAssemblies,
 } from "@housewright/domain/tutorial"
 import { formatMessage } from "@housewright/domain/units"
 
@@ -41,6 +42,9 @@ export function usePlaceStep(): StepPlacement {
     if (outcome.status === "rejected") {
       toast.getState().showToast({ message: formatMessage(outcome.message, project.units) })
       return
+    }
+    if (upgradeAssemblies(document).length > 0) {
+      toast.getState().showToast({ message: `Insulation upgraded for zone ${project.climateZone}` })
     }
     const step = getTutorialStep(project.tutorialStep)
     const addedComponents = command.components.filter(
