@@ -3,7 +3,7 @@ const MAX_CODE_POINT_COUNT = 50
 const FALLBACK_BASE_NAME = "Project"
 
 /** Path separators, characters that Windows or a file URI reserves, and control characters. */
-const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|#%\p{Cc}]/gu
+const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|#%[\]^\p{Cc}]/gu
 
 /** `extension` has no leading dot. */
 export function createFileName(projectName: string, extension: string): string {
