@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 
+import { BackActionHandler } from "@/components/build/back-action-handler"
 import { BuildHeader } from "@/components/build/build-header"
 import { BuildWorkspace } from "@/components/build/build-workspace"
 import { CatalogLayout } from "@/components/build/catalog-layout"
@@ -13,6 +14,7 @@ export function BuildScreen(): ReactElement {
     <CatalogLayout>
       <BuildHeader />
       <BuildWorkspace key={projectId} />
+      <BackActionHandler />
     </CatalogLayout>
   )
 }

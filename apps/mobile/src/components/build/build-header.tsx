@@ -6,7 +6,6 @@ import { getProjectKind, PROJECT_KIND_LABELS } from "@/components/project/projec
 import { IconButton } from "@/components/ui/icon-button"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
-import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useProjects } from "@/hooks/use-stores"
 
@@ -18,14 +17,19 @@ function describeProject(project: Project): string {
 
 export function BuildHeader(): ReactElement {
   const navigation = useAppNavigation()
-  const closeRoute = useCloseRoute()
   const { project } = useDocument()
   const isSaving = useProjects((state) => state.isSaving)
+
+  /** Not `goBack`, which would close the tool or the timeline first. */
+  function leaveBuild(): void {
+    if (navigation.isFocused()) navigation.pop()
+  }
+
   return (
     <ScreenHeader
       title={project.name}
       subtitle={isSaving ? "Saving…" : describeProject(project)}
-      onBack={closeRoute}
+      onBack={leaveBuild}
       action={
         <IconButton
           icon="more-horizontal"

@@ -1,6 +1,5 @@
-import { usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useEffect, useState } from "react"
-import { Keyboard, StyleSheet, useWindowDimensions } from "react-native"
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, {
   clamp,
@@ -32,7 +31,6 @@ function SlidingCatalog({ isOpen }: { readonly isOpen: boolean }): ReactElement 
     openRatio.set(withSpring(isOpen ? 1 : 0, MOVEMENT_SPRING))
     if (!isOpen) Keyboard.dismiss()
   }, [isOpen, openRatio])
-  usePreventRemove(isOpen, closeCatalog)
 
   const swipe = Gesture.Pan()
     .withTestId("catalog-swipe")
@@ -55,25 +53,30 @@ function SlidingCatalog({ isOpen }: { readonly isOpen: boolean }): ReactElement 
     transform: [{ translateX: (openRatio.get() - 1) * width }],
   }))
 
+  // The detector wraps the hidden view, because iOS unmounts a view whose display is "none" and
+  // its gesture recognizer does not return with it.
   return (
-    <Animated.View
-      aria-hidden={!isOpen}
-      className="absolute inset-0 overflow-hidden"
-      style={[!isOpen && styles.closed, displayStyle]}
-      onAccessibilityEscape={closeCatalog}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Backdrop onPress={closeCatalog} />
-      </Animated.View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View
-          className="flex-1 overflow-hidden rounded-r-3xl bg-card"
-          style={[{ width, paddingTop: insets.top, paddingLeft: insets.left }, slideStyle]}
-        >
-          <CatalogPanel onClose={closeCatalog} />
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View
+        aria-hidden={!isOpen}
+        collapsable={false}
+        className="absolute inset-0 overflow-hidden"
+        style={!isOpen && styles.closed}
+        onAccessibilityEscape={closeCatalog}
+      >
+        <Animated.View className="flex-1" style={displayStyle}>
+          <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+            <Backdrop onPress={closeCatalog} />
+          </Animated.View>
+          <Animated.View
+            className="flex-1 overflow-hidden rounded-r-3xl bg-card"
+            style={[{ width, paddingTop: insets.top, paddingLeft: insets.left }, slideStyle]}
+          >
+            <CatalogPanel onClose={closeCatalog} />
+          </Animated.View>
         </Animated.View>
-      </GestureDetector>
-    </Animated.View>
+      </View>
+    </GestureDetector>
   )
 }
 

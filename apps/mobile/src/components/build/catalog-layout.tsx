@@ -37,7 +37,13 @@ export function CatalogLayout({ children }: { readonly children: ReactNode }): R
           <CatalogPanel />
         </View>
       )}
-      <View aria-hidden={isDrawerOpen} className="flex-1" style={{ paddingTop: insets.top }}>
+      {/* Not collapsable: toggling aria-hidden would otherwise reparent the canvas's native views. */}
+      <View
+        aria-hidden={isDrawerOpen}
+        collapsable={false}
+        className="flex-1"
+        style={{ paddingTop: insets.top }}
+      >
         {children}
       </View>
       {!isDocked && <CatalogDrawer />}
