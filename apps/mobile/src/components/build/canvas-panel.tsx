@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { useWindowDimensions, View } from "react-native"
 
+import { LiveRegion } from "@/components/ui/live-region"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
@@ -29,7 +30,10 @@ export function CanvasPanel({
   const subtitleText = subtitle ? <Text variant="secondary">{subtitle}</Text> : null
   return (
     <View className="shrink overflow-hidden rounded-3xl border border-border bg-card">
-      <View aria-live="polite" className="py-2.5 pr-2.5 pl-4">
+      <LiveRegion
+        announcement={subtitle ? `${title}, ${subtitle}` : title}
+        className="py-2.5 pr-2.5 pl-4"
+      >
         <View className="min-h-11 flex-row items-center gap-3">
           {isInline && leading}
           <View className="flex-1">
@@ -46,7 +50,7 @@ export function CanvasPanel({
           {trailing}
         </View>
         {!isInline && subtitleText}
-      </View>
+      </LiveRegion>
       {children}
     </View>
   )

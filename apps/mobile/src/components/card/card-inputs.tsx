@@ -3,6 +3,7 @@ import { formatPercentUsed } from "@housewright/domain/checks"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
+import { LiveRegion } from "@/components/ui/live-region"
 import { OutcomeBadge } from "@/components/ui/outcome-badge"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
@@ -37,12 +38,12 @@ export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactEl
         className="-mb-1.5 flex-wrap gap-y-1"
         trailing={
           evaluation && (
-            <View aria-live="polite" className="max-w-full">
+            <LiveRegion announcement={`Check: ${evaluation.outcome}`} className="max-w-full">
               <OutcomeBadge
                 outcome={evaluation.outcome}
                 detail={`${formatPercentUsed(evaluation)} of limit`}
               />
-            </View>
+            </LiveRegion>
           )
         }
       />

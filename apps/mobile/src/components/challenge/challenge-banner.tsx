@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
+import { LiveRegion } from "@/components/ui/live-region"
 import { Pressable } from "@/components/ui/pressable"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
@@ -37,7 +38,10 @@ export function ChallengeBanner(): ReactElement | null {
         className="absolute inset-0 rounded-3xl active:bg-muted"
         onPress={() => navigation.navigate("Challenge", { challengeId: challenge.id })}
       />
-      <View aria-live="polite" className="pointer-events-none gap-1.5">
+      <LiveRegion
+        announcement={formatGoalCount(evaluation)}
+        className="pointer-events-none gap-1.5"
+      >
         <ProgressBar
           accessibilityLabel="Goals met"
           value={metCount}
@@ -66,7 +70,7 @@ export function ChallengeBanner(): ReactElement | null {
             <GoalRow key={goal.id} isCompact goal={goal} units={document.project.units} />
           ))
         )}
-      </View>
+      </LiveRegion>
       {document.project.challenge?.hidesIssues && (
         <InspectionButton isReady={metCount === goals.length - 1} />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
+import { LiveRegion } from "@/components/ui/live-region"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 
@@ -20,13 +21,17 @@ interface HintListProps {
 export function HintList({ hints, revealedCount, units, onReveal }: HintListProps): ReactElement {
   const hiddenCount = hints.length - revealedCount
   return (
-    <View aria-live="polite" className="gap-2.5">
+    <View className="gap-2.5">
       <SectionLabel label="Hints" />
       {hints.slice(0, revealedCount).map((hint, index) => (
-        <View key={HINT_TITLES[index]} className="gap-0.5 rounded-2xl bg-muted px-3.5 py-3">
+        <LiveRegion
+          key={HINT_TITLES[index]}
+          announcement={formatProse(hint, units)}
+          className="gap-0.5 rounded-2xl bg-muted px-3.5 py-3"
+        >
           <Text className="font-semibold">{HINT_TITLES[index]}</Text>
           <Text>{formatProse(hint, units)}</Text>
-        </View>
+        </LiveRegion>
       ))}
       {hiddenCount > 0 && (
         <Button

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
+import { LiveRegion } from "@/components/ui/live-region"
 import { Text } from "@/components/ui/text"
 
 import { UtilizationBar } from "./utilization-bar"
@@ -16,7 +17,7 @@ interface CheckVerdictProps {
 export function CheckVerdict({ description, unitSystem }: CheckVerdictProps): ReactElement {
   const { outcome, utilization, value, limit, limitLabel, caption } = description.governingCriterion
   return (
-    <View aria-live="polite">
+    <LiveRegion announcement={`${outcome}, ${caption}`}>
       <Text variant="secondary">{description.name}</Text>
       <View className="mb-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="flex-row items-center gap-2">
@@ -34,6 +35,6 @@ export function CheckVerdict({ description, unitSystem }: CheckVerdictProps): Re
       <Text variant="secondary" className="mt-0.5">
         {caption}
       </Text>
-    </View>
+    </LiveRegion>
   )
 }

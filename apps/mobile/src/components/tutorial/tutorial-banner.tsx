@@ -12,6 +12,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { FloatingRegion } from "@/components/build/floating-region"
 import { Button } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
+import { LiveRegion } from "@/components/ui/live-region"
 import { Pressable } from "@/components/ui/pressable"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
@@ -62,7 +63,11 @@ export function TutorialBanner(): ReactElement {
         className="pointer-events-none mb-1"
       />
       <FloatingRegion className="flex-row items-center gap-2">
-        <View aria-live="polite" className="flex-1" style={styles.passive}>
+        <LiveRegion
+          announcement={`${formatStepPosition(step.number)}, ${step.title}`}
+          className="flex-1"
+          style={styles.passive}
+        >
           <View className="flex-row items-center gap-1">
             <Text variant="caption" className={OVERLINE_CLASS_NAME}>
               {formatStepPosition(step.number)}
@@ -75,7 +80,7 @@ export function TutorialBanner(): ReactElement {
             <Icon name="chevron-up" size={16} tone="mutedForeground" />
           </View>
           {isTitleInline && title}
-        </View>
+        </LiveRegion>
         {isTutorialFinished(document.project) ? (
           <Button
             label="Summary"

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { useCloseRoute } from "@/hooks/use-close-route"
 
 import { IconButton } from "./icon-button"
+import { LiveRegion } from "./live-region"
 import { Text } from "./text"
 
 interface CompactSheetHeaderProps {
@@ -16,14 +17,14 @@ export function CompactSheetHeader({ title, subtitle }: CompactSheetHeaderProps)
   const closeRoute = useCloseRoute()
   return (
     <View className="-mt-2 flex-row items-center gap-2">
-      <View aria-live="polite" className="flex-1">
+      <LiveRegion announcement={`${title}, ${subtitle}`} className="flex-1">
         <Text role="heading" variant="heading" numberOfLines={2}>
           {title}
         </Text>
         <Text variant="caption" numberOfLines={1}>
           {subtitle}
         </Text>
-      </View>
+      </LiveRegion>
       <IconButton icon="x" accessibilityLabel="Close" className="-mr-2.5" onPress={closeRoute} />
     </View>
   )

@@ -31,6 +31,7 @@ export function Dialog({
       <Backdrop onPress={onClose} />
       <View
         aria-modal
+        accessibilityViewIsModal
         role="dialog"
         aria-label={title}
         className="w-full max-w-sm shrink rounded-3xl border border-border bg-card"

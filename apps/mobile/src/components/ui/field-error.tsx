@@ -1,11 +1,14 @@
 import type { ReactElement } from "react"
 
+import { LiveRegion } from "./live-region"
 import { Text } from "./text"
 
 export function FieldError({ message }: { readonly message: string }): ReactElement {
   return (
-    <Text role="alert" aria-live="polite" variant="secondary" tone="fail">
-      {message}
-    </Text>
+    <LiveRegion announcement={message}>
+      <Text role="alert" variant="secondary" tone="fail">
+        {message}
+      </Text>
+    </LiveRegion>
   )
 }

@@ -65,6 +65,7 @@ export function Sheet({
   return (
     <View
       aria-modal
+      accessibilityViewIsModal
       role="dialog"
       aria-label={title}
       className="flex-1 overflow-hidden"
