@@ -16,6 +16,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // By default AsyncStorage is left out of backups, so a new iPhone would have no projects.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    privacyManifests: { NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] },
   },
   android: {
     package: APPLICATION_ID,
@@ -42,6 +45,7 @@ const config: ExpoConfig = {
       },
     ],
     ["./plugins/with-async-storage-size.js", { sizeMb: 512 }],
+    "./plugins/with-left-to-right-layout.js",
   ],
   experiments: { reactCompiler: true },
 }

@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process"
 import { join } from "node:path"
 
 /** Runs the config plugins of the release root, and returns the native files that they produce. */
-function readAndroidFiles() {
+function readNativeFiles() {
   const output = execFileSync(
     process.execPath,
     [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
@@ -12,10 +12,11 @@ function readAndroidFiles() {
       env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
     },
   )
-  return JSON.parse(output)._internal.modResults.android
+  return JSON.parse(output)._internal.modResults
 }
 
-const { manifest, gradleProperties } = readAndroidFiles()
+const { android, ios } = readNativeFiles()
+const { manifest, gradleProperties } = android
 
 test("the release Android manifest keeps only the vibration permission", () => {
   const permissionNames = manifest.manifest["uses-permission"]
@@ -30,4 +31,12 @@ test("the Android storage limit is raised", () => {
     key: "AsyncStorage_db_size_in_MB",
     value: "512",
   })
+})
+
+test("Android does not mirror the layout for a right-to-left system language", () => {
+  expect(manifest.manifest.application[0].$["android:supportsRtl"]).toBe("false")
+})
+
+test("an iOS backup includes the projects", () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false)
 })

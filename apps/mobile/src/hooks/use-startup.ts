@@ -1,9 +1,11 @@
 import { useFonts } from "expo-font"
 import { hide as hideSplashScreen } from "expo-splash-screen"
+import { setBackgroundColorAsync } from "expo-system-ui"
 import { useEffect, useLayoutEffect, useState } from "react"
 
 import { applyAppearance } from "@/lib/appearance"
 import { fontSourcesByFamily } from "@/lib/fonts"
+import { useTheme } from "@/lib/theme"
 
 import { useProjects, useSettings } from "./use-stores"
 
@@ -15,6 +17,7 @@ export function useStartup(): boolean {
   const loadList = useProjects((state) => state.loadList)
   const theme = useSettings((state) => state.settings.theme)
   const textSize = useSettings((state) => state.settings.textSize)
+  const { background } = useTheme().colors
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null)
 
   useEffect(() => {
@@ -22,6 +25,11 @@ export function useStartup(): boolean {
   }, [loadSettings, loadList])
 
   useLayoutEffect(() => applyAppearance({ theme, textSize }), [theme, textSize])
+
+  // The native root view shows during a rotation or a window resize.
+  useEffect(() => {
+    void setBackgroundColorAsync(background)
+  }, [background])
 
   useEffect(() => {
     if (isReady) hideSplashScreen()

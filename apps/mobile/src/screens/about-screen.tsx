@@ -22,7 +22,7 @@ const SECTIONS = [
   },
   {
     label: "Privacy",
-    text: "Housewright collects no data, has no accounts and never uses the network. Your projects are stored on this device.",
+    text: "Housewright collects no data, has no accounts and never uses the network. Your projects are stored on this device, and in its backups if you have turned them on.",
   },
 ]
 
