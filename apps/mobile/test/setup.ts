@@ -1,5 +1,6 @@
 import "react-native-gesture-handler/jestSetup"
-import { configure } from "@testing-library/react-native"
+import "@testing-library/react-native/dont-cleanup-after-each"
+import { cleanupAsync, configure } from "@testing-library/react-native"
 import { loadAsync } from "expo-font"
 import { Dimensions } from "react-native"
 import { setUpTests } from "react-native-reanimated"
@@ -28,3 +29,7 @@ beforeAll(() => loadAsync(fontSourcesByFamily))
 beforeEach(() => applyAppearance({ theme: "system", textSize: "standard" }))
 
 beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }))
+
+// The automatic cleanup first yields to the event loop, where the timers of lists and tabs would
+// update the finished test's components outside act().
+afterEach(cleanupAsync)
