@@ -107,6 +107,12 @@ function getRevealChanges(view: CanvasView, itemId: ItemId): Partial<CanvasView>
   }
 }
 
+/** True for work that the roof and the cladding of a finished house can hide. */
+function isConcealed(itemId: ItemId): boolean {
+  const { stage, verticalZone } = getCatalogItem(itemId)
+  return stage !== "site" && verticalZone !== "roof"
+}
+
 function getTimelineChanges(
   timelineStage: Stage | null,
   isTimelinePlaying: boolean,
@@ -154,6 +160,7 @@ export function createCanvasViewStore(): StoreApi<CanvasViewState> {
         ...getRevealChanges(view, component.itemId),
         tool: { type: "editing", componentId: component.id },
         storey: isOnStorey(component, view.storey) ? view.storey : component.storey,
+        isXray: view.isXray || (view.viewMode === "isometric" && isConcealed(component.itemId)),
         pendingFocusId: component.id,
       })),
     clearPendingFocus: () => set({ pendingFocusId: null }),

@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native"
+import { fireEvent, screen } from "@testing-library/react-native"
 
 import { createTestComponent } from "../../../../packages/domain/test/create-test-component"
-import { tapPlan } from "../canvas-driver"
+import { layOutCanvas, tapPlan } from "../canvas-driver"
 import { createTestDocument } from "../create-test-document"
 import { pressButton, readStoredDocument, renderBuild } from "../render-app"
 
@@ -69,4 +69,14 @@ test("an item that a flag suggests starts on the storey of the flagged component
   await pressButton("Add a post")
   await pressButton("Close catalog")
   expect(screen.getByRole("button", { name: "Storey 2" })).toBeOnTheScreen()
+})
+
+test("in 3D, tapping the flag of concealed work turns on X-ray", async () => {
+  await renderBuild(createTestDocument({ components: [createTestComponent("beam")] }))
+  fireEvent.press(screen.getByRole("radio", { name: "3D" }))
+  await layOutCanvas()
+  await pressButton(/^Issues/)
+  await pressButton(/^Error: Beam/)
+  await pressButton("View options")
+  expect(screen.getByRole("switch", { name: /X-ray/ })).toBeChecked()
 })
