@@ -12,10 +12,6 @@ for (const item of catalogItems) {
   }
 }
 
-export function isItemId(value: string): value is ItemId {
-  return itemsById.has(value)
-}
-
 export function getCatalogItem(itemId: ItemId): CatalogItem {
   const item = itemsById.get(itemId)
   if (!item) throw new RangeError(`itemId must name a catalog item, received "${itemId}"`)

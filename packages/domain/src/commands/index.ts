@@ -18,7 +18,6 @@ export { canResizeHouse } from "./plan-project-update"
 export type * from "./types"
 export { findDraftError, findLockedInputError, findValuesError } from "./validate-component"
 export {
-  CLIMATE_ZONE_RANGE,
   findSettingsError,
   FOOTPRINT_RANGE_M,
   MAX_COMPONENT_COUNT,

@@ -3,7 +3,7 @@ import { createQuantity, isAtLeast, isAtMost, type Message, type QuantityRange }
 
 export const FOOTPRINT_RANGE_M = { min: 4, max: 30 }
 export const STOREY_RANGE = { min: 1, max: 3 }
-export const CLIMATE_ZONE_RANGE = { min: 1, max: 8 }
+const CLIMATE_ZONE_RANGE = { min: 1, max: 8 }
 export const TUTORIAL_STEP_COUNT = 14
 export const MAX_COMPONENT_COUNT = 2500
 

@@ -2,5 +2,4 @@ export { describeInputSources, type InputSource } from "./describe-input-sources
 export { evaluateComponent } from "./evaluate-component"
 export { getSpanM } from "./get-span"
 export { findHint, findHintForEvaluation } from "./hints/find-hint"
-export type { Hint } from "./hints/types"
 export * from "./resolve-inputs"

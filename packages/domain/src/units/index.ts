@@ -11,7 +11,7 @@ export {
   formatQuantity,
   formatRange,
 } from "./format-quantity"
-export { type ParsedQuantity, parseQuantity } from "./parse-quantity"
+export { parseQuantity } from "./parse-quantity"
 export { roundDownToMultiple, roundUpToMultiple } from "./round-to-multiple"
 export { stepQuantity } from "./step-quantity"
 export type * from "./types"
