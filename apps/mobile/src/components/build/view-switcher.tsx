@@ -58,6 +58,7 @@ export function ViewSwitcher(): ReactElement {
         <Icon name="chevron-down" size={16} />
       </Pressable>
       <SegmentedControl
+        isCompact
         accessibilityLabel="View"
         className="-my-px border border-border"
         options={VIEW_MODE_OPTIONS}

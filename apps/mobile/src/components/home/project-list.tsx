@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react"
-import { FlatList, View } from "react-native"
+import { FlatList, ScrollView, View } from "react-native"
 
 import { ChallengesRow } from "@/components/challenge/challenges-row"
 import {
@@ -55,13 +55,17 @@ export function ProjectList(): ReactElement {
 
   return (
     <>
-      <PillGroup
-        accessibilityLabel="Show projects"
-        options={listFilterOptions(hasChallenges)}
-        value={filter}
-        className="px-4 pb-1"
-        onChange={setFilter}
-      />
+      <View>
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          <PillGroup
+            accessibilityLabel="Show projects"
+            options={listFilterOptions(hasChallenges)}
+            value={filter}
+            className="flex-nowrap px-4 pb-1"
+            onChange={setFilter}
+          />
+        </ScrollView>
+      </View>
       <FlatList
         data={visibleSummaries}
         keyExtractor={({ project }) => project.id}

@@ -57,6 +57,7 @@ export function ProjectSequence({ document, ...headerProps }: ProjectSequencePro
       ) : (
         <>
           <SegmentedControl
+            isCompact
             accessibilityLabel="List"
             options={VIEW_OPTIONS}
             value={view}

@@ -28,7 +28,7 @@ export function StepItemTiles({ step }: { readonly step: TutorialStep }): ReactE
         <Pressable
           ignoresDoubleTap
           accessibilityLabel={item.name}
-          className="grow items-center gap-1.5 rounded-2xl border border-border px-1 py-2"
+          className="items-center gap-1.5 rounded-2xl border border-border px-1 py-2"
           style={{ width }}
           onPress={() => navigation.navigate("EngineeringCard", { itemId: item.id })}
         >

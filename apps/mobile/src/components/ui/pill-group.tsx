@@ -26,7 +26,7 @@ function Pill({ option, isSelected, disabled, onPress }: PillProps): ReactElemen
     >
       <View
         className={mergeClassNames(
-          "min-h-9 min-w-11 items-center justify-center rounded-full px-4 py-1",
+          "min-h-9 min-w-11 items-center justify-center rounded-full px-3.5 py-1",
           isSelected ? "bg-primary" : "bg-muted",
         )}
       >

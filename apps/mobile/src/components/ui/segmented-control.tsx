@@ -7,14 +7,20 @@ import { Pressable } from "./pressable"
 import type { OptionValue, SingleChoiceProps } from "./single-choice"
 import { Text } from "./text"
 
+interface SegmentedControlProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
+  /** Fits the labels. On a phone, a row whose children grow takes all the width that it is offered. */
+  readonly isCompact?: boolean
+}
+
 export function SegmentedControl<Value extends OptionValue>({
   accessibilityLabel,
   options,
   value,
   onChange,
   disabled,
+  isCompact = false,
   className,
-}: SingleChoiceProps<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
       role="radiogroup"
@@ -30,7 +36,7 @@ export function SegmentedControl<Value extends OptionValue>({
             aria-checked={isSelected}
             accessibilityLabel={option.accessibilityLabel ?? option.label}
             disabled={disabled}
-            className="min-h-11 min-w-11 grow p-1"
+            className={mergeClassNames("min-h-11 min-w-11 p-1", !isCompact && "grow")}
             onPress={() => onChange(option.value)}
           >
             <View
