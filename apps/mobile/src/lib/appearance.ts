@@ -17,6 +17,9 @@ const TEXT_SCALES: Readonly<Record<TextSize, number>> = {
   presentation: 1.45,
 }
 
+/** Caps the system font scale, which reaches 3.6 on iOS and multiplies the text size setting. */
+export const MAX_SYSTEM_FONT_SCALE = 2
+
 const TEXT_SCALE_VARIABLE = "--type-scale"
 
 export const STANDARD_FONT_SIZES_PT = {

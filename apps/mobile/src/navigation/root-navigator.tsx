@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack"
 import type { ReactElement } from "react"
+import { useWindowDimensions } from "react-native"
 
 import { AboutScreen } from "@/screens/about-screen"
 import { BlockedMoveScreen } from "@/screens/blocked-move-screen"
@@ -43,9 +44,17 @@ const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: "transparent" },
 }
 
+/** A phone in landscape has no height left for the canvas, or for a field above the keyboard. */
+const MIN_ROTATABLE_SIDE_PT = 520
+
 export function RootNavigator(): ReactElement {
+  const { width, height } = useWindowDimensions()
+  const orientation = Math.min(width, height) < MIN_ROTATABLE_SIDE_PT ? "portrait_up" : "default"
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderRouteLayout}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, orientation }}
+      screenLayout={renderRouteLayout}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {/* The iOS back swipe would take over pans on the canvas. */}
       <Stack.Screen name="Build" component={BuildScreen} options={{ gestureEnabled: false }} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { TextInput as NativeTextInput, type TextInputProps } from "react-native"
 
+import { MAX_SYSTEM_FONT_SCALE } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 import { useTheme } from "@/lib/theme"
 
@@ -9,6 +10,7 @@ export function TextInput({ className, ...inputProps }: TextInputProps): ReactEl
   const { name, colors } = useTheme()
   return (
     <NativeTextInput
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       autoCorrect={false}
       keyboardAppearance={name}
       placeholderTextColor={colors.mutedForeground}

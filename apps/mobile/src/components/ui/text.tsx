@@ -2,6 +2,7 @@ import { cva, type VariantProps } from "class-variance-authority"
 import type { ReactElement } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
+import { MAX_SYSTEM_FONT_SCALE } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 const getTextClassName = cva("text-foreground", {
@@ -41,6 +42,7 @@ export function Text({
 }: NativeTextProps & TextVariants): ReactElement {
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       className={mergeClassNames(getTextClassName({ variant, tone }), className)}
       {...textProps}
     />
