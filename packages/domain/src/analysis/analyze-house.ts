@@ -1,9 +1,9 @@
 import { getCatalogItem } from "../catalog"
+import { memoizeByReference } from "../collections"
 import {
   type ComponentEvaluation,
   getComponentIndex,
   type HouseSettings,
-  memoizeByReference,
   type PlacedComponent,
   type RuleFlag,
 } from "../project"
@@ -54,7 +54,7 @@ export function analyzeHouse(
 ): HouseAnalysis {
   const { cache, callMemoized } = createCallCache(previousAnalysis?.cache)
   const index = getComponentIndex(components)
-  const model = buildHouseModel(settings, index, callMemoized)
+  const model = buildHouseModel(settings, index, callMemoized, previousAnalysis?.model)
   const checkedByCheckType = checkComponents(model, callMemoized)
   const flags = runRules({ ...model, checkedByCheckType, callMemoized })
   const results: ComponentEvaluation[] = []

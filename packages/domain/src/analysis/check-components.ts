@@ -1,5 +1,6 @@
 import { catalogItems, type ItemId } from "../catalog"
 import type { CheckType } from "../checks"
+import { appendToGroup } from "../collections"
 import { evaluateComponent } from "../evaluation"
 import {
   type DerivedInputs,
@@ -9,7 +10,6 @@ import {
 } from "../project"
 import type { CheckedComponent } from "../rules"
 import {
-  appendToGroup,
   type CallMemoized,
   type DerivedInputsById,
   type HouseModel,

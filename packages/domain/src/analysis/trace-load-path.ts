@@ -1,40 +1,54 @@
 import type { PlacedComponent } from "../project"
 import {
+  type Bearing,
   computeLineLoadKnPerM,
   getItemNoun,
   listLoadPathMembers,
-  type Member,
+  type LoadedMember,
   type Structure,
 } from "../systems"
 import { createQuantity, type Message } from "../units"
 import type { Trace, TraceStep } from "./types"
 
-function describeLoad(member: Member, structure: Structure): Message {
-  if (member.totalKn === 0) return ["No load yet"]
-  const { component } = member
-  if (!component.path) return [createQuantity(member.totalKn, "force")]
+function describeLoad(loaded: LoadedMember, structure: Structure): Message {
+  if (loaded.totalKn === 0) return ["No load yet"]
+  const { component } = loaded.member
+  if (!component.path) return [createQuantity(loaded.totalKn, "force")]
   const loadKnPerM =
     component.inputs.loadKnPerM ??
     structure.derivedInputsById.get(component.id)?.loadKnPerM?.value ??
-    computeLineLoadKnPerM(member)
+    computeLineLoadKnPerM(loaded)
   return [createQuantity(loadKnPerM, "lineLoad")]
 }
 
-function findHeaviestMember(members: readonly Member[]): Member {
+function findHeaviestMember(members: readonly LoadedMember[]): LoadedMember {
   return members.reduce((heaviest, member) =>
     member.totalKn > heaviest.totalKn ? member : heaviest,
   )
 }
 
+function sumReactionsKn({ outgoingReactions }: LoadedMember, bearing: Bearing): number {
+  return outgoingReactions
+    .filter((reaction) => reaction.bearing === bearing)
+    .reduce((totalKn, { load }) => totalKn + load.totalKn, 0)
+}
+
 /** A support that leads to a break comes first, so that a sound path never hides a broken one. */
-function chooseSupport(member: Member, { unsupportedById }: Structure): Member | undefined {
-  const supports = [...member.bearings]
-    .sort((first, second) => (second.reactionKn ?? 0) - (first.reactionKn ?? 0))
+function chooseSupport(
+  loaded: LoadedMember,
+  { loadPath, unsupportedById }: Structure,
+): LoadedMember | undefined {
+  const supports = loaded.bearings
+    .map((bearing) => ({ support: bearing.support, reactionKn: sumReactionsKn(loaded, bearing) }))
+    .sort((first, second) => second.reactionKn - first.reactionKn)
     .map((bearing) => bearing.support)
   const brokenSupport = supports.find((support) =>
-    listLoadPathMembers(support).some(({ component }) => unsupportedById.has(component.id)),
+    listLoadPathMembers(loadPath, support).some(({ component }) =>
+      unsupportedById.has(component.id),
+    ),
   )
-  return brokenSupport ?? supports[0]
+  const chosenSupport = brokenSupport ?? supports[0]
+  return chosenSupport && loadPath.get(chosenSupport)
 }
 
 /** Follows the load to a missing support if there is one, or by the largest reactions to the soil. */
@@ -42,15 +56,15 @@ export function traceLoadPath(structure: Structure, component: PlacedComponent):
   const members = structure.membersById.get(component.id)
   if (!members) return null
   const steps: TraceStep[] = []
-  let member: Member | undefined = findHeaviestMember(members)
-  while (member) {
-    const { id, itemId } = member.component
-    steps.push({ componentId: id, value: describeLoad(member, structure) })
+  let loaded: LoadedMember | undefined = findHeaviestMember(members)
+  while (loaded) {
+    const { id, itemId } = loaded.member.component
+    steps.push({ componentId: id, value: describeLoad(loaded, structure) })
     if (structure.unsupportedById.has(id)) {
       const breakMessage = [`A support is missing under the ${getItemNoun(itemId)}.`]
       return { destination: "soil", steps, breakMessage }
     }
-    member = chooseSupport(member, structure)
+    loaded = chooseSupport(loaded, structure)
   }
   return { destination: "soil", steps, breakMessage: null }
 }

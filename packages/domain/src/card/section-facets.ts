@@ -1,6 +1,6 @@
 import type { OptionDefinition } from "../catalog"
+import { groupValues } from "../collections"
 import { type BeamSection, getBeamSection } from "../reference"
-import { groupValues } from "../systems"
 import type { FieldChoice } from "./types"
 
 /** One aspect of a beam section. Each choice's id is the whole section that it leads to. */

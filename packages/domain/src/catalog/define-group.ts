@@ -1,5 +1,5 @@
-import { getBuildPosition } from "./item-ids"
 import type { DisciplineId } from "./disciplines"
+import { getBuildPosition } from "./item-ids"
 import type { CatalogItem } from "./types"
 
 const ITEM_DEFAULTS = {

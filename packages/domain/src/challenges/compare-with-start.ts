@@ -1,4 +1,5 @@
 import { getCatalogItem } from "../catalog"
+import { groupValues } from "../collections"
 import { findLockedInputError, type ProjectDocument } from "../commands"
 import { getCenter, getCorners, getPointDistance, type Point } from "../geometry"
 import {
@@ -9,7 +10,7 @@ import {
   type PlacedComponent,
   selectByItemIds,
 } from "../project"
-import { getItemNoun, groupValues } from "../systems"
+import { getItemNoun } from "../systems"
 import type { Message } from "../units"
 import { GIVEN_INPUTS } from "./given-inputs"
 import { getStartingComponents } from "./starting-components"

@@ -1,5 +1,5 @@
+import { memoizeByReference } from "../collections"
 import type { ProjectDocument } from "../commands"
-import { memoizeByReference } from "../project"
 import { compareWithStart } from "./compare-with-start"
 import { findChallenge } from "./definitions"
 import type { ChallengeEvaluation, EvaluatedGoal } from "./types"

@@ -1,5 +1,6 @@
+import { memoizeByReference } from "../collections"
 import { assignHosts } from "../commands"
-import { memoizeByReference, type PlacedComponent } from "../project"
+import type { PlacedComponent } from "../project"
 import type { Challenge, StartingComponent } from "./types"
 
 export const getStartingComponents = memoizeByReference(

@@ -1,11 +1,11 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
+import { memoizeByReference } from "../collections"
 import { sharesStorey } from "../conflicts"
 import { EPSILON_M, getDistanceToRectangle, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
   getPlanRectangles,
   type HouseSettings,
-  memoizeByReference,
   type PlacedComponent,
 } from "../project"
 import type { ComponentOverlay } from "./component-overlay"

@@ -1,5 +1,5 @@
+import { isDeepEqual } from "../collections"
 import type { CheckResult, ComponentEvaluation } from "../project"
-import { isDeepEqual } from "./is-deep-equal"
 
 export type ResultTimestamps = Pick<CheckResult, "ranAt" | "viewedAt">
 

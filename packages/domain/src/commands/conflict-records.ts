@@ -1,8 +1,8 @@
+import { isDeepEqual } from "../collections"
 import { findConflicts, findConflictsOf } from "../conflicts"
 import type { Overlap } from "../conflicts"
 import type { Conflict, ConflictStatus, DomainContext } from "../project"
 import type { DocumentChange, DocumentContent } from "./document-change"
-import { isDeepEqual } from "./is-deep-equal"
 
 /** Bounds the stored size of a long-lived project. The oldest records go first. */
 const MAX_CLEARED_CONFLICT_COUNT = 100

@@ -1,6 +1,6 @@
+import { isDeepEqual } from "../collections"
 import type { Conflict, DocumentPatch, PlacedComponent, Project } from "../project"
 import type { DocumentContent } from "./document-change"
-import { isDeepEqual } from "./is-deep-equal"
 
 /** Name, units and challenge progress are absent, because undo leaves them alone. */
 const UNDOABLE_PROJECT_FIELDS: readonly (keyof Project)[] = [

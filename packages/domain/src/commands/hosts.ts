@@ -1,4 +1,5 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
+import { memoizeByReference } from "../collections"
 import { getCenter, getDistanceToRectangle, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
@@ -6,7 +7,6 @@ import {
   getEndStorey,
   getPlanRectangles,
   isOnStorey,
-  memoizeByReference,
   type PlacedComponent,
 } from "../project"
 import { createPlanIndex } from "../systems"

@@ -1,5 +1,5 @@
 import { type Discipline, disciplines, getCatalogItem } from "../catalog"
-import { memoizeByReference } from "../project"
+import { memoizeByReference } from "../collections"
 import type { Conflict, Project, ProjectSummary, RuleFlag } from "../project"
 import type { ProjectDocument } from "./types"
 

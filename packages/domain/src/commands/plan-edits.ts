@@ -1,3 +1,4 @@
+import { isDeepEqual } from "../collections"
 import { EPSILON_M, getCenter, getPointDistance } from "../geometry"
 import { type ComponentDraft, fitBounds, getEndStorey, type PlacedComponent } from "../project"
 import { connectAutomatically } from "./automatic-connections"
@@ -11,7 +12,6 @@ import {
 } from "./document-change"
 import { pickEditableFields } from "./editable-fields"
 import { assignHost, reassignHostedComponents } from "./hosts"
-import { isDeepEqual } from "./is-deep-equal"
 import { withoutConnection } from "./plan-connection"
 import type { ComponentEdit, ProjectDocument } from "./types"
 import { findDraftError, findLockedInputError } from "./validate-component"

@@ -1,9 +1,9 @@
 import { hasTrait, type ItemId } from "../catalog"
+import { isDeepEqual } from "../collections"
 import { intersectRectangles } from "../geometry"
 import { getCanvasBounds, type PlacedComponent, type Project, withRectangle } from "../project"
 import type { Message } from "../units"
 import { type CommandPlan, createChange, createRejection, UNCHANGED } from "./document-change"
-import { isDeepEqual } from "./is-deep-equal"
 import type { CommandOfType, ProjectChanges, ProjectDocument } from "./types"
 import { findComponentCountError, findSettingsError, validateProjectName } from "./validate-project"
 

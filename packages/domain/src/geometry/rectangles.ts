@@ -82,6 +82,17 @@ export function containsRectangle(
   return containsPoint(outer, inner, toleranceM) && containsPoint(outer, farCorner, toleranceM)
 }
 
+/** True when the gap along each axis is at most `marginM`. */
+export function areRectanglesNear(first: Rectangle, second: Rectangle, marginM: number): boolean {
+  const reachM = marginM + EPSILON_M
+  return (
+    first.x <= second.x + second.w + reachM &&
+    first.y <= second.y + second.h + reachM &&
+    first.x + first.w >= second.x - reachM &&
+    first.y + first.h >= second.y - reachM
+  )
+}
+
 /** The gap between two rectangles, or 0 when they touch or overlap. */
 export function getRectangleDistance(first: Rectangle, second: Rectangle): number {
   const gapX = Math.max(first.x - second.x - second.w, second.x - first.x - first.w, 0)

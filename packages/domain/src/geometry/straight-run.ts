@@ -7,7 +7,7 @@ import {
 } from "./interval"
 import { getCrossAxis, getSegmentAxis, getSegments } from "./paths"
 import { EPSILON_M } from "./points"
-import { getBoundingRectangle } from "./rectangles"
+import { getBoundingRectangle, getCenter } from "./rectangles"
 import type { Axis, Point, Rectangle, Segment } from "./types"
 
 /** A straight centre line. The interval lies along `axis` and `offsetM` is the other coordinate. */
@@ -25,6 +25,16 @@ export function createRun(start: Point, end: Point): StraightRun {
     offsetM: start[getCrossAxis(axis)],
     startM: Math.min(start[axis], end[axis]),
     endM: Math.max(start[axis], end[axis]),
+  }
+}
+
+/** The centre line of an area along `axis`. */
+export function getAreaRun(area: Rectangle, axis: Axis): StraightRun {
+  return {
+    axis,
+    offsetM: getCenter(area)[getCrossAxis(axis)],
+    startM: area[axis],
+    endM: area[axis] + (axis === "x" ? area.w : area.h),
   }
 }
 

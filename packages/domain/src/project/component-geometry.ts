@@ -1,4 +1,5 @@
 import { getCatalogItem, hasTrait } from "../catalog"
+import { memoizeByReference } from "../collections"
 import {
   type Box,
   createBox,
@@ -16,7 +17,6 @@ import {
   type VerticalZone,
 } from "../geometry"
 import { getBodySize } from "./component-size"
-import { memoizeByReference } from "./memoize-by-reference"
 import type { ComponentDraft } from "./types"
 
 /** Gap between a zone's datum and a component that was moved into that zone. */

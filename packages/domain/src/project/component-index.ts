@@ -1,5 +1,5 @@
 import { type CatalogItem, getItemIdsWithTrait, type ItemId, type ItemTrait } from "../catalog"
-import { memoizeByReference } from "./memoize-by-reference"
+import { memoizeByReference } from "../collections"
 import type { PlacedComponent } from "./types"
 
 export interface ComponentIndex {

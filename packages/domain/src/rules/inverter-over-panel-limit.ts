@@ -1,12 +1,7 @@
+import { groupValues } from "../collections"
 import { getStoredInput, type PlacedComponent, type RuleFlag } from "../project"
 import { getMaxInverterKw } from "../reference"
-import {
-  type DerivedInputsById,
-  filterByTrait,
-  findPanel,
-  groupValues,
-  type Network,
-} from "../systems"
+import { type DerivedInputsById, filterByTrait, findPanel, type Network } from "../systems"
 import { createMessage, createQuantity, isAtMost } from "../units"
 import { createFlag } from "./create-flag"
 import type { RuleContext } from "./types"

@@ -1,3 +1,4 @@
+import { groupValues } from "../collections"
 import { getSegmentLength, splitIntoRuns } from "../geometry"
 import {
   getFootprint,
@@ -7,7 +8,7 @@ import {
   type RuleFlag,
   selectByTrait,
 } from "../project"
-import { findPerimeterGaps, groupValues } from "../systems"
+import { findPerimeterGaps } from "../systems"
 import { createQuantity } from "../units"
 import { createFlag, suggestItem } from "./create-flag"
 import type { RuleContext } from "./types"

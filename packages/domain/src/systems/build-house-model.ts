@@ -11,7 +11,7 @@ import { derivePanelInputs } from "./electrical/derive-panel-inputs"
 import { deriveDrainInputs } from "./plumbing/derive-drain-inputs"
 import { deriveSolarInputs } from "./solar/derive-solar-inputs"
 import { analyzeStructure, type Structure } from "./structure/analyze-structure"
-import { structuralItemIds } from "./structure/create-members"
+import { createRafterMembers, listMembers, structuralItemIds } from "./structure/create-members"
 
 /** Every system of a house. A part keeps its identity while the components that it reads are unchanged. */
 export interface HouseModel {
@@ -58,11 +58,17 @@ export function buildHouseModel(
   { widthM, depthM, storeys, climateZone }: HouseSettings,
   index: ComponentIndex,
   callMemoized: CallMemoized,
+  previousModel: HouseModel | undefined,
 ): HouseModel {
   // Callers pass the whole project, whose identity changes with every command.
   const settings = callMemoized(createSettings, widthM, depthM, storeys, climateZone)
   const networks = buildNetworks(index, callMemoized)
-  const structure = callMemoized(analyzeStructure, selectByItemIds(index, structuralItemIds))
+  const members = callMemoized(
+    listMembers,
+    selectByItemIds(index, structuralItemIds),
+    callMemoized(createRafterMembers, selectByTrait(index, "rafter")),
+  )
+  const structure = analyzeStructure(members, previousModel?.structure)
   const roomShares = callMemoized(
     shareRoomAreas,
     selectByTrait(index, "room"),

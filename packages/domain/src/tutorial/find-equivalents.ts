@@ -1,4 +1,5 @@
 import { type DisciplineId, getCatalogItem, hasTrait, type ItemId } from "../catalog"
+import { groupValues } from "../collections"
 import { containsPoint, getCenter, getPointDistance } from "../geometry"
 import {
   type ComponentIndex,
@@ -12,7 +13,7 @@ import {
   withPath,
   withRectangle,
 } from "../project"
-import { groupValues, isAreaCovered, SUPPORT_TOLERANCE_M } from "../systems"
+import { isAreaCovered, SUPPORT_TOLERANCE_M } from "../systems"
 
 /** A component of the reference house, and the project's component that does its job. */
 export interface Equivalent {

@@ -1,6 +1,6 @@
 import { getCatalogItem, getStageIndex } from "../catalog"
+import { groupValues } from "../collections"
 import type { PlacedComponent } from "../project"
-import { groupValues } from "../systems"
 import { getTutorialStep } from "./tutorial-steps"
 import type { RevealFrame, TutorialStep } from "./types"
 

@@ -1,8 +1,8 @@
 import { getCatalogItem } from "../catalog"
+import { groupValues } from "../collections"
 import type { ProjectDocument } from "../commands"
 import type { CheckResult, PlacedComponent } from "../project"
 import { sortByBuildOrder } from "../sequence"
-import { groupValues } from "../systems"
 import type { ResultGroup } from "./types"
 
 interface CheckedComponent {

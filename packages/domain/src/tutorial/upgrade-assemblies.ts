@@ -1,5 +1,6 @@
 import { getCatalogItem } from "../catalog"
-import { isDeepEqual, type ProjectDocument } from "../commands"
+import { isDeepEqual } from "../collections"
+import type { ProjectDocument } from "../commands"
 import type { PlacedComponent } from "../project"
 import { getDefaultLayers } from "../reference"
 

@@ -1,5 +1,5 @@
+import { groupValues } from "@housewright/domain/collections"
 import type { ComponentIndex, RuleFlag } from "@housewright/domain/project"
-import { groupValues } from "@housewright/domain/systems"
 
 export interface ListedFlag extends RuleFlag {
   readonly componentCount: number

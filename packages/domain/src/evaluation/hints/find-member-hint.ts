@@ -1,12 +1,7 @@
 import { getCatalogItem, hasTrait } from "../../catalog"
 import type { BeamEvaluation, FramingLoads } from "../../checks"
-import {
-  type ComponentDraft,
-  getSelectedOption,
-  memoizeByReference,
-  withInputs,
-  withOptions,
-} from "../../project"
+import { memoizeByReference } from "../../collections"
+import { type ComponentDraft, getSelectedOption, withInputs, withOptions } from "../../project"
 import { type BeamMaterial, type BeamSection, beamSections, getBeamSection } from "../../reference"
 import { createMessage, createQuantity, type Message, roundDownToMultiple } from "../../units"
 import { checkMember, computeFramingLoads } from "../check-member"

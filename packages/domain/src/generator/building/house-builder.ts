@@ -1,6 +1,7 @@
 import RBush from "rbush"
 
 import { getCatalogItem, type ItemId } from "../../catalog"
+import { appendToGroup } from "../../collections"
 import { intersectsBox } from "../../conflicts"
 import {
   type Box,
@@ -19,7 +20,6 @@ import {
   type HouseSettings,
   type PlacedComponent,
 } from "../../project"
-import { appendToGroup } from "../../systems"
 import { type FloorPlan, getFirst, type Room } from "../layout"
 import { withRoundedCenter, withRoundedPath, withRoundedRectangle } from "./round-geometry"
 

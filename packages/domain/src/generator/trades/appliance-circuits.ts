@@ -1,6 +1,6 @@
+import { groupValues } from "../../collections"
 import { expandRectangle, getCenter } from "../../geometry"
 import { type ComponentDraft, getFacing, type PlacedComponent } from "../../project"
-import { groupValues } from "../../systems"
 import {
   addAgainstWall,
   addCeilingCircuit,

@@ -1,7 +1,7 @@
+import { groupValues } from "../../collections"
 import { getCenter } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import { MIN_TOILET_DRAIN_DIAMETER_MM } from "../../reference"
-import { groupValues } from "../../systems"
 import {
   getRoofLocation,
   HOUSE_LOCATION,

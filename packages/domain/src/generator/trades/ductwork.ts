@@ -1,3 +1,4 @@
+import { groupValues } from "../../collections"
 import {
   expandRectangle,
   getArea,
@@ -9,7 +10,6 @@ import {
   type Point,
 } from "../../geometry"
 import type { ComponentDraft, PlacedComponent } from "../../project"
-import { groupValues } from "../../systems"
 import {
   generatePositions,
   getStoreyLocation,

@@ -1,6 +1,6 @@
 import { CHECK_NAMES, type CheckType } from "../../checks"
+import { groupValues } from "../../collections"
 import { clampValue } from "../../geometry"
-import { groupValues } from "../../systems"
 import { type Calculation, listCalculations } from "./list-calculations"
 import { type Content, createMarkup, type Markup } from "./markup"
 import { type Column, renderOutcome, renderTable } from "./render-elements"

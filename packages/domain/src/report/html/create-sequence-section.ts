@@ -1,7 +1,7 @@
 import { getCatalogItem, getDiscipline, type ItemId, STAGE_LABELS } from "../../catalog"
+import { groupValues } from "../../collections"
 import type { PlacedComponent } from "../../project"
 import { groupByStage } from "../../sequence"
-import { groupValues } from "../../systems"
 import type { Content } from "./markup"
 import { type Column, renderBadge, renderDiscipline, renderTitledTable } from "./render-elements"
 import { formatSequenceNumbers, type ReportContext, type ReportSection } from "./report-context"

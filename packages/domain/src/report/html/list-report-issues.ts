@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../../collections"
 import { listIssues } from "../../commands"
 import { explainConflict } from "../../conflicts"
 import { findHintForEvaluation } from "../../evaluation"
@@ -5,7 +6,6 @@ import { getBoundingRectangle, getCenter, type Point } from "../../geometry"
 import {
   type Conflict,
   getPlanRectangles,
-  memoizeByReference,
   type PlacedComponent,
   type RuleFlag,
 } from "../../project"

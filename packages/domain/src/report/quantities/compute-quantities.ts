@@ -1,6 +1,7 @@
 import type { HouseAnalysis } from "../../analysis"
 import { type CatalogItem, disciplines, getCatalogItem, itemIds } from "../../catalog"
-import { memoizeByReference, selectByItemIds } from "../../project"
+import { memoizeByReference } from "../../collections"
+import { selectByItemIds } from "../../project"
 import { formatMessage, type Message } from "../../units"
 import { sumValues } from "./amounts"
 import { findMethod } from "./find-method"

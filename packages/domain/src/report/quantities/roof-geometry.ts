@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../../collections"
 import {
   clampValue,
   containsPoint,
@@ -6,7 +7,7 @@ import {
   type Rectangle,
   type StraightRun,
 } from "../../geometry"
-import { type ComponentIndex, memoizeByReference, selectByTrait } from "../../project"
+import { type ComponentIndex, selectByTrait } from "../../project"
 import { type Gable, listGables } from "../../scene"
 import { SUPPORT_TOLERANCE_M } from "../../systems"
 import { sumValues } from "./amounts"

@@ -1,4 +1,5 @@
 import { hasTrait } from "../../catalog"
+import { memoizeByReference } from "../../collections"
 import {
   areRunsInLine,
   getArea,
@@ -17,7 +18,6 @@ import {
   type ComponentIndex,
   getBodySize,
   getElevationRange,
-  memoizeByReference,
   type PlacedComponent,
   selectByItemIds,
   selectByTrait,

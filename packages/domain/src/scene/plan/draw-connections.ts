@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../../collections"
 import {
   findNearestPoint,
   getCenter,
@@ -5,7 +6,7 @@ import {
   type Point,
   type Segment,
 } from "../../geometry"
-import { type ComponentDraft, getComponentSegments, memoizeByReference } from "../../project"
+import { type ComponentDraft, getComponentSegments } from "../../project"
 import { formatPolyline } from "../common"
 import type { PlanOptions, ScenePath } from "../types"
 import { getItemStyle } from "./draw-component"

@@ -1,6 +1,7 @@
 import { type CatalogItem, getCatalogItem, hasTrait, type ItemShape } from "../../catalog"
+import { memoizeByReference } from "../../collections"
 import { containsPoint, getCenter } from "../../geometry"
-import { getEndStorey, isOnStorey, memoizeByReference, type PlacedComponent } from "../../project"
+import { getEndStorey, isOnStorey, type PlacedComponent } from "../../project"
 import { isItemDimmed, isItemVisible } from "../common"
 import type { PlanOptions } from "../types"
 import type { Prominence } from "./plan-style"

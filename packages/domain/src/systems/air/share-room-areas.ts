@@ -1,6 +1,6 @@
+import { groupValues } from "../../collections"
 import { createCenteredRectangle, getArea, getCenter } from "../../geometry"
 import type { PlacedComponent } from "../../project"
-import { groupValues } from "../common/group-values"
 import { createPlanIndex } from "../common/plan-index"
 
 export interface RoomShare {

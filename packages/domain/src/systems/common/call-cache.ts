@@ -1,4 +1,4 @@
-import { appendToGroup } from "./group-values"
+import { appendToGroup, haveSameElements } from "../../collections"
 
 interface CallRecord {
   readonly parameters: readonly unknown[]
@@ -17,12 +17,7 @@ export type CallMemoized = <Parameters extends readonly unknown[], Result>(
 /** Compares by identity, and arrays element by element. */
 function isSameArgument(first: unknown, second: unknown): boolean {
   if (first === second) return true
-  if (!Array.isArray(first) || !Array.isArray(second) || first.length !== second.length)
-    return false
-  for (let index = 0; index < first.length; index++) {
-    if (first[index] !== second[index]) return false
-  }
-  return true
+  return Array.isArray(first) && Array.isArray(second) && haveSameElements(first, second)
 }
 
 /** Starts the cache of a new analysis. `previousCache` is only read, so it stays valid for reuse. */

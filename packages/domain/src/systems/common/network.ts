@@ -4,8 +4,8 @@ import {
   type ConnectionKind,
   type ItemId,
 } from "../../catalog"
+import { appendToGroup } from "../../collections"
 import { type ComponentIndex, type PlacedComponent, selectByItemIds } from "../../project"
-import { appendToGroup } from "./group-values"
 
 /** The connections of one kind. Each component has at most one target, and may be part of a loop. */
 export interface Network {

@@ -1,6 +1,6 @@
 import { type CatalogItem, getCatalogItem, type ItemId } from "../../catalog"
-import { memoizeByReference, type PlacedComponent } from "../../project"
-import { groupValues } from "./group-values"
+import { groupValues, memoizeByReference } from "../../collections"
+import type { PlacedComponent } from "../../project"
 
 const createNoun = memoizeByReference(({ id, name }: CatalogItem): string => {
   const noun = name

@@ -1,4 +1,5 @@
 import { getItemIdsWithTrait, type ItemTrait } from "../../catalog"
+import { groupValues } from "../../collections"
 import {
   type DerivedInput,
   type DerivedInputs,
@@ -14,7 +15,6 @@ import {
   sumStoredInputs,
 } from "../common/derived-input"
 import { filterByTrait } from "../common/filter-by-trait"
-import { groupValues } from "../common/group-values"
 import type { Network } from "../common/network"
 import { describeComponents, formatCount } from "../common/wording"
 import { findPanel } from "./find-panel"

@@ -1,51 +1,65 @@
-import type { DerivedInputs, PlacedComponent } from "../../project"
+import { appendToGroup, haveSameElements } from "../../collections"
+import type { DerivedInputs } from "../../project"
 import type { DerivedInputsById } from "../common/derived-input"
-import { groupValues } from "../common/group-values"
-import { assignSupports } from "./assign-supports"
-import { createMembers } from "./create-members"
+import { createPlanIndex } from "../common/plan-index"
 import { deriveStructuralInputs } from "./derive-structural-inputs"
-import { findSupportGap, type SupportGap } from "./find-support-gap"
+import { findSupportGap, type UnsupportedComponent } from "./find-support-gap"
+import { attachLooseBeamEnds, findDirectSupports, type SupportGraph } from "./find-supports"
 import { transferLoads } from "./transfer-loads"
-import type { Member, MemberKind } from "./types"
-
-export interface UnsupportedComponent extends SupportGap {
-  readonly kind: MemberKind
-  readonly component: PlacedComponent
-}
+import type { LoadedMember, LoadPath, Member } from "./types"
 
 export interface Structure {
-  readonly membersById: ReadonlyMap<string, readonly Member[]>
+  readonly members: readonly Member[]
+  readonly directSupports: SupportGraph
+  readonly loadPath: LoadPath
+  readonly membersById: ReadonlyMap<string, readonly LoadedMember[]>
   readonly unsupportedById: ReadonlyMap<string, UnsupportedComponent>
   readonly derivedInputsById: DerivedInputsById
 }
 
-function findUnsupportedComponents(members: readonly Member[]): Map<string, UnsupportedComponent> {
-  const unsupportedById = new Map<string, UnsupportedComponent>()
+function groupByComponentId(
+  members: readonly Member[],
+  loadPath: LoadPath,
+): Structure["membersById"] {
+  const membersById = new Map<string, LoadedMember[]>()
   for (const member of members) {
-    const gap = findSupportGap(member)
-    if (!gap) continue
-    const { kind, component } = member
-    const earlierGap = unsupportedById.get(component.id)
-    unsupportedById.set(component.id, {
-      kind,
-      component,
-      points: [...(earlierGap?.points ?? []), ...gap.points],
-      segments: [...(earlierGap?.segments ?? []), ...gap.segments],
-    })
+    const loaded = loadPath.get(member)
+    if (loaded) appendToGroup(membersById, member.component.id, loaded)
   }
-  return unsupportedById
+  return membersById
 }
 
-/** Finds the gravity load path. `components` are ordered as `structuralItemIds` is. */
-export function analyzeStructure(components: readonly PlacedComponent[]): Structure {
-  const members = createMembers(components)
-  assignSupports(members)
-  transferLoads(members)
-  const membersById = groupValues(members, (member) => member.component.id)
+/**
+ * Finds the gravity load path. The values depend on `members` alone: each stage takes from
+ * `previous` the entries whose inputs are unchanged.
+ */
+export function analyzeStructure(
+  members: readonly Member[],
+  previous: Structure | undefined,
+): Structure {
+  if (previous?.members === members) return previous
+  const searchMembers = createPlanIndex(
+    members.filter((member) => member.kind !== "header"),
+    (member) => member.bounds,
+  )
+  const directSupports = findDirectSupports(members, searchMembers, previous?.directSupports)
+  const loadPath = transferLoads(
+    attachLooseBeamEnds(directSupports, searchMembers),
+    previous?.loadPath,
+  )
+  const membersById = groupByComponentId(members, loadPath)
+
+  const unsupportedById = new Map<string, UnsupportedComponent>()
   const derivedInputsById = new Map<string, DerivedInputs>()
-  membersById.forEach((componentMembers, componentId) => {
-    const inputs = deriveStructuralInputs(componentMembers)
-    if (inputs) derivedInputsById.set(componentId, inputs)
+  membersById.forEach((loadedMembers, id) => {
+    const isUnchanged =
+      previous && haveSameElements(previous.membersById.get(id) ?? [], loadedMembers)
+    const gap = isUnchanged ? previous.unsupportedById.get(id) : findSupportGap(loadedMembers)
+    const inputs = isUnchanged
+      ? previous.derivedInputsById.get(id)
+      : deriveStructuralInputs(loadedMembers)
+    if (gap) unsupportedById.set(id, gap)
+    if (inputs) derivedInputsById.set(id, inputs)
   })
-  return { membersById, unsupportedById: findUnsupportedComponents(members), derivedInputsById }
+  return { members, directSupports, loadPath, membersById, unsupportedById, derivedInputsById }
 }

@@ -27,18 +27,6 @@ export function hasBearingNear(
   return bearings.some((bearing) => isNearInterval(positionM, bearing, toleranceM))
 }
 
-/** True for a wall or foundation wall whose top is under `level`. */
-export function isWallUnder(support: Member, level: number): boolean {
-  return (
-    (support.kind === "wall" || support.kind === "foundationWall") && support.topLevel === level
-  )
-}
-
-/** True for a beam in `level`, or a wall or foundation wall under it. */
-export function isLineSupport(support: Member, level: number): boolean {
-  return support.kind === "beam" ? support.topLevel === level : isWallUnder(support, level)
-}
-
 /** Adds a bearing at `positionM`, unless an earlier bearing is there. */
 export function addPointBearing(bearings: Bearing[], support: Member, positionM: number): void {
   if (hasBearingNear(bearings, positionM, 0)) return
@@ -63,15 +51,7 @@ export function addContinuousBearings(
   if (!overlap) return
   const minLengthM = Math.min(SUPPORT_TOLERANCE_M, getIntervalLength(run) / 2)
   for (const part of subtractIntervals(overlap, bearings)) {
-    if (getIntervalLength(part) > minLengthM) bearings.push({ ...part, support })
+    if (getIntervalLength(part) > minLengthM)
+      bearings.push({ startM: part.startM, endM: part.endM, support })
   }
-}
-
-/** Lists `member` and every member that it rests on, directly or not. */
-export function listLoadPathMembers(member: Member): Member[] {
-  const reachedMembers = new Set([member])
-  for (const reached of reachedMembers) {
-    for (const bearing of reached.bearings) reachedMembers.add(bearing.support)
-  }
-  return [...reachedMembers]
 }

@@ -1,24 +1,18 @@
+import { type CatalogItem, catalogItems, type ItemId, type ItemTrait } from "../../catalog"
+import { memoizeByReference } from "../../collections"
 import {
-  type CatalogItem,
-  catalogItems,
-  hasTrait,
-  type ItemId,
-  type ItemTrait,
-} from "../../catalog"
-import {
-  type Axis,
   createRun,
+  getAreaRun,
   getCenter,
   getCrossAxis,
   getRunBounds,
   intersectIntervals,
   mergeRuns,
-  type Rectangle,
   splitIntoRuns,
   type StraightRun,
+  uniteRectangles,
 } from "../../geometry"
 import { getEndStorey, getSpanAxis, getVerticalZone, type PlacedComponent } from "../../project"
-import { filterByTrait } from "../common/filter-by-trait"
 import { SUPPORT_TOLERANCE_M } from "./assumptions"
 import type { Member, MemberKind } from "./types"
 
@@ -51,21 +45,11 @@ const memberKindsByItemId = new Map(
 /** The items of the load path, in order of preference as a support. */
 export const structuralItemIds: readonly ItemId[] = [...memberKindsByItemId.keys()]
 
-/** The centre line of an area along `axis`. */
-export function getAreaRun(area: Rectangle, axis: Axis): StraightRun {
-  return {
-    axis,
-    offsetM: getCenter(area)[getCrossAxis(axis)],
-    startM: area[axis],
-    endM: area[axis] + (axis === "x" ? area.w : area.h),
-  }
-}
-
 /** Rafter areas that meet end to end lean on each other, and span as one gable. */
-function getGableRun(rafter: PlacedComponent, components: readonly PlacedComponent[]): StraightRun {
+function getGableRun(rafter: PlacedComponent, rafters: readonly PlacedComponent[]): StraightRun {
   const run = getAreaRun(rafter, getSpanAxis(rafter))
   const crossAxis = getCrossAxis(run.axis)
-  const slopeRuns = filterByTrait(components, "rafter")
+  const slopeRuns = rafters
     .filter((other) => getSpanAxis(other) === run.axis)
     .filter((other) =>
       intersectIntervals(getAreaRun(other, crossAxis), getAreaRun(rafter, crossAxis)),
@@ -76,14 +60,9 @@ function getGableRun(rafter: PlacedComponent, components: readonly PlacedCompone
   )
 }
 
-function listRuns(
-  component: PlacedComponent,
-  kind: MemberKind,
-  components: readonly PlacedComponent[],
-): StraightRun[] {
+function listRuns(component: PlacedComponent, kind: MemberKind): StraightRun[] {
   if (component.path) return splitIntoRuns(component.path)
   if (kind !== "framing") return [createRun(getCenter(component), getCenter(component))]
-  if (hasTrait(component.itemId, "rafter")) return [getGableRun(component, components)]
   return [getAreaRun(component, getSpanAxis(component))]
 }
 
@@ -99,26 +78,34 @@ function getLevels(
   return { baseLevel: kind === "post" ? storey - 1 : topLevel, topLevel }
 }
 
-/** Creates the unloaded, unconnected members of `components`, in the same order. */
-export function createMembers(components: readonly PlacedComponent[]): Member[] {
-  return components.flatMap((component) => {
-    const kind = memberKindsByItemId.get(component.itemId)
-    if (!kind) return []
-    const { baseLevel, topLevel } = getLevels(component, kind)
-    const isArea = kind === "framing" || kind === "slab"
-    return listRuns(component, kind, components).map((run) => ({
-      kind,
-      component,
-      run,
-      bounds: isArea ? component : getRunBounds(run),
-      baseLevel,
-      topLevel,
-      bearings: [],
-      strips: [],
-      loads: [],
-      imposedLoads: [],
-      origins: [],
-      totalKn: 0,
-    }))
-  })
+function createMember(component: PlacedComponent, kind: MemberKind, run: StraightRun): Member {
+  const { baseLevel, topLevel } = getLevels(component, kind)
+  const bounds = kind === "framing" || kind === "slab" ? component : getRunBounds(run)
+  const supportRegion = kind === "framing" ? uniteRectangles([bounds, getRunBounds(run)]) : bounds
+  return { kind, component, run, bounds, supportRegion, baseLevel, topLevel }
+}
+
+const getMembers = memoizeByReference((component: PlacedComponent): Member[] => {
+  const kind = memberKindsByItemId.get(component.itemId)
+  return kind ? listRuns(component, kind).map((run) => createMember(component, kind, run)) : []
+})
+
+/** A rafter is the only member whose run depends on other components. */
+export function createRafterMembers(
+  rafters: readonly PlacedComponent[],
+): ReadonlyMap<PlacedComponent, Member> {
+  return new Map(
+    rafters.map((rafter) => [
+      rafter,
+      createMember(rafter, "framing", getGableRun(rafter, rafters)),
+    ]),
+  )
+}
+
+/** `components` are ordered as `structuralItemIds` is. An unchanged member keeps its identity. */
+export function listMembers(
+  components: readonly PlacedComponent[],
+  membersByRafter: ReadonlyMap<PlacedComponent, Member>,
+): Member[] {
+  return components.flatMap((component) => membersByRafter.get(component) ?? getMembers(component))
 }

@@ -1,6 +1,7 @@
 import { hasTrait } from "../../catalog"
 import {
   createPointInterval,
+  getAreaRun,
   getIntervalCenter,
   getIntervalLength,
   type Interval,
@@ -9,49 +10,36 @@ import {
 import { type DerivedInput, type DerivedInputs, getStoredInput } from "../../project"
 import { createQuantity } from "../../units"
 import { createDerivedInput } from "../common/derived-input"
-import { joinPhrases } from "../common/wording"
 import { FOOTING_SPREAD_M, MIN_SPAN_M, SUPPORT_TOLERANCE_M } from "./assumptions"
-import { getAreaRun } from "./create-members"
 import { listLoadedStrips } from "./framing"
+import { collectOrigins, describeOrigins } from "./load-origins"
 import { computeEquivalentLoadKnPerM, computePeakMeanLoadKnPerM, type Load } from "./statics"
-import type { Member } from "./types"
+import type { LoadedMember } from "./types"
 
 const SUPPORT_GAP_SOURCE = "The largest gap between its supports"
 
-function describeOrigins(members: readonly Member[]): string {
-  if (members[0]?.kind === "header")
+function describeLoadSource(members: readonly LoadedMember[]): string {
+  if (members[0]?.member.kind === "header") {
     return "From the wall above and what it carries at this opening"
-  const origins = [...new Set(members.flatMap((member) => member.origins))]
-  const floorCount = origins.filter((origin) => typeof origin === "number").length
-  const phrases = [
-    origins.includes("roof") && "the roof",
-    origins.includes("ceiling") && "the ceiling",
-    floorCount > 0 && (floorCount === 1 ? "1 floor" : `${floorCount} floors`),
-    origins.includes("wall") && "the wall above",
-    origins.includes("foundationWall") && "the foundation’s own weight",
-    origins.includes("typed") && "the load typed on a beam",
-  ]
-  return `From ${joinPhrases(
-    phrases.filter((phrase) => phrase !== false),
-    "and",
-  )}`
+  }
+  return describeOrigins(collectOrigins(members))
 }
 
 /** The largest value over the runs of one component, or no input when nothing bears on it. */
 function deriveLoad(
   inputName: string,
-  members: readonly Member[],
-  computeLoad: (member: Member) => number,
+  members: readonly LoadedMember[],
+  computeLoad: (member: LoadedMember) => number,
 ): DerivedInputs {
   const load = Math.max(...members.map(computeLoad))
-  return load > 0 ? { [inputName]: createDerivedInput(load, describeOrigins(members)) } : {}
+  return load > 0 ? { [inputName]: createDerivedInput(load, describeLoadSource(members)) } : {}
 }
 
 function getLargestSpanM(spans: readonly Interval[]): number {
   return Math.max(MIN_SPAN_M, ...spans.map(getIntervalLength))
 }
 
-function hasIntermediateBearing({ run, bearings }: Member): boolean {
+function hasIntermediateBearing({ member: { run }, bearings }: LoadedMember): boolean {
   return bearings.some(
     ({ startM, endM }) =>
       endM > run.startM + SUPPORT_TOLERANCE_M && startM < run.endM - SUPPORT_TOLERANCE_M,
@@ -67,48 +55,48 @@ function computeGoverningLoadKnPerM(
 }
 
 /** Without an intermediate support, a beam or header spans the length that was drawn or typed. */
-function listBeamSpans(member: Member): Interval[] {
-  const { kind, run, bearings } = member
-  if (kind === "header" || !hasIntermediateBearing(member)) return [run]
-  const spans = subtractIntervals(run, bearings)
+function listBeamSpans(beam: LoadedMember): Interval[] {
+  const { kind, run } = beam.member
+  if (kind === "header" || !hasIntermediateBearing(beam)) return [run]
+  const spans = subtractIntervals(run, beam.bearings)
   return spans.length > 0 ? spans : [{ startM: run.startM, endM: run.startM + MIN_SPAN_M }]
 }
 
-function deriveBeamInputs(members: readonly Member[]): DerivedInputs {
+function deriveBeamInputs(members: readonly LoadedMember[]): DerivedInputs {
   const spanM = Math.max(...members.flatMap(listBeamSpans).map(getIntervalLength))
   const loadInputs = deriveLoad("loadKnPerM", members, (member) =>
     computeGoverningLoadKnPerM(member.loads, listBeamSpans(member), spanM),
   )
   const isDivided =
     members.length > 1 ||
-    members.some((member) => member.kind === "beam" && hasIntermediateBearing(member))
+    members.some((beam) => beam.member.kind === "beam" && hasIntermediateBearing(beam))
   return isDivided
     ? { ...loadInputs, spanM: createDerivedInput(spanM, SUPPORT_GAP_SOURCE) }
     : loadInputs
 }
 
-function listFramingSpans(framing: Member, bearings: readonly Interval[]): Interval[] {
-  const extent = getAreaRun(framing.bounds, framing.run.axis)
-  if (hasTrait(framing.component.itemId, "rafter")) {
+function listFramingSpans(framing: LoadedMember, bearings: readonly Interval[]): Interval[] {
+  const extent = getAreaRun(framing.member.bounds, framing.member.run.axis)
+  if (hasTrait(framing.member.component.itemId, "rafter")) {
     return subtractIntervals(extent, [
       ...bearings,
-      createPointInterval(getIntervalCenter(framing.run)),
+      createPointInterval(getIntervalCenter(framing.member.run)),
     ])
   }
   return hasIntermediateBearing(framing) ? subtractIntervals(extent, bearings) : [extent]
 }
 
 /** The default dead load plus the uniform load that is equivalent to the walls on the joists. */
-function deriveDeadLoad(framing: Member, spanM: number): DerivedInput | null {
+function deriveDeadLoad(framing: LoadedMember, spanM: number): DerivedInput | null {
   if (framing.imposedLoads.length === 0) return null
   const wallLoadKpa = Math.max(
-    ...listLoadedStrips(framing).map((strip) => {
+    ...listLoadedStrips(framing.strips, framing.imposedLoads).map((strip) => {
       const spans = listFramingSpans(framing, strip.bearings)
       return computeGoverningLoadKnPerM(strip.imposedLoads, spans, spanM) / getIntervalLength(strip)
     }),
   )
   if (wallLoadKpa <= 0) return null
-  const defaultKpa = getStoredInput({ ...framing.component, inputs: {} }, "deadLoadKpa")
+  const defaultKpa = getStoredInput({ ...framing.member.component, inputs: {} }, "deadLoadKpa")
   return createDerivedInput(
     defaultKpa + wallLoadKpa,
     "The floor’s own weight, plus ",
@@ -117,12 +105,12 @@ function deriveDeadLoad(framing: Member, spanM: number): DerivedInput | null {
   )
 }
 
-function deriveFramingInputs(framing: Member): DerivedInputs {
+function deriveFramingInputs(framing: LoadedMember): DerivedInputs {
   const spanM = getLargestSpanM(
     framing.strips.flatMap((strip) => listFramingSpans(framing, strip.bearings)),
   )
   const inputs: Record<string, DerivedInput> = {}
-  if (hasTrait(framing.component.itemId, "rafter")) {
+  if (hasTrait(framing.member.component.itemId, "rafter")) {
     inputs.spanM = createDerivedInput(
       spanM,
       "The largest level distance between a support and the ridge",
@@ -136,14 +124,14 @@ function deriveFramingInputs(framing: Member): DerivedInputs {
 }
 
 /** The line load on the most heavily loaded stretch of a wall or strip footing. */
-export function computeLineLoadKnPerM({ loads, run }: Member): number {
-  return computePeakMeanLoadKnPerM(loads, run, FOOTING_SPREAD_M)
+export function computeLineLoadKnPerM({ loads, member }: LoadedMember): number {
+  return computePeakMeanLoadKnPerM(loads, member.run, FOOTING_SPREAD_M)
 }
 
 /** Derives the inputs of one component from its loaded members, or null when it has no check. */
-export function deriveStructuralInputs(members: readonly Member[]): DerivedInputs | null {
+export function deriveStructuralInputs(members: readonly LoadedMember[]): DerivedInputs | null {
   const firstMember = members[0]
-  switch (firstMember?.kind) {
+  switch (firstMember?.member.kind) {
     case "framing":
       return deriveFramingInputs(firstMember)
     case "beam":

@@ -8,19 +8,22 @@ import {
   type Segment,
   subtractIntervals,
 } from "../../geometry"
+import type { PlacedComponent } from "../../project"
 import { MAX_OVERHANG_M, SUPPORT_TOLERANCE_M } from "./assumptions"
 import { hasBearingNear } from "./bearings"
-import type { Member } from "./types"
+import type { Bearing, Member, MemberKind, SupportedMember } from "./types"
 
-/** The places at which a member lacks the support that it needs. */
-export interface SupportGap {
+/** The positions at which a component lacks the support that it needs. */
+export interface UnsupportedComponent {
+  readonly kind: MemberKind
+  readonly component: PlacedComponent
   readonly points: readonly Point[]
   readonly segments: readonly Segment[]
 }
 
 function listLooseEndsM(
   { run }: Member,
-  bearings: Member["bearings"],
+  bearings: readonly Bearing[],
   toleranceM: number,
 ): number[] {
   return [run.startM, run.endM].filter(
@@ -28,8 +31,8 @@ function listLooseEndsM(
   )
 }
 
-function listUnsupportedPoints(member: Member): Point[] {
-  const { kind, run, bearings } = member
+function listUnsupportedPoints({ member, bearings }: SupportedMember): Point[] {
+  const { kind, run } = member
   if (kind === "beam") {
     return listLooseEndsM(member, bearings, SUPPORT_TOLERANCE_M).map((endM) =>
       getRunPoint(run, endM),
@@ -40,8 +43,8 @@ function listUnsupportedPoints(member: Member): Point[] {
     : []
 }
 
-function listUnsupportedSegments(member: Member): Segment[] {
-  const { kind, run, bearings, strips } = member
+function listUnsupportedSegments({ member, bearings, strips }: SupportedMember): Segment[] {
+  const { kind, run } = member
   if (kind === "wall" || kind === "foundationWall") {
     return subtractIntervals(run, bearings)
       .filter((part) => bearings.length === 0 || getIntervalLength(part) > MAX_OVERHANG_M)
@@ -59,8 +62,11 @@ function listUnsupportedSegments(member: Member): Segment[] {
   )
 }
 
-export function findSupportGap(member: Member): SupportGap | null {
-  const points = listUnsupportedPoints(member)
-  const segments = listUnsupportedSegments(member)
-  return points.length + segments.length > 0 ? { points, segments } : null
+/** `members` are those of one component. Null when all of them are supported. */
+export function findSupportGap(members: readonly SupportedMember[]): UnsupportedComponent | null {
+  const points = members.flatMap(listUnsupportedPoints)
+  const segments = members.flatMap(listUnsupportedSegments)
+  const member = members[0]?.member
+  if (!member || points.length + segments.length === 0) return null
+  return { kind: member.kind, component: member.component, points, segments }
 }

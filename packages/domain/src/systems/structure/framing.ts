@@ -1,14 +1,11 @@
-import { hasTrait } from "../../catalog"
 import {
   clampToInterval,
   compareIntervals,
   createPointInterval,
-  getBoundingRectangle,
-  getCorners,
+  getAreaRun,
   getCrossAxis,
   getIntervalCenter,
   getIntervalLength,
-  getRunEnds,
   intersectIntervals,
   type Interval,
   isNearInterval,
@@ -16,10 +13,8 @@ import {
   subtractIntervals,
 } from "../../geometry"
 import { getStoredInput } from "../../project"
-import type { SearchPlan } from "../common/plan-index"
 import { JOIST_SPREAD_M, SUPPORT_TOLERANCE_M } from "./assumptions"
-import { addPointBearing, isLineSupport } from "./bearings"
-import { getAreaRun } from "./create-members"
+import { addPointBearing } from "./bearings"
 import type { Load } from "./statics"
 import type { Bearing, FramingStrip, ImposedLoad, Member } from "./types"
 
@@ -30,15 +25,6 @@ interface LoadedStrip extends FramingStrip {
 
 function getCrossRun(framing: Member): StraightRun {
   return getAreaRun(framing.bounds, getCrossAxis(framing.run.axis))
-}
-
-function canCarryFraming(support: Member, framing: Member): boolean {
-  if (!isLineSupport(support, framing.baseLevel) || support.run.axis === framing.run.axis)
-    return false
-  // Rafters rise clear of the interior walls.
-  const isInteriorWall =
-    support.kind === "wall" && !hasTrait(support.component.itemId, "exteriorWall")
-  return !(isInteriorWall && hasTrait(framing.component.itemId, "rafter"))
 }
 
 /** Splits `width` where a support starts or ends. A cut that would leave a sliver is skipped. */
@@ -56,14 +42,7 @@ function splitAtSupportEnds(width: Interval, supports: readonly Member[]): Inter
   return subtractIntervals(width, cuts)
 }
 
-export function findFramingStrips(
-  framing: Member,
-  searchSupports: SearchPlan<Member>,
-): FramingStrip[] {
-  const region = getBoundingRectangle([...getCorners(framing.bounds), ...getRunEnds(framing.run)])
-  const supports = searchSupports(region, SUPPORT_TOLERANCE_M).filter((other) =>
-    canCarryFraming(other, framing),
-  )
+export function findFramingStrips(framing: Member, supports: readonly Member[]): FramingStrip[] {
   return splitAtSupportEnds(getCrossRun(framing), supports).map((width) => {
     const bearings: Bearing[] = []
     for (const support of supports) {
@@ -107,7 +86,10 @@ function shareImposedLoads(imposedLoads: readonly ImposedLoad[], width: Interval
 }
 
 /** Splits the strips at the edges of the imposed loads, so that each part is loaded evenly across. */
-export function listLoadedStrips({ strips, imposedLoads }: Member): LoadedStrip[] {
+export function listLoadedStrips(
+  strips: readonly FramingStrip[],
+  imposedLoads: readonly ImposedLoad[],
+): LoadedStrip[] {
   const cuts = imposedLoads
     .flatMap(({ across }) => [across.startM, across.endM])
     .map(createPointInterval)

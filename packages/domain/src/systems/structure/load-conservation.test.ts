@@ -91,7 +91,7 @@ test("the load that reaches the soil equals the load applied to a supported stru
       )
       const soilKn = [...structure.membersById.values()]
         .flat()
-        .filter((member) => SOIL_MEMBER_KINDS.has(member.kind))
+        .filter(({ member }) => SOIL_MEMBER_KINDS.has(member.kind))
         .reduce((totalKn, member) => totalKn + member.totalKn, 0)
 
       expect([...structure.unsupportedById.keys()]).toEqual([])

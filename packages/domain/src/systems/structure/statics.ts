@@ -5,7 +5,7 @@ export interface Load extends Interval {
   readonly totalKn: number
 }
 
-interface Reaction<Bearing> {
+interface LoadShare<Bearing> {
   readonly bearing: Bearing
   readonly load: Load
 }
@@ -74,8 +74,8 @@ function computeStartReactionKn(loads: readonly Load[], span: Interval): number 
 export function distributeLoads<Bearing extends Interval>(
   loads: readonly Load[],
   bearings: readonly Bearing[],
-): Reaction<Bearing>[] {
-  const reactions: Reaction<Bearing>[] = []
+): LoadShare<Bearing>[] {
+  const reactions: LoadShare<Bearing>[] = []
   for (let gapIndex = 0; gapIndex <= bearings.length; gapIndex++) {
     const before = gapIndex > 0 ? bearings[gapIndex - 1] : undefined
     const after = bearings[gapIndex]

@@ -1,6 +1,7 @@
 import type { BranchCircuitEvaluation } from "@housewright/domain/checks"
+import { groupValues } from "@housewright/domain/collections"
 import type { DerivedInput } from "@housewright/domain/project"
-import { formatCount, getItemNoun, groupValues } from "@housewright/domain/systems"
+import { formatCount, getItemNoun } from "@housewright/domain/systems"
 import { removeFloatError } from "@housewright/domain/units"
 
 import type { DiagramPalette } from "./diagram-palette"

@@ -1,3 +1,4 @@
+import { memoizeByReference } from "../../../collections"
 import {
   doRunsCross,
   getCrossAxis,
@@ -8,7 +9,7 @@ import {
   type StraightRun,
   subtractIntervals,
 } from "../../../geometry"
-import { type ComponentDraft, getBodySize, memoizeByReference } from "../../../project"
+import { type ComponentDraft, getBodySize } from "../../../project"
 import type { Sign } from "../drawing"
 
 /** Centre lines that come this close form a junction. */

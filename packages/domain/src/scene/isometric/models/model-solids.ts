@@ -1,5 +1,5 @@
+import { memoizeByReference } from "../../../collections"
 import type { Box } from "../../../geometry"
-import { memoizeByReference } from "../../../project"
 import {
   createCenteredRange,
   createRangeBox,

@@ -1,5 +1,5 @@
+import { memoizeByReference } from "../../../collections"
 import type { Point } from "../../../geometry"
-import { memoizeByReference } from "../../../project"
 import { memoizeByKey } from "../../common"
 import type { ScenePath } from "../../types"
 import type { Mark } from "../drawing"

@@ -1,4 +1,5 @@
-import { type ComponentDraft, memoizeByReference } from "../../../project"
+import { memoizeByReference } from "../../../collections"
+import type { ComponentDraft } from "../../../project"
 import type { Part } from "../drawing"
 import type { HouseLayout } from "../layout"
 

@@ -1,10 +1,6 @@
 import { getCatalogItem, type ItemId, type ShapeKind } from "../../../catalog"
-import {
-  getComponentIndex,
-  memoizeByReference,
-  type PlacedComponent,
-  selectByItemIds,
-} from "../../../project"
+import { memoizeByReference } from "../../../collections"
+import { getComponentIndex, type PlacedComponent, selectByItemIds } from "../../../project"
 import { isItemDimmed, isItemVisible } from "../../common"
 import type { IsometricOptions } from "../../types"
 import { isGroundLayer, type Part, type View } from "../drawing"
