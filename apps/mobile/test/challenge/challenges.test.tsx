@@ -176,8 +176,7 @@ test("a student's solved file is marked, and is not the educator's own attempt",
 })
 
 test("a solution made from the Sequence tab counts without opening Build", async () => {
-  const services = await renderBuild(createStartingDocument("soft-ground"))
-  await restartApp(services)
+  const services = await restartApp(await renderBuild(createStartingDocument("soft-ground")))
   await openTab("Sequence")
   await pressButton(/Strip footing.*FAIL/)
   fillCard({ "Footing width": "0.6" })

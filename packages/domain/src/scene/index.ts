@@ -1,6 +1,5 @@
 export {
   formatEllipse,
-  formatPolygon,
   formatPolyline,
   getDisciplineColor,
   isItemVisible,
@@ -11,6 +10,6 @@ export { sceneSchema } from "./scene-schema"
 export type * from "./types"
 export { buildPlanScene } from "./plan"
 export * from "./view"
-export { buildIsometricHighlight, buildIsometricScene, projectPoint } from "./isometric"
+export { buildIsometricHighlight, buildIsometricScene } from "./isometric"
 export * from "./pictures"
 export { type Gable, listGables } from "./isometric/layout/gables"

@@ -4,7 +4,7 @@ import { getItemNoun } from "../../systems"
 import { createMessage, type Message } from "../../units"
 import type { Attempt, GoalResult } from "../types"
 
-export const MET: GoalResult = { isMet: true, status: null }
+const MET: GoalResult = { isMet: true, status: null }
 export const UNMET: GoalResult = { isMet: false, status: null }
 
 export function createUnmetResult(status: string | Message): GoalResult {

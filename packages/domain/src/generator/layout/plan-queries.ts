@@ -25,7 +25,7 @@ export function listInteriorSides(plan: FloorPlan, room: Room): CompassDirection
 }
 
 /** The rooms of the main wing on storey 1 in the order of `uses`, each use from east to west. */
-export function selectMainRooms(plan: FloorPlan, uses: readonly RoomUse[]): Room[] {
+function selectMainRooms(plan: FloorPlan, uses: readonly RoomUse[]): Room[] {
   const rooms = plan.rooms.filter(({ wing, storey }) => wing.isMain && storey === 1).reverse()
   return uses.flatMap((use) => rooms.filter((room) => room.use === use))
 }

@@ -14,7 +14,7 @@ export function createPanel(x: Range, y: number, z: Range): Vector3[] {
 }
 
 /** A vertical rectangle in the plane at local `x`. */
-export function createEndPanel(x: number, y: Range, z: Range): Vector3[] {
+function createEndPanel(x: number, y: Range, z: Range): Vector3[] {
   return [
     [x, y[0], z[0]],
     [x, y[1], z[0]],
