@@ -7,13 +7,13 @@ import {
   type PlacedComponent,
   type RuleFlag,
 } from "../project"
-import { type CheckedComponent, runRules } from "../rules"
+import { type CheckGroup, runRules } from "../rules"
 import { buildHouseModel, createCallCache, type HouseModel, NO_DERIVED_INPUTS } from "../systems"
 import { checkComponents } from "./check-components"
 import type { HouseAnalysis } from "./types"
 
 const listEvaluations = memoizeByReference(
-  (checkedComponents: readonly CheckedComponent[]): ComponentEvaluation[] =>
+  ({ checkedComponents }: CheckGroup): ComponentEvaluation[] =>
     checkedComponents.map((checked) => checked.evaluation),
 )
 
@@ -55,17 +55,17 @@ export function analyzeHouse(
   const { cache, callMemoized } = createCallCache(previousAnalysis?.cache)
   const index = getComponentIndex(components)
   const model = buildHouseModel(settings, index, callMemoized, previousAnalysis?.model)
-  const checkedByCheckType = checkComponents(model, callMemoized)
-  const flags = runRules({ ...model, checkedByCheckType, callMemoized })
+  const checkGroups = checkComponents(model, previousAnalysis)
+  const flags = runRules({ ...model, checkGroups, callMemoized })
   const results: ComponentEvaluation[] = []
-  for (const checkedComponents of checkedByCheckType.values())
-    results.push(...listEvaluations(checkedComponents))
+  for (const group of checkGroups) results.push(...listEvaluations(group))
   return {
     results,
     flags: reuseEqualFlags(flags, previousAnalysis?.flags ?? []),
     index,
     getDerivedInputs: createDerivedInputsGetter(model),
     model,
+    checkGroups,
     cache,
   }
 }

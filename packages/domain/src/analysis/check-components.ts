@@ -1,6 +1,6 @@
 import { catalogItems, type ItemId } from "../catalog"
 import type { CheckType } from "../checks"
-import { appendToGroup } from "../collections"
+import { appendToGroup, haveSameElements } from "../collections"
 import { evaluateComponent } from "../evaluation"
 import {
   type DerivedInputs,
@@ -8,15 +8,11 @@ import {
   type PlacedComponent,
   selectByItemIds,
 } from "../project"
-import type { CheckedComponent } from "../rules"
-import {
-  type CallMemoized,
-  type DerivedInputsById,
-  type HouseModel,
-  NO_DERIVED_INPUTS,
-} from "../systems"
+import type { CheckedComponent, CheckGroup } from "../rules"
+import { type DerivedInputsById, type HouseModel, NO_DERIVED_INPUTS } from "../systems"
+import type { HouseAnalysis } from "./types"
 
-type CheckComponent = (component: PlacedComponent, derivedInputs: DerivedInputs) => CheckedComponent
+const CLIMATE_CHECK_TYPES: readonly CheckType[] = ["rValue", "solar"]
 
 const itemIdsByCheckType = new Map<CheckType, ItemId[]>()
 for (const { id, checkType } of catalogItems) {
@@ -44,43 +40,53 @@ function evaluatePlacedComponent(
   return { ...evaluation, componentId: component.id }
 }
 
-/** The checker reuses a component's latest evaluation while its derived values are the same. */
-function createChecker(settings: HouseSettings): CheckComponent {
-  const latestByComponent = new WeakMap<PlacedComponent, CheckedComponent>()
-  return (component, derivedInputs) => {
-    const latest = latestByComponent.get(component)
-    const evaluation =
-      latest && haveSameValues(latest.derivedInputs, derivedInputs)
-        ? latest.evaluation
-        : evaluatePlacedComponent(component, derivedInputs, settings)
-    const checked = { component, derivedInputs, evaluation }
-    latestByComponent.set(component, checked)
-    return checked
-  }
+/** Reuses the previous evaluation of `component` while its derived values are the same. */
+function checkComponent(
+  component: PlacedComponent,
+  derivedInputs: DerivedInputs,
+  settings: HouseSettings,
+  previous: CheckedComponent | undefined,
+): CheckedComponent {
+  if (previous?.derivedInputs === derivedInputs) return previous
+  const evaluation =
+    previous && haveSameValues(previous.derivedInputs, derivedInputs)
+      ? previous.evaluation
+      : evaluatePlacedComponent(component, derivedInputs, settings)
+  return { component, derivedInputs, evaluation }
 }
 
 function checkGroup(
-  derivedInputsById: DerivedInputsById,
   components: readonly PlacedComponent[],
-  checkComponent: CheckComponent,
-): CheckedComponent[] {
-  return components.map((component) =>
-    checkComponent(component, derivedInputsById.get(component.id) ?? NO_DERIVED_INPUTS),
+  derivedInputsById: DerivedInputsById,
+  settings: HouseSettings,
+  previous: CheckGroup | undefined,
+): CheckGroup {
+  if (
+    previous?.derivedInputsById === derivedInputsById &&
+    haveSameElements(previous.components, components)
   )
+    return previous
+  const previousByComponent = new Map<PlacedComponent, CheckedComponent>()
+  previous?.checkedComponents.forEach((checked) =>
+    previousByComponent.set(checked.component, checked),
+  )
+  const checkedComponents = components.map((component) => {
+    const derivedInputs = derivedInputsById.get(component.id) ?? NO_DERIVED_INPUTS
+    return checkComponent(component, derivedInputs, settings, previousByComponent.get(component))
+  })
+  return { components, derivedInputsById, checkedComponents }
 }
 
+/** One group for each check type, always in the same order. */
 export function checkComponents(
   { settings, index, derivedInputsByCheckType }: HouseModel,
-  callMemoized: CallMemoized,
-): ReadonlyMap<CheckType, readonly CheckedComponent[]> {
-  const checkComponent = callMemoized(createChecker, settings)
-  const checkedByCheckType = new Map<CheckType, readonly CheckedComponent[]>()
-  itemIdsByCheckType.forEach((itemIds, checkType) => {
+  previousAnalysis: HouseAnalysis | undefined,
+): CheckGroup[] {
+  const hasNewClimate = settings.climateZone !== previousAnalysis?.model.settings.climateZone
+  return [...itemIdsByCheckType].map(([checkType, itemIds], groupIndex) => {
+    const isStale = hasNewClimate && CLIMATE_CHECK_TYPES.includes(checkType)
+    const previousGroup = isStale ? undefined : previousAnalysis?.checkGroups[groupIndex]
     const components = selectByItemIds(index, itemIds)
-    checkedByCheckType.set(
-      checkType,
-      callMemoized(checkGroup, derivedInputsByCheckType[checkType], components, checkComponent),
-    )
+    return checkGroup(components, derivedInputsByCheckType[checkType], settings, previousGroup)
   })
-  return checkedByCheckType
 }

@@ -1,4 +1,5 @@
 import type { ComponentEvaluation, ComponentIndex, DerivedInputs, RuleFlag } from "../project"
+import type { CheckGroup } from "../rules"
 import type { CallCache, HouseModel } from "../systems"
 import type { Message } from "../units"
 
@@ -9,6 +10,7 @@ export interface HouseAnalysis {
   /** Returns an empty object for a component that the model says nothing about. */
   readonly getDerivedInputs: (componentId: string) => DerivedInputs
   readonly model: HouseModel
+  readonly checkGroups: readonly CheckGroup[]
   /** Lets the next analysis skip every system and rule whose components are unchanged. */
   readonly cache: CallCache
 }

@@ -30,12 +30,16 @@ function changeComponents(
   change: DocumentChange,
 ): readonly PlacedComponent[] {
   if (change.components.length === 0 && change.deletedIds.length === 0) return components
+  const { componentsById } = analysis.index
+  const nextComponents = [...components]
+  for (const component of change.components) {
+    const original = componentsById.get(component.id)
+    if (original) nextComponents[components.indexOf(original)] = component
+    else nextComponents.push(component)
+  }
+  if (change.deletedIds.length === 0) return nextComponents
   const deletedIds = new Set(change.deletedIds)
-  const replacementsById = new Map(change.components.map((component) => [component.id, component]))
-  return components
-    .filter((component) => !deletedIds.has(component.id))
-    .map((component) => replacementsById.get(component.id) ?? component)
-    .concat(change.components.filter(({ id }) => !analysis.index.componentsById.has(id)))
+  return nextComponents.filter((component) => !deletedIds.has(component.id))
 }
 
 function createNextRevision(

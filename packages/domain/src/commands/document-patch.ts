@@ -1,5 +1,11 @@
 import { isDeepEqual } from "../collections"
-import type { Conflict, DocumentPatch, PlacedComponent, Project } from "../project"
+import {
+  type Conflict,
+  type DocumentPatch,
+  getComponentIndex,
+  type PlacedComponent,
+  type Project,
+} from "../project"
 import type { DocumentContent } from "./document-change"
 
 /** Name, units and challenge progress are absent, because undo leaves them alone. */
@@ -43,12 +49,12 @@ export function createPatch(
 ): DocumentPatch {
   const componentsById: Record<string, PlacedComponent | null> = {}
   const componentIndexesById: Record<string, number> = {}
-  for (const componentId of componentIds) componentsById[componentId] = null
-  target.components.forEach((component, index) => {
-    if (!componentIds.has(component.id)) return
-    componentsById[component.id] = component
-    componentIndexesById[component.id] = index
-  })
+  const targetIndex = getComponentIndex(target.components)
+  for (const componentId of componentIds) {
+    const component = targetIndex.componentsById.get(componentId) ?? null
+    componentsById[componentId] = component
+    if (component) componentIndexesById[componentId] = target.components.indexOf(component)
+  }
   return {
     componentsById,
     componentIndexesById,

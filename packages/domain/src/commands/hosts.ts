@@ -1,6 +1,11 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
 import { memoizeByReference } from "../collections"
-import { getCenter, getDistanceToRectangle, getRectangleDistance } from "../geometry"
+import {
+  createPlanIndex,
+  getCenter,
+  getDistanceToRectangle,
+  getRectangleDistance,
+} from "../geometry"
 import {
   getDistanceBetween,
   getElevationRange,
@@ -9,7 +14,6 @@ import {
   isOnStorey,
   type PlacedComponent,
 } from "../project"
-import { createPlanIndex } from "../systems"
 import type { ComponentOverlay } from "./component-overlay"
 
 const HOST_TOLERANCE_M = 0.3

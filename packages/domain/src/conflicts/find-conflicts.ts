@@ -1,13 +1,12 @@
-import { getCatalogItem } from "../catalog"
-import { intersectRectangles, type Rectangle, uniteRectangles } from "../geometry"
+import { catalogItems } from "../catalog"
+import { areRectanglesNear, createPlanIndex, type Rectangle, uniteRectangles } from "../geometry"
 import type { HouseSettings, PlacedComponent } from "../project"
-import { createPlanIndex } from "../systems"
 import { findConflictRegion } from "./conflict-region"
 import type { Overlap } from "./types"
 
-function hasConflictClass(component: PlacedComponent): boolean {
-  return getCatalogItem(component.itemId).conflictClass !== null
-}
+const conflictingItemIds = new Set(
+  catalogItems.filter((item) => item.conflictClass !== null).map((item) => item.id),
+)
 
 /** The components that could conflict with something inside `bounds`. */
 export function selectObstacles(
@@ -15,7 +14,8 @@ export function selectObstacles(
   bounds: Rectangle,
 ): PlacedComponent[] {
   return components.filter(
-    (component) => hasConflictClass(component) && intersectRectangles(component, bounds) !== null,
+    (component) =>
+      conflictingItemIds.has(component.itemId) && areRectanglesNear(component, bounds, 0),
   )
 }
 
@@ -28,7 +28,7 @@ export function findConflictsOf(
   components: readonly PlacedComponent[],
   changedComponents: readonly PlacedComponent[],
 ): Overlap[] {
-  const subjects = changedComponents.filter(hasConflictClass)
+  const subjects = changedComponents.filter(({ itemId }) => conflictingItemIds.has(itemId))
   if (subjects.length === 0) return []
 
   const obstacles = selectObstacles(components, uniteRectangles(subjects))

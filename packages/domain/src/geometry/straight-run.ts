@@ -7,7 +7,7 @@ import {
 } from "./interval"
 import { getCrossAxis, getSegmentAxis, getSegments } from "./paths"
 import { EPSILON_M } from "./points"
-import { getBoundingRectangle, getCenter } from "./rectangles"
+import { getCenter } from "./rectangles"
 import type { Axis, Point, Rectangle, Segment } from "./types"
 
 /** A straight centre line. The interval lies along `axis` and `offsetM` is the other coordinate. */
@@ -46,8 +46,10 @@ export function getRunEnds(run: StraightRun): Point[] {
   return [getRunPoint(run, run.startM), getRunPoint(run, run.endM)]
 }
 
-export function getRunBounds(run: StraightRun): Rectangle {
-  return getBoundingRectangle(getRunEnds(run))
+export function getRunBounds({ axis, offsetM, startM, endM }: StraightRun): Rectangle {
+  return axis === "x"
+    ? { x: startM, y: offsetM, w: endM - startM, h: 0 }
+    : { x: offsetM, y: startM, w: 0, h: endM - startM }
 }
 
 export function getRunSegment(run: StraightRun): Segment {

@@ -97,13 +97,13 @@ function getUndersideM(component: ComponentDraft, heightM: number): number {
 }
 
 /** Heights above grade, before any path vertex's `elevationM`. */
-export function getElevationRange(component: ComponentDraft): ElevationRange {
+export const getElevationRange = memoizeByReference((component: ComponentDraft): ElevationRange => {
   if (hasTrait(component.itemId, "post")) return getPostElevationRange(component)
   const { heightM } = getBodySize(component)
   const minZ = getUndersideM(component, heightM)
   const riseM = (getEndStorey(component) - component.storey) * STOREY_HEIGHT_M
   return { minZ, maxZ: minZ + heightM + riseM }
-}
+})
 
 /** One box per segment of a line, or one box for any other component. */
 export const getComponentBoxes = memoizeByReference((component: ComponentDraft): readonly Box[] => {

@@ -3,7 +3,10 @@ import type { HouseSettings } from "./types"
 
 const CANVAS_MARGIN_M = 6
 
-export function getFootprint({ widthM, depthM }: HouseSettings): Rectangle {
+export function getFootprint({
+  widthM,
+  depthM,
+}: Pick<HouseSettings, "widthM" | "depthM">): Rectangle {
   return { x: 0, y: 0, w: widthM, h: depthM }
 }
 

@@ -1,25 +1,29 @@
 import { hasTrait } from "../catalog"
-import { CHECK_NAMES, summarizeCheck } from "../checks"
+import { CHECK_NAMES, type CheckEvaluation, summarizeCheck } from "../checks"
+import { memoizeByReference } from "../collections"
 import type { RuleFlag } from "../project"
+import type { Message } from "../units"
 import { createFlag } from "./create-flag"
-import type { CheckedComponent, RuleContext } from "./types"
+import type { CheckedComponent, CheckGroup, RuleContext } from "./types"
 
 /** A connected array shares its inverter's result, and the inverter alone carries the flag. */
 function isFlaggedElsewhere({ component, derivedInputs }: CheckedComponent): boolean {
   return hasTrait(component.itemId, "solarArray") && derivedInputs.inverterKwAc !== undefined
 }
 
-function flagFailures(checkedComponents: readonly CheckedComponent[]): RuleFlag[] {
+const describeFailure = memoizeByReference((evaluation: CheckEvaluation): Message => [
+  `${CHECK_NAMES[evaluation.checkType]} fails. `,
+  ...summarizeCheck(evaluation),
+  ".",
+])
+
+function flagFailures({ checkedComponents }: CheckGroup): RuleFlag[] {
   return checkedComponents
     .filter((checked) => checked.evaluation.outcome === "fail" && !isFlaggedElsewhere(checked))
     .map(({ component, evaluation }) =>
       createFlag("failed-check", component, {
         severity: "error",
-        message: [
-          `${CHECK_NAMES[evaluation.checkType]} fails. `,
-          ...summarizeCheck(evaluation),
-          ".",
-        ],
+        message: describeFailure(evaluation),
         remedy: ["Open the result for the working and the smallest change that passes."],
         action: { type: "showResult" },
         dueStep: null,
@@ -27,6 +31,6 @@ function flagFailures(checkedComponents: readonly CheckedComponent[]): RuleFlag[
     )
 }
 
-export function flagFailedChecks({ checkedByCheckType, callMemoized }: RuleContext): RuleFlag[] {
-  return [...checkedByCheckType.values()].flatMap((checked) => callMemoized(flagFailures, checked))
+export function flagFailedChecks({ checkGroups, callMemoized }: RuleContext): RuleFlag[] {
+  return checkGroups.flatMap((group) => callMemoized(flagFailures, group))
 }

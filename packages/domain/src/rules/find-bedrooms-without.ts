@@ -1,6 +1,5 @@
-import { createCenteredRectangle, getCenter } from "../geometry"
+import { createCenteredRectangle, createPlanIndex, getCenter } from "../geometry"
 import { getSelectedOption, type PlacedComponent } from "../project"
-import { createPlanIndex } from "../systems"
 
 /** The bedrooms that have none of `devices` centred within `marginM` of their area, on their storey. */
 export function findBedroomsWithout(

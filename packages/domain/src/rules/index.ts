@@ -1,2 +1,2 @@
 export { runRules } from "./run-rules"
-export type { CheckedComponent } from "./types"
+export type { CheckedComponent, CheckGroup } from "./types"

@@ -1,9 +1,8 @@
 import { groupValues } from "../collections"
-import { getSegmentLength, splitIntoRuns } from "../geometry"
+import { getSegmentLength, type Segment, splitIntoRuns } from "../geometry"
 import {
   getFootprint,
   hasPlacedTrait,
-  type HouseSettings,
   type PlacedComponent,
   type RuleFlag,
   selectByTrait,
@@ -13,13 +12,16 @@ import { createQuantity } from "../units"
 import { createFlag, suggestItem } from "./create-flag"
 import type { RuleContext } from "./types"
 
+function findGaps(walls: readonly PlacedComponent[], widthM: number, depthM: number): Segment[] {
+  const runs = walls.flatMap((wall) => splitIntoRuns(wall.path ?? []))
+  return findPerimeterGaps(runs, getFootprint({ widthM, depthM }))
+}
+
 function flagStorey(
   walls: readonly PlacedComponent[],
-  settings: HouseSettings,
+  segments: readonly Segment[],
   hasRoof: boolean,
 ): RuleFlag[] {
-  const runs = walls.flatMap((wall) => splitIntoRuns(wall.path ?? []))
-  const segments = findPerimeterGaps(runs, getFootprint(settings))
   const [firstWall] = walls
   if (!firstWall || segments.length === 0) return []
   const gapM = segments.reduce((totalM, segment) => totalM + getSegmentLength(segment), 0)
@@ -43,6 +45,6 @@ export function flagOpenPerimeters({ index, settings, callMemoized }: RuleContex
   const wallsByStorey = groupValues(selectByTrait(index, "exteriorWall"), (wall) => wall.storey)
   const hasRoof = hasPlacedTrait(index, "roofFraming")
   return [...wallsByStorey.values()].flatMap((walls) =>
-    callMemoized(flagStorey, walls, settings, hasRoof),
+    flagStorey(walls, callMemoized(findGaps, walls, settings.widthM, settings.depthM), hasRoof),
   )
 }

@@ -3,7 +3,7 @@ import { resolveInputs } from "../evaluation"
 import type { HouseSettings, RuleFlag } from "../project"
 import { createQuantity, isAtLeast, type Message } from "../units"
 import { createFlag } from "./create-flag"
-import type { CheckedComponent, RuleContext } from "./types"
+import type { CheckedComponent, CheckGroup, RuleContext } from "./types"
 
 function describeShortfalls(
   { component, derivedInputs }: CheckedComponent,
@@ -27,10 +27,7 @@ function describeShortfalls(
   })
 }
 
-function flagShortfalls(
-  checkedComponents: readonly CheckedComponent[],
-  settings: HouseSettings,
-): RuleFlag[] {
+function flagShortfalls({ checkedComponents }: CheckGroup, settings: HouseSettings): RuleFlag[] {
   return checkedComponents.flatMap((checked) => {
     const shortfalls = describeShortfalls(checked, settings)
     if (shortfalls.length === 0) return []
@@ -45,11 +42,9 @@ function flagShortfalls(
 }
 
 export function flagTypedDemandsBelowModel({
-  checkedByCheckType,
+  checkGroups,
   settings,
   callMemoized,
 }: RuleContext): RuleFlag[] {
-  return [...checkedByCheckType.values()].flatMap((checked) =>
-    callMemoized(flagShortfalls, checked, settings),
-  )
+  return checkGroups.flatMap((group) => callMemoized(flagShortfalls, group, settings))
 }

@@ -1,6 +1,5 @@
-import type { CheckType } from "../checks"
 import type { ComponentEvaluation, DerivedInputs, PlacedComponent, RuleFlag } from "../project"
-import type { CallMemoized, HouseModel } from "../systems"
+import type { CallMemoized, DerivedInputsById, HouseModel } from "../systems"
 
 /** A component with a check, the model's values for it, and its result. */
 export interface CheckedComponent {
@@ -9,8 +8,15 @@ export interface CheckedComponent {
   readonly evaluation: ComponentEvaluation
 }
 
+/** The components of one check type, with their results. */
+export interface CheckGroup {
+  readonly components: readonly PlacedComponent[]
+  readonly derivedInputsById: DerivedInputsById
+  readonly checkedComponents: readonly CheckedComponent[]
+}
+
 export interface RuleContext extends HouseModel {
-  readonly checkedByCheckType: ReadonlyMap<CheckType, readonly CheckedComponent[]>
+  readonly checkGroups: readonly CheckGroup[]
   /** Skips a search whose arguments are unchanged since the previous analysis. */
   readonly callMemoized: CallMemoized
 }

@@ -1,6 +1,6 @@
 import { getCenter, getPointDistance } from "../geometry"
 import { type PlacedComponent, type RuleFlag, selectByTrait } from "../project"
-import { SUPPORT_TOLERANCE_M, type UnsupportedComponent } from "../systems"
+import { type Structure, SUPPORT_TOLERANCE_M, type UnsupportedComponent } from "../systems"
 import { createMessage, createQuantity, type Message } from "../units"
 import { createSupportFlag } from "./create-flag"
 import type { RuleContext } from "./types"
@@ -24,7 +24,7 @@ function describeRemedy(
   return createMessage`Put a post, a bearing wall or a foundation wall within ${createQuantity(SUPPORT_TOLERANCE_M, "length")} of each marked point. ${note}`
 }
 
-export function flagUnsupportedBeams({ structure, index }: RuleContext): RuleFlag[] {
+function flagBeams(structure: Structure, posts: readonly PlacedComponent[]): RuleFlag[] {
   return [...structure.unsupportedById.values()]
     .filter(({ kind }) => kind === "beam")
     .map((beam) => {
@@ -32,7 +32,11 @@ export function flagUnsupportedBeams({ structure, index }: RuleContext): RuleFla
       return createSupportFlag("unsupported-beam", beam, {
         severity: "error",
         message: [`This beam has no support under ${describeLooseEnds(beam, runCount)}.`],
-        remedy: describeRemedy(beam, selectByTrait(index, "post")),
+        remedy: describeRemedy(beam, posts),
       })
     })
+}
+
+export function flagUnsupportedBeams({ structure, index, callMemoized }: RuleContext): RuleFlag[] {
+  return callMemoized(flagBeams, structure, selectByTrait(index, "post"))
 }

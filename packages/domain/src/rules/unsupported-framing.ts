@@ -1,5 +1,6 @@
+import { memoizeByReference } from "../collections"
 import type { RuleFlag } from "../project"
-import type { MemberKind } from "../systems"
+import type { MemberKind, UnsupportedComponent } from "../systems"
 import { createSupportFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 
@@ -27,15 +28,19 @@ const ADVICE_BY_KIND: Partial<Record<MemberKind, SupportAdvice>> = {
   },
 }
 
-/** Covers the rest of the load path: joists, roof framing, walls and headers. */
-export function flagUnsupportedFraming({ structure }: RuleContext): RuleFlag[] {
-  return [...structure.unsupportedById.values()].flatMap((unsupported) => {
-    const advice = ADVICE_BY_KIND[unsupported.kind]
-    if (!advice) return []
-    return createSupportFlag("unsupported-framing", unsupported, {
+const flagComponent = memoizeByReference((unsupported: UnsupportedComponent): RuleFlag[] => {
+  const advice = ADVICE_BY_KIND[unsupported.kind]
+  if (!advice) return []
+  return [
+    createSupportFlag("unsupported-framing", unsupported, {
       severity: "warning",
       message: [advice.message],
       remedy: [advice.remedy],
-    })
-  })
+    }),
+  ]
+})
+
+/** Covers the rest of the load path: joists, roof framing, walls and headers. */
+export function flagUnsupportedFraming({ structure }: RuleContext): RuleFlag[] {
+  return [...structure.unsupportedById.values()].flatMap(flagComponent)
 }

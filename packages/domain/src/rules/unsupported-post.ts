@@ -1,8 +1,9 @@
 import type { RuleFlag } from "../project"
+import type { Structure } from "../systems"
 import { createSupportFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 
-export function flagUnsupportedPosts({ structure }: RuleContext): RuleFlag[] {
+function flagPosts(structure: Structure): RuleFlag[] {
   return [...structure.unsupportedById.values()]
     .filter(({ kind }) => kind === "post")
     .map((post) =>
@@ -12,4 +13,8 @@ export function flagUnsupportedPosts({ structure }: RuleContext): RuleFlag[] {
         remedy: ["Stand it on a pad footing, a foundation wall, a beam or another post."],
       }),
     )
+}
+
+export function flagUnsupportedPosts({ structure, callMemoized }: RuleContext): RuleFlag[] {
+  return callMemoized(flagPosts, structure)
 }

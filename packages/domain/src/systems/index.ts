@@ -10,7 +10,6 @@ export {
   listServedComponents,
   type Network,
 } from "./common/network"
-export { createPlanIndex } from "./common/plan-index"
 export { formatCount, getItemNoun, joinPhrases } from "./common/wording"
 export { findPanel } from "./electrical/find-panel"
 export { findPerimeterGaps } from "./envelope/find-perimeter-gaps"

@@ -2,11 +2,12 @@ import { hasTrait } from "../../catalog"
 import { memoizeByReference } from "../../collections"
 import {
   areRunsInLine,
+  type Axis,
+  createPlanIndex,
   getArea,
   getCrossAxis,
   getRunBounds,
   intersectIntervals,
-  type Axis,
   type Interval,
   type Rectangle,
   splitIntoRuns,
@@ -22,7 +23,7 @@ import {
   selectByItemIds,
   selectByTrait,
 } from "../../project"
-import { createPlanIndex, SUPPORT_TOLERANCE_M } from "../../systems"
+import { SUPPORT_TOLERANCE_M } from "../../systems"
 import { sumValues } from "./amounts"
 
 /** Less than one grid step, so that parallel walls on adjacent grid lines stay distinct. */

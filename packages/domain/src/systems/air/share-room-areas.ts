@@ -1,7 +1,6 @@
 import { groupValues } from "../../collections"
-import { createCenteredRectangle, getArea, getCenter } from "../../geometry"
+import { createCenteredRectangle, createPlanIndex, getArea, getCenter } from "../../geometry"
 import type { PlacedComponent } from "../../project"
-import { createPlanIndex } from "../common/plan-index"
 
 export interface RoomShare {
   readonly room: PlacedComponent

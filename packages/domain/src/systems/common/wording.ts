@@ -30,11 +30,21 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${/(ch|x|ss)$/.test(noun) ? "es" : "s"}`
 }
 
-/** Counts components by item: "2 toilets and 1 bathtub". */
-export function describeComponents(components: readonly PlacedComponent[]): string {
-  const phrases: string[] = []
-  groupValues(components, (component) => component.itemId).forEach((instances, itemId) => {
-    phrases.push(formatCount(instances.length, getItemNoun(itemId)))
-  })
+export interface ItemCount {
+  readonly itemId: ItemId
+  readonly count: number
+}
+
+/** As in "2 toilets and 1 bathtub". */
+export function describeItemCounts(itemCounts: readonly ItemCount[]): string {
+  const phrases = itemCounts.map(({ itemId, count }) => formatCount(count, getItemNoun(itemId)))
   return joinPhrases(phrases, "and")
+}
+
+export function describeComponents(components: readonly PlacedComponent[]): string {
+  const itemCounts: ItemCount[] = []
+  groupValues(components, (component) => component.itemId).forEach((instances, itemId) => {
+    itemCounts.push({ itemId, count: instances.length })
+  })
+  return describeItemCounts(itemCounts)
 }

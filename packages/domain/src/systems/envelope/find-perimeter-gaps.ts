@@ -1,5 +1,7 @@
 import {
   areRunsInLine,
+  createCenteredRectangle,
+  createPlanIndex,
   createRun,
   EPSILON_M,
   findNearestPoint,
@@ -16,7 +18,6 @@ import {
   type StraightRun,
   subtractIntervals,
 } from "../../geometry"
-import { createPlanIndex } from "../common/plan-index"
 
 const CLOSURE_TOLERANCE_M = 0.15
 /** Bounds the search for links. Walls that need more links than this are measured against an outline. */
@@ -98,17 +99,25 @@ function listLinksFrom(
 function listCandidateLinks(walls: readonly StraightRun[]): StraightRun[] {
   const searchWalls = createPlanIndex(walls, getRunBounds)
   const bounds = getBoundingRectangle(walls.flatMap(getRunEnds))
-  const links = walls.flatMap((wall) =>
-    getRunEnds(wall).flatMap((end) =>
-      listLinksFrom(end, wall, [
-        ...searchWalls({ ...bounds, y: end.y, h: 0 }, CLOSURE_TOLERANCE_M),
-        ...searchWalls({ ...bounds, x: end.x, w: 0 }, CLOSURE_TOLERANCE_M),
-      ]),
-    ),
-  )
+  let links: StraightRun[] = []
+  let maxLengthM = Math.max(bounds.w, bounds.h)
+  for (const wall of walls) {
+    for (const end of getRunEnds(wall)) {
+      const alignedWalls = [
+        ...searchWalls(createCenteredRectangle(end, 2 * maxLengthM, 0), CLOSURE_TOLERANCE_M),
+        ...searchWalls(createCenteredRectangle(end, 0, 2 * maxLengthM), CLOSURE_TOLERANCE_M),
+      ]
+      const newLinks = listLinksFrom(end, wall, alignedWalls)
+      if (newLinks.length === 0) continue
+      links = [...links, ...newLinks]
+        .sort((first, second) => getIntervalLength(first) - getIntervalLength(second))
+        .slice(0, MAX_LINK_COUNT)
+      // Once the list is full, a wall beyond its longest link cannot add to it.
+      const longestLink = links[MAX_LINK_COUNT - 1]
+      if (longestLink) maxLengthM = getIntervalLength(longestLink)
+    }
+  }
   return links
-    .sort((first, second) => getIntervalLength(first) - getIntervalLength(second))
-    .slice(0, MAX_LINK_COUNT)
 }
 
 /** Returns the links that a loop cannot do without, or null when no set of links closes one. */

@@ -1,7 +1,7 @@
 import { appendToGroup, haveSameElements } from "../../collections"
+import { createPlanIndex } from "../../geometry"
 import type { DerivedInputs } from "../../project"
 import type { DerivedInputsById } from "../common/derived-input"
-import { createPlanIndex } from "../common/plan-index"
 import { deriveStructuralInputs } from "./derive-structural-inputs"
 import { findSupportGap, type UnsupportedComponent } from "./find-support-gap"
 import { attachLooseBeamEnds, findDirectSupports, type SupportGraph } from "./find-supports"

@@ -2,6 +2,10 @@ import { hasTrait } from "../../catalog"
 import { isOnStorey } from "../../project"
 import type { Member } from "./types"
 
+export function restsOnSoil({ kind }: Member): boolean {
+  return kind === "stripFooting" || kind === "padFooting" || kind === "slab"
+}
+
 function isWall({ kind }: Member): boolean {
   return kind === "wall" || kind === "foundationWall"
 }

@@ -1,8 +1,7 @@
-import { areRectanglesNear, compareIntervals, getRunPoint } from "../../geometry"
-import type { SearchPlan } from "../common/plan-index"
+import { areRectanglesNear, compareIntervals, getRunPoint, type SearchPlan } from "../../geometry"
 import { SUPPORT_TOLERANCE_M } from "./assumptions"
 import { hasBearingNear, isWithinReach } from "./bearings"
-import { canCarry, canHoldBeamEnd } from "./can-carry"
+import { canCarry, canHoldBeamEnd, restsOnSoil } from "./can-carry"
 import { findBearings } from "./find-bearings"
 import type { Member, SupportedMember } from "./types"
 
@@ -19,8 +18,8 @@ export function listLoadPathMembers(graph: SupportGraph, member: Member): Member
 
 function isPossibleSupport(support: Member, member: Member): boolean {
   return (
-    areRectanglesNear(support.bounds, member.supportRegion, SUPPORT_TOLERANCE_M) &&
-    canCarry(support, member)
+    canCarry(support, member) &&
+    areRectanglesNear(support.bounds, member.supportRegion, SUPPORT_TOLERANCE_M)
   )
 }
 
@@ -43,7 +42,9 @@ export function findDirectSupports(
   const graph = new Map<Member, SupportedMember>()
   for (const member of members) {
     const previous = previousGraph.get(member)
-    if (previous && !changedMembers.some((changed) => isPossibleSupport(changed, member))) {
+    if (restsOnSoil(member)) {
+      graph.set(member, previous ?? { member, bearings: [], strips: [] })
+    } else if (previous && !changedMembers.some((changed) => isPossibleSupport(changed, member))) {
       graph.set(member, previous)
     } else {
       const neighbors = searchMembers(member.supportRegion, SUPPORT_TOLERANCE_M)

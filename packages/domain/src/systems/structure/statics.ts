@@ -75,7 +75,8 @@ export function distributeLoads<Bearing extends Interval>(
   loads: readonly Load[],
   bearings: readonly Bearing[],
 ): LoadShare<Bearing>[] {
-  const reactions: LoadShare<Bearing>[] = []
+  const shares: LoadShare<Bearing>[] = []
+  if (bearings.length === 0) return shares
   for (let gapIndex = 0; gapIndex <= bearings.length; gapIndex++) {
     const before = gapIndex > 0 ? bearings[gapIndex - 1] : undefined
     const after = bearings[gapIndex]
@@ -85,17 +86,18 @@ export function distributeLoads<Bearing extends Interval>(
     let beforeKn = 0
     if (before && totalKn > 0) {
       beforeKn = after ? computeStartReactionKn(gapLoads, gap) : totalKn
-      reactions.push({ bearing: before, load: createPointLoad(gap.startM, beforeKn) })
+      shares.push({ bearing: before, load: createPointLoad(gap.startM, beforeKn) })
     }
     if (!after) continue
     if (totalKn > beforeKn) {
-      reactions.push({ bearing: after, load: createPointLoad(gap.endM, totalKn - beforeKn) })
+      shares.push({ bearing: after, load: createPointLoad(gap.endM, totalKn - beforeKn) })
     }
+    if (after.endM === after.startM) continue
     for (const load of clipLoads(loads, after.startM, after.endM)) {
-      reactions.push({ bearing: after, load })
+      shares.push({ bearing: after, load })
     }
   }
-  return reactions
+  return shares
 }
 
 /** The moment of a simple span peaks where the shear, linear between load edges, reaches zero. */
@@ -104,21 +106,26 @@ function findZeroShearPositionM(
   span: Interval,
   startReactionKn: number,
 ): number {
-  const edges = loads
-    .flatMap((load) => [load.startM, load.endM])
-    .sort((first, second) => first - second)
   let shearKn = startReactionKn
   let fromM = span.startM
-  for (const toM of [...edges, span.endM]) {
-    if (toM === fromM) continue
-    const stretchLoads = clipLoads(loads, fromM, toM)
-    const pointKn = sumLoads(stretchLoads.filter(isPointLoad))
-    const spreadKn = sumLoads(stretchLoads) - pointKn
-    shearKn -= pointKn
+  while (fromM < span.endM) {
+    let nextEdgeM = span.endM
+    let loadKnPerM = 0
+    for (const load of loads) {
+      if (load.startM > fromM) {
+        nextEdgeM = Math.min(nextEdgeM, load.startM)
+      } else if (isPointLoad(load)) {
+        if (load.startM === fromM) shearKn -= load.totalKn
+      } else if (load.endM > fromM) {
+        nextEdgeM = Math.min(nextEdgeM, load.endM)
+        loadKnPerM += load.totalKn / getIntervalLength(load)
+      }
+    }
     if (shearKn <= 0) return fromM
-    if (shearKn <= spreadKn) return fromM + ((toM - fromM) * shearKn) / spreadKn
+    const spreadKn = loadKnPerM * (nextEdgeM - fromM)
+    if (shearKn <= spreadKn) return fromM + shearKn / loadKnPerM
     shearKn -= spreadKn
-    fromM = toM
+    fromM = nextEdgeM
   }
   return fromM
 }
