@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native"
+import { act, render, screen } from "@testing-library/react-native"
 import { Profiler } from "react"
 
 import { App } from "@/app"
@@ -20,6 +20,8 @@ import { createTestDocument, openProject, pressButton, renderBuild } from "../re
 
 const ORIGIN = { x: 0, y: 0 }
 const FRAME_COUNT = 20
+/** Longer than the timers with which the tab bar and Home's list update after they mount. */
+const IDLE_INTERVAL_MS = 100
 const components = [createTestComponent("toilet"), createTestComponent("partition-wall")]
 
 describe.each([
@@ -37,8 +39,11 @@ describe.each([
     )
     await openProject("Test")
     await layOutCanvas()
+    while (onRender.mock.calls.length > 0) {
+      onRender.mockClear()
+      await act(() => new Promise((resolve) => setTimeout(resolve, IDLE_INTERVAL_MS)))
+    }
     const startPoint = getScreenPoint(ORIGIN)
-    onRender.mockClear()
     for (let frame = 0; frame < FRAME_COUNT; frame++)
       await runGestureCallback(testId, "onChange", frameEvent)
     return { onRender, startPoint }
