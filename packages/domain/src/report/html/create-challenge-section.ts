@@ -1,5 +1,5 @@
 import { type ChallengeEvaluation, evaluateChallenge } from "../../challenges"
-import { formatCount } from "../../systems"
+import { formatCount } from "../../units"
 import { createMarkup, type Markup } from "./markup"
 import { type Column, renderBadge, renderNote, renderTable } from "./render-elements"
 import type { ReportContext, ReportSection } from "./report-context"

@@ -1,16 +1,16 @@
 import { CHECK_NAMES, type CheckType } from "../../checks"
 import { groupValues } from "../../collections"
-import { clampValue } from "../../geometry"
+import { clampValue } from "../../units"
 import { type Calculation, listCalculations } from "./list-calculations"
 import { type Content, createMarkup, type Markup } from "./markup"
 import { type Column, renderOutcome, renderTable } from "./render-elements"
-import { renderSchedule } from "./render-schedule"
 import { renderWorking } from "./render-working"
+import { renderWorkingTable } from "./render-working-table"
 import type { ReportContext, ReportSection } from "./report-context"
 
-/** A project with at most this many calculations has all of them worked in full. */
-const MAX_UNABRIDGED_CALCULATION_COUNT = 12
-const MAX_WORKED_FAILURES_PER_ITEM = 5
+/** A project with at most this many calculations has formulas and input sources for each. */
+const MAX_UNTABULATED_CALCULATION_COUNT = 12
+const MAX_EXAMPLES_PER_ITEM = 5
 
 const SUMMARY_COLUMNS: readonly Column[] = [
   { label: "Check", widthPercent: 52 },
@@ -40,37 +40,31 @@ function createSummaryRow(checkType: CheckType, calculations: readonly Calculati
   ]
 }
 
-/** Works an item's failures in full, or else its highest utilization, and tabulates the rest. */
-function renderAbridgedItem(
+/** An item's failures, or else its highest utilization, are its examples. The rest form a table. */
+function renderTabulatedItem(
   calculations: readonly Calculation[],
   context: ReportContext,
 ): Markup[] {
-  const workedCount = clampValue(
-    calculations.filter(isFailure).length,
-    1,
-    MAX_WORKED_FAILURES_PER_ITEM,
-  )
-  const workedCalculations = [...calculations]
+  const exampleCount = clampValue(calculations.filter(isFailure).length, 1, MAX_EXAMPLES_PER_ITEM)
+  const examples = [...calculations]
     .sort((first, second) => second.result.utilization - first.result.utilization)
-    .slice(0, workedCount)
-  const otherCalculations = calculations.filter(
-    (calculation) => !workedCalculations.includes(calculation),
-  )
-  const workings = workedCalculations.map((calculation) => renderWorking(calculation, context))
-  const baseline = workedCalculations.at(-1)
-  return baseline && otherCalculations.length > 0
-    ? [...workings, renderSchedule(otherCalculations, baseline, context)]
+    .slice(0, exampleCount)
+  const otherCalculations = calculations.filter((calculation) => !examples.includes(calculation))
+  const workings = examples.map((calculation) => renderWorking(calculation, context))
+  const lastExample = examples.at(-1)
+  return lastExample && otherCalculations.length > 0
+    ? [...workings, renderWorkingTable(otherCalculations, lastExample, context)]
     : workings
 }
 
 function renderCheckType(
   calculations: readonly Calculation[],
-  isAbridged: boolean,
+  isTabulated: boolean,
   context: ReportContext,
 ): Markup {
   const itemGroups = [...groupValues(calculations, ({ component }) => component.itemId).values()]
-  const [firstBlock, ...otherBlocks] = isAbridged
-    ? itemGroups.flatMap((itemCalculations) => renderAbridgedItem(itemCalculations, context))
+  const [firstBlock, ...otherBlocks] = isTabulated
+    ? itemGroups.flatMap((itemCalculations) => renderTabulatedItem(itemCalculations, context))
     : calculations.map((calculation) => renderWorking(calculation, context))
   return createMarkup`<div class="unbroken">
       <h3>${calculations[0]?.description.name}</h3>
@@ -86,20 +80,20 @@ export function createChecksSection(context: ReportContext): ReportSection {
   if (calculations.length === 0) {
     return { title, introduction: "Nothing placed so far has an engineering check.", blocks: [] }
   }
-  const isAbridged = calculations.length > MAX_UNABRIDGED_CALCULATION_COUNT
+  const isTabulated = calculations.length > MAX_UNTABULATED_CALCULATION_COUNT
   const checkGroups = [...groupValues(calculations, ({ result }) => result.checkType)]
-  const scope = isAbridged
-    ? "For each item, the worst case is worked in full and the others follow with their deciding step."
-    : "Components with the same inputs share one calculation."
+  const tableNote = isTabulated
+    ? " For each item, the worst case comes first with its formulas, and the others follow step by step in a table."
+    : ""
   return {
     title,
-    introduction: `Components are numbered as in the build sequence. ${scope} A percentage is the share of the limit that is used.`,
+    introduction: `Components are numbered as in the build sequence, and those with the same inputs share one calculation.${tableNote} A percentage is the share of the limit that is used.`,
     blocks: [
       renderTable(
         SUMMARY_COLUMNS,
         checkGroups.map(([checkType, group]) => createSummaryRow(checkType, group)),
       ),
-      ...checkGroups.map(([, group]) => renderCheckType(group, isAbridged, context)),
+      ...checkGroups.map(([, group]) => renderCheckType(group, isTabulated, context)),
     ],
   }
 }

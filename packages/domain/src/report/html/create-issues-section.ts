@@ -1,5 +1,5 @@
 import { listIssues } from "../../commands"
-import { formatCount } from "../../systems"
+import { formatCount } from "../../units"
 import {
   describeConflict,
   listReportIssues,

@@ -1,4 +1,5 @@
 import { type CheckDescription, describeCheck } from "../../checks"
+import { groupValues } from "../../collections"
 import { describeInputSources, type InputSource } from "../../evaluation"
 import type { CheckResult, PlacedComponent } from "../../project"
 import { sortByBuildOrder } from "../../sequence"
@@ -70,14 +71,11 @@ function mergeCalculations(first: Calculation, second: Calculation): Calculation
 /** Every checked component belongs to exactly one calculation. They are in build order. */
 export function listCalculations(context: ReportContext): Calculation[] {
   const { components, resultsByComponentId } = context.document
-  const calculationsByKey = new Map<string, Calculation>()
-  for (const component of sortByBuildOrder(components)) {
+  const calculations = sortByBuildOrder(components).flatMap((component) => {
     const result = resultsByComponentId.get(component.id)
-    if (!result) continue
-    const calculation = createCalculation(component, result, context)
-    const key = createGroupKey(calculation)
-    const match = calculationsByKey.get(key)
-    calculationsByKey.set(key, match ? mergeCalculations(match, calculation) : calculation)
-  }
-  return [...calculationsByKey.values()]
+    return result ? createCalculation(component, result, context) : []
+  })
+  return [...groupValues(calculations, createGroupKey).values()].map((group) =>
+    group.reduce(mergeCalculations),
+  )
 }

@@ -1,7 +1,7 @@
 import { memoizeByReference } from "../../collections"
 import { listIssues } from "../../commands"
 import { explainConflict } from "../../conflicts"
-import { findHintForEvaluation } from "../../evaluation"
+import { findHint } from "../../evaluation"
 import { getBoundingRectangle, getCenter, type Point } from "../../geometry"
 import {
   type Conflict,
@@ -42,7 +42,7 @@ function describeRemedy(
 ): string {
   const result = document.resultsByComponentId.get(component.id)
   if (!result || flag.ruleId !== "failed-check") return formatText(flag.remedy)
-  return formatText(findHintForEvaluation(component, result, document.project.units)?.message ?? [])
+  return formatText(findHint(component, result, document.project.units)?.message ?? [])
 }
 
 function listFlagPositions(

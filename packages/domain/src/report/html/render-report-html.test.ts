@@ -2,8 +2,11 @@ import { createTestComponent } from "../../../test/create-test-component"
 import { createTestContext } from "../../../test/create-test-context"
 import { createTestEditor } from "../../../test/create-test-editor"
 import { challenges, createChallengeDocument } from "../../challenges"
+import { describeCheck } from "../../checks"
 import { generateHouse } from "../../generator"
+import { escapeText } from "../../scene"
 import { sortByBuildOrder } from "../../sequence"
+import { formatMessage } from "../../units"
 import { DISCLAIMER } from "./render-cover"
 import { renderReportHtml } from "./render-report-html"
 
@@ -114,7 +117,26 @@ describe("the largest house", () => {
     expect(listedNumbers.sort((first, second) => first - second)).toEqual(expectedNumbers)
   })
 
-  test("works one calculation in full for each checked item", () => {
+  test("shows every step and limit of each calculation in the entry that lists it", () => {
+    const orderedComponents = sortByBuildOrder(document.components)
+    const missingTexts = html
+      .split(">No. ")
+      .slice(1)
+      .flatMap((entry) => {
+        const { id } = orderedComponents[Number.parseInt(entry) - 1]
+        const { steps, criteria } = describeCheck(document.resultsByComponentId.get(id))
+        const messages = [
+          ...steps.flatMap(({ arithmetic, result }) => [arithmetic ?? [], [result]]),
+          ...criteria.map(({ limit }) => [limit]),
+        ]
+        return messages
+          .map((message) => escapeText(formatMessage(message, "imperial")))
+          .filter((text) => !entry.includes(text))
+      })
+    expect(missingTexts).toEqual([])
+  })
+
+  test("gives the formulas once for each checked item", () => {
     const checkedItemIds = components
       .filter(({ id }) => document.resultsByComponentId.has(id))
       .map(({ itemId }) => itemId)

@@ -1,6 +1,6 @@
 import { getCatalogItem } from "../../catalog"
 import type { CalculationStep, DescribedCriterion } from "../../checks"
-import { findHintForEvaluation } from "../../evaluation"
+import { findHint } from "../../evaluation"
 import type { Calculation, CalculationInput } from "./list-calculations"
 import { createMarkup, type Markup } from "./markup"
 import { renderNote, renderOutcome } from "./render-elements"
@@ -34,13 +34,18 @@ function renderInput({ label, valueText, sourceText, isChangedGiven }: Calculati
   </div>`
 }
 
-function renderStep(
-  { label, method, arithmetic, result }: CalculationStep,
+/** "30 kN/m ÷ 0.45 m = 66.7 kPa", or the result alone for a table look-up. */
+export function renderArithmetic(
+  { arithmetic, result }: CalculationStep,
   { formatText }: ReportContext,
 ): Markup {
+  return createMarkup`${arithmetic && `${formatText(arithmetic)} = `}<strong>${formatText([result])}</strong>`
+}
+
+function renderStep(step: CalculationStep, context: ReportContext): Markup {
   return createMarkup`<div class="line">
-    <div class="pair"><span>${label}</span><span class="muted">${formatText(method)}</span></div>
-    <div>${arithmetic && `${formatText(arithmetic)} = `}<strong>${formatText([result])}</strong></div>
+    <div class="pair"><span>${step.label}</span><span class="muted">${context.formatText(step.method)}</span></div>
+    <div>${renderArithmetic(step, context)}</div>
   </div>`
 }
 
@@ -58,7 +63,7 @@ function renderCriterion(criterion: DescribedCriterion, context: ReportContext):
 /** A calculation in full: its inputs with their sources, each step, and each limit. */
 export function renderWorking(calculation: Calculation, context: ReportContext): Markup {
   const { component, components, result, description, inputs } = calculation
-  const hint = findHintForEvaluation(component, result, context.document.project.units)
+  const hint = findHint(component, result, context.document.project.units)
   return createMarkup`<article class="working unbroken">
     <div class="pair working-title">
       <h4>No. ${formatSequenceNumbers(components, context)} · ${getCatalogItem(component.itemId).name}

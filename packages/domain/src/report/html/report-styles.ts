@@ -94,6 +94,9 @@ h3 .badge { vertical-align: 2px; }
 .working-title { border-radius: 7px 7px 0 0; background: ${surface}; }
 .working .formula { margin: 0; padding-bottom: 0; }
 .working .steps { flex: 3; }
+.working-table td { font-size: 9px; line-height: 1.3; }
+.working-table td div { padding-left: 8px; text-indent: -8px; }
+.working-table .badge { margin-top: 2px; }
 .line { padding: 2px 0; font-size: 10px; line-height: 1.25; }
 .line + .line, .verdict { border-top: 1px solid ${border}; }
 .verdict { font-size: 10.5px; }

@@ -11,13 +11,6 @@ const DECIMALS_BY_KIND: Readonly<Record<Amount["kind"], number>> = {
   count: 0,
 }
 
-export function sumValues<Value>(
-  values: readonly Value[],
-  getNumber: (value: Value) => number,
-): number {
-  return values.reduce((sum, value) => sum + getNumber(value), 0)
-}
-
 export function getAmountUnit({ kind }: Amount, unitSystem: UnitSystem): string {
   return kind === "count" ? "each" : getUnitSymbol(kind, unitSystem)
 }

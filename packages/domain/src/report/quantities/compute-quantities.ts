@@ -1,9 +1,8 @@
 import type { HouseAnalysis } from "../../analysis"
 import { type CatalogItem, disciplines, getCatalogItem, itemIds } from "../../catalog"
-import { memoizeByReference } from "../../collections"
+import { memoizeByReference, sumValues } from "../../collections"
 import { selectByItemIds } from "../../project"
 import { formatMessage, type Message } from "../../units"
-import { sumValues } from "./amounts"
 import { findMethod } from "./find-method"
 import { type HouseQuantities, materialNames, type MaterialTotal, type QuantityRow } from "./types"
 

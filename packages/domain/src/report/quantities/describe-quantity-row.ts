@@ -1,5 +1,4 @@
-import { formatCount } from "../../systems"
-import { formatMessage, type UnitSystem } from "../../units"
+import { formatCount, formatMessage, type UnitSystem } from "../../units"
 import type { QuantityRow } from "./types"
 
 /** "2×6 studs · 54 pieces". Empty for a row with neither a size nor pieces. */

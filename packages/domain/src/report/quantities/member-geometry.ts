@@ -1,7 +1,7 @@
+import { sumValues } from "../../collections"
 import { getIntervalLength, splitIntoRuns } from "../../geometry"
 import { getElevationRange, getLengthM, getStoredInput, type PlacedComponent } from "../../project"
 import { roundUpToMultiple } from "../../units"
-import { sumValues } from "./amounts"
 
 /** The length of a line with its rises and drops, or the height of a riser. */
 export function getRunLengthM(component: PlacedComponent): number {

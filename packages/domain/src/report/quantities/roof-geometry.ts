@@ -1,6 +1,5 @@
-import { memoizeByReference } from "../../collections"
+import { memoizeByReference, sumValues } from "../../collections"
 import {
-  clampValue,
   containsPoint,
   getCenter,
   getRoofRiseM,
@@ -10,7 +9,7 @@ import {
 import { type ComponentIndex, selectByTrait } from "../../project"
 import { type Gable, listGables } from "../../scene"
 import { SUPPORT_TOLERANCE_M } from "../../systems"
-import { sumValues } from "./amounts"
+import { clampValue } from "../../units"
 
 const getGables = memoizeByReference((index: ComponentIndex): readonly Gable[] =>
   listGables(selectByTrait(index, "roofFraming")),

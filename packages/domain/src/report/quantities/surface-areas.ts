@@ -1,5 +1,5 @@
 import { hasTrait } from "../../catalog"
-import { memoizeByReference } from "../../collections"
+import { memoizeByReference, sumValues } from "../../collections"
 import {
   areRunsInLine,
   type Axis,
@@ -24,7 +24,6 @@ import {
   selectByTrait,
 } from "../../project"
 import { SUPPORT_TOLERANCE_M } from "../../systems"
-import { sumValues } from "./amounts"
 
 /** Less than one grid step, so that parallel walls on adjacent grid lines stay distinct. */
 const SAME_WALL_TOLERANCE_M = 0.1

@@ -1,9 +1,9 @@
 import { getCatalogItem } from "../../catalog"
+import { sumValues } from "../../collections"
 import { getArea } from "../../geometry"
 import { selectByTrait } from "../../project"
 import { type AssemblyKind, getLayerMaterial } from "../../reference"
 import { createMessage, createQuantity } from "../../units"
-import { sumValues } from "./amounts"
 import { computeGableEndAreaM2, getSlopeFactor } from "./roof-geometry"
 import {
   computeIndoorFaceAreaM2,

@@ -1,4 +1,5 @@
 import { getCatalogItem, hasTrait } from "../../catalog"
+import { sumValues } from "../../collections"
 import {
   type Box,
   createBox,
@@ -25,7 +26,6 @@ import {
 } from "../../project"
 import { sortByBuildOrder } from "../../sequence"
 import { createMessage, createQuantity, type Message } from "../../units"
-import { sumValues } from "./amounts"
 import type { MeasurementMethod } from "./types"
 
 /** Extends `run` to the far face of each run of `siblings` that it meets, which fills a corner. */
