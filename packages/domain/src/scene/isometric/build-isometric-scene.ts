@@ -1,5 +1,6 @@
-import { clampValue, getRectangleDistance, type Rectangle } from "../../geometry"
+import { getRectangleDistance, type Rectangle } from "../../geometry"
 import { getFootprint } from "../../project"
+import { clampValue } from "../../units"
 import type { IsometricOptions, Scene, ScenePath, SceneTheme } from "../types"
 import { projectViewBox, type View } from "./drawing"
 import { getCanvasView, getCoarserView } from "./get-canvas-view"

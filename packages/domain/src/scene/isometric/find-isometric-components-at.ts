@@ -1,5 +1,6 @@
-import { clampValue, containsPoint, getPointDistance, type Point } from "../../geometry"
+import { containsPoint, getPointDistance, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
+import { clampValue } from "../../units"
 import type { IsometricOptions } from "../types"
 import { type Mark, projectViewBox } from "./drawing"
 import { getCanvasView } from "./get-canvas-view"

@@ -1,5 +1,5 @@
 import { memoizeByReference } from "../../collections"
-import { clampValue } from "../../geometry"
+import { clampValue } from "../../units"
 import type { IsometricOptions } from "../types"
 import type { View } from "./drawing"
 

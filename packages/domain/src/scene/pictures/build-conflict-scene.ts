@@ -1,7 +1,6 @@
 import { getCatalogItem } from "../../catalog"
 import {
   type Box,
-  clampValue,
   createBox,
   EPSILON_M,
   expandRectangle,
@@ -18,6 +17,7 @@ import {
   getElevationRange,
   type HouseSettings,
 } from "../../project"
+import { clampValue } from "../../units"
 import { formatPolyline, SCENE_PALETTES } from "../common"
 import {
   closeOutline,

@@ -1,6 +1,7 @@
 import { hasTrait, type ShapeKind } from "../../catalog"
-import { type Box, clampValue } from "../../geometry"
+import type { Box } from "../../geometry"
 import { type ComponentDraft, getComponentBoxes, withPath } from "../../project"
+import { clampValue } from "../../units"
 import {
   createPart,
   drawCylinder,

@@ -1,4 +1,5 @@
-import { type Box, clampValue } from "../../../geometry"
+import type { Box } from "../../../geometry"
+import { clampValue } from "../../../units"
 import { distributePositions, type Range } from "./box-math"
 import { type FaceAxis, getShade, type Painter } from "./painter"
 import { DIAMETER_SCALE, type Vector3 } from "./projection"

@@ -1,5 +1,6 @@
-import { clampValue, type Point } from "../../../geometry"
+import type { Point } from "../../../geometry"
 import type { ElevationRange } from "../../../project"
+import { clampValue } from "../../../units"
 import { memoizeByKey, shadeColor } from "../../common"
 import type { Rotation, SceneTheme } from "../../types"
 import type { Frame } from "./frame"

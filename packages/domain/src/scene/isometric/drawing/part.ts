@@ -40,8 +40,8 @@ export const LAYERS = {
 export interface Part {
   /** The volume that the depth sort uses, in house coordinates. */
   readonly box: Box
-  /** How far the drawing reaches beyond `box`, as eaves do. Absent means 0. */
-  readonly overhangM?: number
+  /** The volume that contains the drawing, which eaves make larger than `box`. Defaults to `box`. */
+  readonly extent?: Box
   readonly layer: number
   /** The coordinate system of `draw`. */
   readonly frame: Frame

@@ -1,3 +1,4 @@
+import { groupValues } from "../../../collections"
 import type { ScenePath } from "../../types"
 import { isGroundLayer } from "../drawing"
 import { batchSortedParts } from "./batch-sorted-parts"
@@ -18,13 +19,12 @@ function sortAboveGround(viewParts: readonly ViewPart[]): DepthNode[] {
 
 /** Parts on one ground layer share their batches, so that adjoining trenches join without a seam. */
 function paintGround(viewParts: readonly ViewPart[], getPaths: GetPaths): ScenePath[] {
-  const batchersByLayer = new Map<number, PathBatcher>()
-  for (const viewPart of selectGround(viewParts)) {
-    const batcher = batchersByLayer.get(viewPart.layer) ?? new PathBatcher()
-    batchersByLayer.set(viewPart.layer, batcher)
-    batcher.addPaths(getPaths(viewPart), 0)
-  }
-  return [...batchersByLayer.values()].flatMap((batcher) => batcher.getScenePaths())
+  const partsByLayer = groupValues(selectGround(viewParts), ({ layer }) => layer)
+  return [...partsByLayer.values()].flatMap((layerParts) => {
+    const batcher = new PathBatcher()
+    for (const viewPart of layerParts) batcher.addPaths(getPaths(viewPart))
+    return batcher.getScenePaths()
+  })
 }
 
 export function listBackToFront<Item extends ViewPart>(viewParts: readonly Item[]): Item[] {

@@ -12,15 +12,14 @@ export class PathBatcher {
   private readonly batches: Batch[] = []
   private readonly batchesByStyle = new Map<PathStyle, Batch[]>()
 
-  /** Adds `paths` in order, none before batch `minIndex`, and returns the last batch index used. */
-  addPaths(paths: readonly StyledPath[], minIndex: number): number {
-    let index = minIndex
+  /** Adds each of `paths` to the first batch of its style that keeps them in order. */
+  addPaths(paths: readonly StyledPath[]): void {
+    let index = 0
     for (const { style, d } of paths) {
       const batch = this.getBatch(style, index)
       batch.pathData.push(d)
       index = batch.index
     }
-    return index
   }
 
   addUnorderedPaths(paths: readonly StyledPath[]): void {

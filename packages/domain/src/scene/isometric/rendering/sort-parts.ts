@@ -1,9 +1,11 @@
+import { appendToGroup } from "../../../collections"
 import type { Box } from "../../../geometry"
 import { CONTACT_TOLERANCE_M, OVERLAP_TOLERANCE_M } from "../drawing"
 import type { ViewPart } from "./view-part"
 
 /** The order of two intersecting parts is a guess, so a cycle is broken there first. */
 const INTERSECTION_WEIGHT_RATIO = 0.05
+const STRIP_WIDTH_M = 4
 
 interface Occlusion {
   readonly behind: DepthNode
@@ -71,18 +73,31 @@ function linkNodes(first: DepthNode, second: DepthNode): void {
   else first.occlusions.push({ behind: second, weight })
 }
 
-/** Sweeps along one screen axis, so only parts that overlap on it are compared. */
-function linkOverlappingNodes(nodes: DepthNode[]): void {
-  nodes.sort((first, second) => first.minXz - second.minXz)
+/** Sweeps a strip along x - z. A pair that shares several strips is linked in the first of them. */
+function linkStrip(nodes: readonly DepthNode[], stripMinYz: number): void {
   nodes.forEach((node, nodeIndex) => {
     const { maxXz, minYz, maxYz, minXy, maxXy } = node
     for (let index = nodeIndex + 1; ; index++) {
       const other = nodes[index]
       if (!other || other.minXz >= maxXz) break
+      if (minYz < stripMinYz && other.minYz < stripMinYz) continue
       if (other.minYz < maxYz && other.maxYz > minYz && other.minXy < maxXy && other.maxXy > minXy)
         linkNodes(node, other)
     }
   })
+}
+
+/** Divides the screen into strips along y - z, so that only nearby parts are compared. */
+function linkOverlappingNodes(nodes: DepthNode[]): void {
+  nodes.sort((first, second) => first.minXz - second.minXz)
+  const nodesByStripIndex = new Map<number, DepthNode[]>()
+  for (const node of nodes) {
+    const lastIndex = Math.floor(node.maxYz / STRIP_WIDTH_M)
+    for (let index = Math.floor(node.minYz / STRIP_WIDTH_M); index <= lastIndex; index++) {
+      appendToGroup(nodesByStripIndex, index, node)
+    }
+  }
+  nodesByStripIndex.forEach((stripNodes, index) => linkStrip(stripNodes, index * STRIP_WIDTH_M))
 }
 
 function getCurrentWeight(node: DepthNode): number {

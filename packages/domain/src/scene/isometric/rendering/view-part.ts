@@ -1,7 +1,6 @@
 import type { Box } from "../../../geometry"
 import type { ElevationRange } from "../../../project"
 import {
-  expandBox,
   LAYERS,
   type Mark,
   Painter,
@@ -20,7 +19,7 @@ export interface ViewPart {
   readonly clip: ElevationRange
   /** The part's box in view space, after clipping. */
   readonly box: Box
-  /** `box` with the part's overhang: the volume that contains its drawing. */
+  /** The volume in view space that contains the part's drawing. */
   readonly extent: Box
   readonly layer: number
 }
@@ -36,7 +35,7 @@ export function createViewPart(part: Part, view: View, clip = NO_CLIP): ViewPart
   const minZ = Math.max(part.box.minZ, clip.minZ)
   const maxZ = Math.min(part.box.maxZ, clip.maxZ)
   const box = rotateBox({ ...part.box, minZ, maxZ }, view, view.rotation)
-  const extent = part.overhangM ? expandBox(box, part.overhangM) : box
+  const extent = part.extent ? rotateBox(part.extent, view, view.rotation) : box
   return { part, view, clip, box, extent, layer: getViewLayer(part, view) }
 }
 

@@ -13,6 +13,15 @@ import { WALL_REACH_M } from "../layout"
 import { subtractRectangles } from "../shapes"
 import type { ScenePart } from "./scene-part"
 
+export const ENCLOSING_KINDS: readonly ShapeKind[] = ["siding", "deck", "shingles"]
+
+interface Enclosure {
+  /** In view space. It is open-ended upward under a shingled roof, and downward inside foundation walls. */
+  readonly box: Box
+  /** In house coordinates. */
+  readonly sidingOutline: Rectangle
+}
+
 function selectParts(parts: readonly ScenePart[], kind: ShapeKind, storey: number): ScenePart[] {
   return parts.filter((part) => part.kind === kind && part.component.storey === storey)
 }
@@ -45,21 +54,14 @@ function isCovered(covers: readonly ScenePart[], area: Rectangle): boolean {
   )
 }
 
-/**
- * The volume, in view space, that siding and a floor or roof above it close off from the camera.
- * It is open-ended upward under a shingled roof, and downward inside foundation walls.
- */
-export function findEnclosure(allParts: readonly ScenePart[]): Box | null {
-  const parts = allParts.filter(
-    ({ kind }) => kind === "siding" || kind === "deck" || kind === "shingles",
-  )
+/** The volume that siding and a floor or roof above it close off from the camera. */
+export function findEnclosure(allParts: readonly ScenePart[]): Enclosure | null {
+  const parts = allParts.filter(({ kind }) => ENCLOSING_KINDS.includes(kind))
   const groundSiding = selectSiding(parts, 1)
   if (groundSiding.length === 0) return null
   const outline = uniteBoxes(groundSiding.map(({ box }) => box))
-  const interior = expandRectangle(
-    getBoxRectangle(uniteBoxes(groundSiding.map(({ part }) => part.box))),
-    -WALL_REACH_M,
-  )
+  const sidingOutline = getBoxRectangle(uniteBoxes(groundSiding.map(({ part }) => part.box)))
+  const interior = expandRectangle(sidingOutline, -WALL_REACH_M)
 
   let maxZ: number | null = null
   for (let storey = 1; isClad(selectSiding(parts, storey), outline); storey++) {
@@ -74,7 +76,7 @@ export function findEnclosure(allParts: readonly ScenePart[]): Box | null {
   const hasFoundationWalls = allParts.some(
     ({ kind, component }) => kind === "block" && hasTrait(component.itemId, "foundationWall"),
   )
-  return maxZ === null
-    ? null
-    : { ...outline, minZ: hasFoundationWalls ? -Infinity : outline.minZ, maxZ }
+  if (maxZ === null) return null
+  const minZ = hasFoundationWalls ? -Infinity : outline.minZ
+  return { box: { ...outline, minZ, maxZ }, sidingOutline }
 }

@@ -8,6 +8,7 @@ import { getHouseLayout, getShapeKind, type HouseLayout } from "../layout"
 import { createViewPart } from "../rendering"
 import { getParts } from "../shapes"
 import { type ClipPart, createCutaway, isAboveStorey } from "./cutaway"
+import { removeEnclosedComponents } from "./remove-enclosed-components"
 import { removeHiddenParts } from "./remove-hidden-parts"
 import type { ScenePart } from "./scene-part"
 import { ROLES_BY_KIND } from "./shape-roles"
@@ -120,7 +121,9 @@ export function listVisibleParts(
   const minZ = isGroundClosed && !isSeeThrough(options) ? 0 : -Infinity
   const clipPart = createCutaway(solidComponents, storey, minZ, view)
   const layout = getHouseLayout(settings, components)
-  const solidParts = listSceneParts(solidComponents, layout, view, clipPart)
+  const listSolidParts = (selection: readonly PlacedComponent[]): ScenePart[] =>
+    listSceneParts(selection, layout, view, clipPart)
+  const solidParts = listSolidParts(removeEnclosedComponents(solidComponents, listSolidParts))
   return {
     solidParts: options.isXray
       ? solidParts.filter(({ layer }) => !isGroundLayer(layer))

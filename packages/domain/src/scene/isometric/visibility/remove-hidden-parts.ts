@@ -30,7 +30,7 @@ function removeEnclosedParts(
   parts: readonly ScenePart[],
   isSeenThroughStairwell: (box: Box) => boolean,
 ): readonly ScenePart[] {
-  const enclosure = findEnclosure(parts)
+  const enclosure = findEnclosure(parts)?.box
   if (!enclosure) return parts
   const isRoofed = enclosure.maxZ === Infinity
   const { maxX, maxY, maxZ } = expandBox(enclosure, -CONTACT_TOLERANCE_M)

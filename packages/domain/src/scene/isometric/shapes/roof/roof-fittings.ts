@@ -18,7 +18,7 @@ import {
 import { CLADDING_FACE_M, type Gable, getRoofHeightM, getRuns, type Run } from "../../layout"
 import { defineContextualShape } from "../define-shape"
 import { expandRange, getIntervalRange } from "../plan-ranges"
-import { createTubePart, drawTube } from "../services/tube"
+import { createTubePart, type Tube } from "../services/tube"
 import { createRunPart } from "../structure/block"
 import {
   addOverhang,
@@ -111,29 +111,21 @@ export const roofVentShape = defineContextualShape(findGable, (draft, gable) => 
   const center = getCenter(draft)
   const { minZ, maxZ } = getElevationRange(draft)
   const style = { diameterM: getBodySize(draft).widthM, color: getItemColor(draft.itemId) }
-  if (!gable)
-    return [
-      createTubePart({
-        ...style,
-        start: [center.x, center.y, minZ],
-        end: [center.x, center.y, maxZ],
-      }),
-    ]
-  const x = center[gable.ridgeAxis]
-  const y = center[getCrossAxis(gable.ridgeAxis)] - gable.ridgeOffsetM
-  const heightM = getRoofHeightM(gable, y)
+  const createTube = (startZ: number, endZ: number): Tube => ({
+    ...style,
+    start: [center.x, center.y, startZ],
+    end: [center.x, center.y, endZ],
+  })
+  if (!gable) return [createTubePart(createTube(minZ, maxZ))]
+  const heightM = getRoofHeightM(gable, center[getCrossAxis(gable.ridgeAxis)] - gable.ridgeOffsetM)
+  const roofZ = gable.plateLevelM + heightM
+  const stub = createTubePart(createTube(roofZ, roofZ + VENT_PROJECTION_M))
   return [
-    createTubePart({
-      ...style,
-      start: [center.x, center.y, minZ],
-      end: [center.x, center.y, minZ + heightM],
-    }),
-    createRoofPart(gable, LAYERS.roofPenetration, (painter) =>
-      drawTube(painter, {
-        ...style,
-        start: [x, y, heightM],
-        end: [x, y, heightM + VENT_PROJECTION_M],
-      }),
-    ),
+    createTubePart(createTube(minZ, minZ + heightM)),
+    {
+      ...createRoofPart(gable, LAYERS.roofPenetration, stub.draw),
+      frame: stub.frame,
+      extent: stub.box,
+    },
   ]
 })

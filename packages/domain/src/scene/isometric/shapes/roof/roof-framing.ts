@@ -111,14 +111,8 @@ export const trussShape = defineContextualShape(readRoofPatches, (draft, patches
       }
       drawSlopedMembers(painter, draft, patch, CHORD_DEPTH_M)
     })
-    return [
-      {
-        ...bottomChords,
-        overhangM: 0,
-        box: createBox(draft, gable.plateLevelM, gable.plateLevelM + CHORD_DEPTH_M),
-      },
-      websAndTopChords,
-    ]
+    const box = createBox(draft, gable.plateLevelM, gable.plateLevelM + CHORD_DEPTH_M)
+    return [{ ...bottomChords, box, extent: box }, websAndTopChords]
   }),
 )
 

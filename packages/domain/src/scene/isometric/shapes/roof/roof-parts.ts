@@ -1,6 +1,13 @@
 import { containsPoint, createBox, getCenter, intersectRectangles } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
-import { createAxisFrame, type Painter, type Part, type Range, type Vector3 } from "../../drawing"
+import {
+  createAxisFrame,
+  expandBox,
+  type Painter,
+  type Part,
+  type Range,
+  type Vector3,
+} from "../../drawing"
 import {
   createGable,
   type Gable,
@@ -28,10 +35,10 @@ export function createRoofPart(
   draw: (painter: Painter) => void,
 ): Part {
   const { rectangle, ridgeAxis, ridgeOffsetM, plateLevelM } = gable
-  const topM = plateLevelM + getRoofHeightM(gable, 0)
+  const box = createBox(rectangle, plateLevelM, plateLevelM + getRoofHeightM(gable, 0))
   return {
-    box: createBox(rectangle, plateLevelM, topM),
-    overhangM: ROOF_REACH_M,
+    box,
+    extent: expandBox(box, ROOF_REACH_M),
     layer,
     frame: createAxisFrame(ridgeAxis, ridgeOffsetM, 1, plateLevelM),
     draw,
