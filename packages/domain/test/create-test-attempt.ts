@@ -2,7 +2,6 @@ import type { ItemId } from "../src/catalog"
 import { type Challenge, createChallengeDocument, evaluateChallenge } from "../src/challenges"
 import type { Command } from "../src/commands"
 import { createFootprintDraft, createPerimeterDrafts } from "../src/editing"
-import { findHint } from "../src/evaluation"
 import {
   type ComponentDraft,
   createDraft,
@@ -15,6 +14,7 @@ import {
 import { formatMessage } from "../src/units"
 import { createTestContext } from "./create-test-context"
 import { createTestEditor } from "./create-test-editor"
+import { findTestHint } from "./find-test-hint"
 
 type Coordinates = [x: number, y: number]
 
@@ -69,7 +69,7 @@ export function createTestAttempt(challenge: Challenge) {
       editComponent(
         componentId,
         (current) =>
-          findHint(current, editor.document.analysis.getDerivedInputs(componentId), project)!
+          findTestHint(current, editor.document.analysis.getDerivedInputs(componentId), project)!
             .draft!,
       ),
     deleteComponent: (componentId: string) => runCommand({ type: "delete", componentId }),

@@ -1,3 +1,4 @@
+import { getItemNoun } from "@housewright/domain/catalog"
 import {
   type Command,
   type CommandOutcome,
@@ -6,8 +7,7 @@ import {
   type ProjectDocument,
 } from "@housewright/domain/commands"
 import type { CheckResult } from "@housewright/domain/project"
-import { formatCount, getItemNoun } from "@housewright/domain/systems"
-import { formatMessage } from "@housewright/domain/units"
+import { formatCount, formatMessage } from "@housewright/domain/units"
 
 import type { SheetRoute } from "@/hooks/use-sheet-navigation"
 import type { HapticPattern } from "@/services/haptics"

@@ -2,7 +2,7 @@ import fc from "fast-check"
 
 import { createTestComponent, TEST_SETTINGS } from "../../test/create-test-component"
 import { createEastWestLine, createTestFloor } from "../../test/create-test-frame"
-import { catalogItems, getCatalogItem } from "../catalog"
+import { catalogItems, getCatalogItem, itemIds } from "../catalog"
 import { positionAt } from "../project"
 import { analyzeHouse } from "./analyze-house"
 import { traceComponent } from "./trace-component"
@@ -130,6 +130,13 @@ describe("with a previous analysis", () => {
     expect(previous.flags.length).toBeGreaterThan(0)
     expect(previous.flags.filter((flag) => !next.flags.includes(flag))).toEqual([])
     expect(previous.results.filter((result) => !next.results.includes(result))).toEqual([])
+  })
+
+  test("a new climate zone leaves no result of any item stale", () => {
+    const everyItem = itemIds.map((itemId) => createTestComponent(itemId))
+    const coldSettings = { ...TEST_SETTINGS, climateZone: 8 }
+    const next = analyzeHouse(coldSettings, everyItem, analyzeHouse(TEST_SETTINGS, everyItem))
+    expect(next.results).toEqual(analyzeHouse(coldSettings, everyItem).results)
   })
 
   test("a new climate zone runs the checks again", () => {

@@ -1,5 +1,5 @@
 import { getCatalogItem } from "../catalog"
-import { memoizeByReference } from "../collections"
+import { isDeepEqual, memoizeByReference } from "../collections"
 import {
   type ComponentEvaluation,
   getComponentIndex,
@@ -17,8 +17,6 @@ const listEvaluations = memoizeByReference(
     checkedComponents.map((checked) => checked.evaluation),
 )
 
-const serializeFlag = memoizeByReference((flag: RuleFlag): string => JSON.stringify(flag))
-
 /** A rule that runs again creates new objects, also for the flags that did not change. */
 function reuseEqualFlags(
   flags: readonly RuleFlag[],
@@ -27,7 +25,7 @@ function reuseEqualFlags(
   const previousFlagsById = new Map(previousFlags.map((flag) => [flag.id, flag]))
   return flags.map((flag) => {
     const previousFlag = previousFlagsById.get(flag.id)
-    return previousFlag && serializeFlag(previousFlag) === serializeFlag(flag) ? previousFlag : flag
+    return previousFlag && isDeepEqual(previousFlag, flag) ? previousFlag : flag
   })
 }
 

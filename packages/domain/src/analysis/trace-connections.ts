@@ -1,6 +1,6 @@
-import { type ConnectionKind, hasTrait, type ItemTrait } from "../catalog"
+import { type ConnectionKind, getItemNoun, hasTrait, type ItemTrait } from "../catalog"
 import { getStoredInput, type PlacedComponent } from "../project"
-import { getItemNoun, getTargetItemIds, listPath } from "../systems"
+import { getTargetItemIds, listPath } from "../systems"
 import { createQuantity, type Message, type QuantityKind } from "../units"
 import type { HouseAnalysis, Trace } from "./types"
 

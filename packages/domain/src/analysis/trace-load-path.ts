@@ -1,8 +1,9 @@
+import { getItemNoun } from "../catalog"
+import { findMinimum, sumValues } from "../collections"
 import type { PlacedComponent } from "../project"
 import {
   type Bearing,
   computeLineLoadKnPerM,
-  getItemNoun,
   listLoadPathMembers,
   type LoadedMember,
   type Structure,
@@ -21,16 +22,9 @@ function describeLoad(loaded: LoadedMember, structure: Structure): Message {
   return [createQuantity(loadKnPerM, "lineLoad")]
 }
 
-function findHeaviestMember(members: readonly LoadedMember[]): LoadedMember {
-  return members.reduce((heaviest, member) =>
-    member.totalKn > heaviest.totalKn ? member : heaviest,
-  )
-}
-
 function sumReactionsKn({ outgoingReactions }: LoadedMember, bearing: Bearing): number {
-  return outgoingReactions
-    .filter((reaction) => reaction.bearing === bearing)
-    .reduce((totalKn, { load }) => totalKn + load.totalKn, 0)
+  const reactions = outgoingReactions.filter((reaction) => reaction.bearing === bearing)
+  return sumValues(reactions, ({ load }) => load.totalKn)
 }
 
 /** A support that leads to a break comes first, so that a sound path never hides a broken one. */
@@ -53,10 +47,11 @@ function chooseSupport(
 
 /** Follows the load to a missing support if there is one, or by the largest reactions to the soil. */
 export function traceLoadPath(structure: Structure, component: PlacedComponent): Trace | null {
-  const members = structure.membersById.get(component.id)
-  if (!members) return null
+  const members = structure.membersById.get(component.id) ?? []
+  const heaviestMember = findMinimum(members, ({ totalKn }) => -totalKn)
+  if (!heaviestMember) return null
   const steps: TraceStep[] = []
-  let loaded: LoadedMember | undefined = findHeaviestMember(members)
+  let loaded: LoadedMember | undefined = heaviestMember
   while (loaded) {
     const { id, itemId } = loaded.member.component
     steps.push({ componentId: id, value: describeLoad(loaded, structure) })

@@ -1,6 +1,6 @@
-import { getCatalogItem, getNameForm, type ItemId } from "../catalog"
+import { getCatalogItem, getItemNoun, getNameForm, type ItemId } from "../catalog"
 import type { BlockedMove } from "../commands"
-import { getItemNoun, joinPhrases } from "../systems"
+import { joinPhrases } from "../units"
 
 /** A vowel, or an abbreviation whose first letter is spoken with one, as in "an RG-6 cable". */
 const VOWEL_SOUND_PATTERN = /^(?:[aeiou]|[AEFHILMNORSX][A-Z])/

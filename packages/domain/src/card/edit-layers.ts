@@ -1,8 +1,10 @@
 import { getCatalogItem } from "../catalog"
+import { findMinimum } from "../collections"
 import type { ComponentDraft, ComponentIndex, PlacedComponent } from "../project"
 import {
   type AssemblyKind,
   type AssemblyLayer,
+  CONTINUOUS_MATERIAL_ID,
   getLayerMaterial,
   type LayerMaterial,
   layerMaterials,
@@ -13,7 +15,7 @@ type Layers = readonly AssemblyLayer[]
 
 export const MAX_LAYER_COUNT = 12
 
-const NEW_LAYER: AssemblyLayer = { materialId: "xps-board", thicknessM: M_PER_IN }
+const NEW_LAYER: AssemblyLayer = { materialId: CONTINUOUS_MATERIAL_ID, thicknessM: M_PER_IN }
 
 /** The assembly whose layers an insulation item's card edits. */
 export function findHostAssembly(
@@ -37,10 +39,8 @@ export function listLayerThicknesses({ materialId, thicknessM }: AssemblyLayer):
 /** A layer of `materialId` in the standard thickness that is nearest to that of `layer`. */
 export function withLayerMaterial(layer: AssemblyLayer, materialId: string): AssemblyLayer {
   const getGapM = (thicknessM: number): number => Math.abs(thicknessM - layer.thicknessM)
-  const thicknessM = getLayerMaterial(materialId).thicknessesM.reduce((nearestM, candidateM) =>
-    getGapM(candidateM) < getGapM(nearestM) ? candidateM : nearestM,
-  )
-  return { materialId, thicknessM }
+  const nearestM = findMinimum(getLayerMaterial(materialId).thicknessesM, getGapM)
+  return { materialId, thicknessM: nearestM ?? layer.thicknessM }
 }
 
 function insertLayer(layers: Layers, index: number, layer: AssemblyLayer): Layers {

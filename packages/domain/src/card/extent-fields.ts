@@ -19,7 +19,7 @@ import {
 import { createQuantity } from "../units"
 import type { FieldContext, NumericField } from "./types"
 
-const MIN_EXTENT_M = 0.1
+const MIN_TYPED_EXTENT_M = 0.1
 /** A span this close to the drawn length is that length. */
 const SPAN_TOLERANCE_M = 0.005
 const SIZE_KEYS_BY_AXIS = { x: "w", y: "h" } as const
@@ -45,7 +45,7 @@ function createLengthField(
     id: "extent/length",
     label: "Length",
     value: lengthM,
-    min: fixedLengthM + MIN_EXTENT_M,
+    min: fixedLengthM + MIN_TYPED_EXTENT_M,
     max: fixedLengthM + getCanvasBounds(project)[SIZE_KEYS_BY_AXIS[axis]],
     applyValue: (typedLengthM) => {
       const offsetM = (typedLengthM - lengthM) * Math.sign(signedLengthM)
@@ -71,7 +71,7 @@ function createSideField(
     label,
     hint: [axis === "x" ? "West to east" : "North to south"],
     value: draft[sizeKey],
-    min: MIN_EXTENT_M,
+    min: MIN_TYPED_EXTENT_M,
     max: getCanvasBounds(project)[sizeKey],
     applyValue: (sizeM) => withRectangle(draft, { ...draft, [sizeKey]: sizeM }),
   }

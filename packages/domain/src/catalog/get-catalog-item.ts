@@ -1,15 +1,14 @@
+import { appendToGroup } from "../collections"
 import { catalogItems } from "./catalog-items"
 import type { ItemId } from "./item-ids"
 import type { ItemTrait } from "./item-trait"
-import type { CatalogItem } from "./types"
+import type { CatalogItem, InputDefinition, OptionDefinition } from "./types"
 
 const itemsById = new Map<string, CatalogItem>(catalogItems.map((item) => [item.id, item]))
 
-const itemIdsByTrait = new Map<ItemTrait, readonly ItemId[]>()
+const itemIdsByTrait = new Map<ItemTrait, ItemId[]>()
 for (const item of catalogItems) {
-  for (const trait of item.traits) {
-    itemIdsByTrait.set(trait, [...getItemIdsWithTrait(trait), item.id])
-  }
+  for (const trait of item.traits) appendToGroup(itemIdsByTrait, trait, item.id)
 }
 
 export function getCatalogItem(itemId: ItemId): CatalogItem {
@@ -24,4 +23,12 @@ export function hasTrait(itemId: ItemId, trait: ItemTrait): boolean {
 
 export function getItemIdsWithTrait(trait: ItemTrait): readonly ItemId[] {
   return itemIdsByTrait.get(trait) ?? []
+}
+
+export function findInputDefinition(itemId: ItemId, name: string): InputDefinition | undefined {
+  return getCatalogItem(itemId).inputSchema.find((input) => input.name === name)
+}
+
+export function findOptionDefinition(itemId: ItemId, name: string): OptionDefinition | undefined {
+  return getCatalogItem(itemId).optionSchema.find((option) => option.name === name)
 }

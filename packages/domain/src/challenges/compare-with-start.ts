@@ -1,4 +1,4 @@
-import { getCatalogItem } from "../catalog"
+import { getCatalogItem, getItemNoun } from "../catalog"
 import { groupValues } from "../collections"
 import { findLockedInputError, type ProjectDocument } from "../commands"
 import { getCenter, getCorners, getPointDistance, type Point } from "../geometry"
@@ -10,7 +10,6 @@ import {
   type PlacedComponent,
   selectByItemIds,
 } from "../project"
-import { getItemNoun } from "../systems"
 import type { Message } from "../units"
 import { GIVEN_INPUTS } from "./given-inputs"
 import { getStartingComponents } from "./starting-components"

@@ -5,8 +5,9 @@ function assertEach(
   requirement: string,
   isAllowed: (value: number) => boolean,
 ): void {
-  for (const [name, value] of Object.entries(values)) {
-    if (!Number.isFinite(value)) {
+  for (const name in values) {
+    const value = values[name]
+    if (value === undefined || !Number.isFinite(value)) {
       throw new RangeError(`${name} must be a finite number, received ${value}`)
     }
     if (!isAllowed(value)) throw new RangeError(`${name} must be ${requirement}, received ${value}`)

@@ -1,10 +1,11 @@
+import { sumValues } from "../collections"
 import { ASSEMBLY_KINDS, getRequiredRsi } from "../reference"
 import { assertNonNegative, assertOneOf } from "./assert-arguments"
 import { createVerdict, requireAtLeast } from "./criteria"
 import type { RValueEvaluation, RValueInputs, ThermalLayer } from "./types"
 
 function sumRsi(layers: readonly ThermalLayer[]): number {
-  return layers.reduce((totalRsi, layer) => totalRsi + layer.rsi, 0)
+  return sumValues(layers, (layer) => layer.rsi)
 }
 
 /** The sum of the layers against the minimum for the assembly and climate zone. */

@@ -8,7 +8,7 @@ export const SMALL_APPLIANCE_CIRCUIT_VA = 1500
 export const LAUNDRY_VA = 1500
 export const FULL_DEMAND_LIMIT_VA = 10_000
 export const REMAINDER_DEMAND_FACTOR = 0.4
-const MIN_SMALL_APPLIANCE_CIRCUIT_COUNT = 2
+export const MIN_SMALL_APPLIANCE_CIRCUIT_COUNT = 2
 
 /** The part of the general load that is likely to be on at one time. */
 export function applyDemandFactor(generalLoadVa: number): number {

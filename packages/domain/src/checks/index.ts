@@ -4,7 +4,11 @@ export { checkDrainPipe } from "./check-drain-pipe"
 export { checkDuct, OVERSIZED_DUCT_UTILIZATION } from "./check-duct"
 export { checkFooting } from "./check-footing"
 export { checkRValue } from "./check-r-value"
-export { applyDemandFactor, checkServiceLoad } from "./check-service-load"
+export {
+  applyDemandFactor,
+  checkServiceLoad,
+  MIN_SMALL_APPLIANCE_CIRCUIT_COUNT,
+} from "./check-service-load"
 export { checkSolar, DC_AC_RATIO_RANGE } from "./check-solar"
 export { computeLayerTemperatures } from "./compute-layer-temperatures"
 export { computeSolarOutputKw } from "./compute-solar-output"

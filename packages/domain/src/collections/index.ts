@@ -1,3 +1,4 @@
+export { findMinimum } from "./find-minimum"
 export { appendToGroup, groupValues } from "./group-values"
 export { haveSameElements } from "./have-same-elements"
 export { isDeepEqual } from "./is-deep-equal"

@@ -1,10 +1,10 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
 import { memoizeByReference } from "../collections"
 import { sharesStorey } from "../conflicts"
-import { EPSILON_M, getDistanceToRectangle, getRectangleDistance } from "../geometry"
+import { EPSILON_M, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
-  getPlanRectangles,
+  getDistanceToComponent,
   type HouseSettings,
   type PlacedComponent,
 } from "../project"
@@ -22,11 +22,7 @@ const getServedItemIds = memoizeByReference((target: CatalogItem): readonly Item
 function getEndDistance(component: PlacedComponent, other: PlacedComponent): number {
   if (!component.path) return getDistanceBetween(component, other)
   const ends = [...component.path.slice(0, 1), ...component.path.slice(-1)]
-  return Math.min(
-    ...getPlanRectangles(other).flatMap((rectangle) =>
-      ends.map((end) => getDistanceToRectangle(end, rectangle)),
-    ),
-  )
+  return Math.min(...ends.map((end) => getDistanceToComponent(end, other)))
 }
 
 function selectNeighbors(
@@ -93,9 +89,9 @@ function connectToTargets(
   served: PlacedComponent,
 ): Connection[] {
   return getCatalogItem(served.itemId).connections.flatMap(({ targets }) => {
-    const [best] = selectNeighbors(overlay, settings, served, targets)
+    const best = selectNeighbors(overlay, settings, served, targets)
       .filter((target) => needsTarget(overlay, served, target))
-      .filter((target) => !wouldCloseLoop(overlay, served, target))
+
       .map((target) => ({
         target,
         rank: needsTarget(overlay, target, served) ? 1 : 0,
@@ -103,6 +99,7 @@ function connectToTargets(
       }))
       .filter(({ distanceM }) => distanceM <= MAX_DISTANCE_M)
       .sort((first, second) => first.rank - second.rank || first.distanceM - second.distanceM)
+      .find(({ target }) => !wouldCloseLoop(overlay, served, target))
     return best ? [addConnection(overlay, served, best.target)] : []
   })
 }

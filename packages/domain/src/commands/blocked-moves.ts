@@ -1,4 +1,4 @@
-import { getCatalogItem } from "../catalog"
+import { getCatalogItem, getPrerequisiteReason } from "../catalog"
 import type { ItemId } from "../catalog"
 import { findMissingPrerequisiteGroups, selectByItemIds } from "../project"
 import type { BlockedMove, ProjectDocument } from "./types"
@@ -24,7 +24,7 @@ export function findBlockedMove(document: ProjectDocument, itemId: ItemId): Bloc
   const missingPrerequisites = findMissingPrerequisiteGroups(item, document.analysis.index).map(
     (alternatives) => ({
       alternatives,
-      reason: item.prerequisiteReasons[item.prerequisites.indexOf(alternatives)] ?? "",
+      reason: getPrerequisiteReason(item, alternatives),
     }),
   )
   if (missingPrerequisites.length > 0)

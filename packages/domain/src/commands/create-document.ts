@@ -1,4 +1,5 @@
 import { analyzeHouse } from "../analysis"
+import { TUTORIAL_STEP_COUNT } from "../catalog"
 import type {
   ChallengeState,
   DomainContext,
@@ -14,7 +15,6 @@ import { retestAllConflicts } from "./conflict-records"
 import type { DocumentContent } from "./document-change"
 import type { ProjectDocument, ProjectFields } from "./types"
 import { EMPTY_HISTORY } from "./undo-history"
-import { TUTORIAL_STEP_COUNT } from "./validate-project"
 
 export interface NewDocumentOptions extends HouseSettings {
   readonly name: string

@@ -1,16 +1,11 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
-import { memoizeByReference } from "../collections"
-import {
-  createPlanIndex,
-  getCenter,
-  getDistanceToRectangle,
-  getRectangleDistance,
-} from "../geometry"
+import { findMinimum, memoizeByReference } from "../collections"
+import { createPlanIndex, getCenter, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
+  getDistanceToComponent,
   getElevationRange,
   getEndStorey,
-  getPlanRectangles,
   isOnStorey,
   type PlacedComponent,
 } from "../project"
@@ -49,16 +44,10 @@ function findHostId(
   possibleHosts: readonly PlacedComponent[],
 ): string | undefined {
   const center = getCenter(component)
-  const [nearest] = possibleHosts
-    .filter((host) => isNear(component, host) && isAtLevelOf(component, host))
-    .map((host) => ({
-      hostId: host.id,
-      distanceM: Math.min(
-        ...getPlanRectangles(host).map((rectangle) => getDistanceToRectangle(center, rectangle)),
-      ),
-    }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-  return nearest?.hostId
+  const touchedHosts = possibleHosts.filter(
+    (host) => isNear(component, host) && isAtLevelOf(component, host),
+  )
+  return findMinimum(touchedHosts, (host) => getDistanceToComponent(center, host))?.id
 }
 
 export function assignHost(overlay: ComponentOverlay, component: PlacedComponent): void {

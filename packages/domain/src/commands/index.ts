@@ -7,12 +7,8 @@ export {
   createDocumentFromContent,
   type NewDocumentOptions,
 } from "./create-document"
-export {
-  listEmptyDisciplines,
-  listIssues,
-  type ProjectIssues,
-  summarizeProject,
-} from "./list-issues"
+export { listIssues, type ProjectIssues } from "./list-issues"
+export { listEmptyDisciplines, summarizeProject } from "./summarize-project"
 export { type ConflictDetails, findConflictDetails } from "./plan-conflict-resolution"
 export { canResizeHouse } from "./plan-project-update"
 export type * from "./types"
@@ -22,9 +18,8 @@ export {
   FOOTPRINT_RANGE_M,
   MAX_COMPONENT_COUNT,
   STOREY_RANGE,
-  TUTORIAL_STEP_COUNT,
-  validateProjectName,
 } from "./validate-project"
+export { validateProjectName } from "./validate-project-name"
 export { EMPTY_HISTORY } from "./undo-history"
 export { assignHosts } from "./hosts"
 export { createTargetDraft } from "./create-target-draft"

@@ -1,4 +1,4 @@
-import { findHintForEvaluation } from "../evaluation"
+import { findHint } from "../evaluation"
 import { type PlacedComponent, selectByItemIds } from "../project"
 import type { ComponentEdit, ProjectDocument } from "./types"
 
@@ -10,7 +10,7 @@ export function listHintEdits(
   const components = new Set([subject, ...selectByItemIds(analysis.index, [subject.itemId])])
   return [...components].flatMap((component) => {
     const result = resultsByComponentId.get(component.id)
-    const draft = result && findHintForEvaluation(component, result, project.units)?.draft
+    const draft = result && findHint(component, result, project.units)?.draft
     return draft ? [{ componentId: component.id, draft }] : []
   })
 }

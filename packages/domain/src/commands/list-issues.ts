@@ -1,6 +1,5 @@
-import { type Discipline, disciplines, getCatalogItem } from "../catalog"
 import { memoizeByReference } from "../collections"
-import type { Conflict, Project, ProjectSummary, RuleFlag } from "../project"
+import type { Conflict, Project, RuleFlag } from "../project"
 import type { ProjectDocument } from "./types"
 
 export interface ProjectIssues {
@@ -39,23 +38,3 @@ export const listIssues = memoizeByReference(
     }
   },
 )
-
-export function summarizeProject(document: ProjectDocument): ProjectSummary {
-  const { results } = document.analysis
-  const failCount = results.filter((result) => result.outcome === "fail").length
-  return {
-    project: document.project,
-    revision: document.revision,
-    componentCount: document.components.length,
-    passCount: results.length - failCount,
-    failCount,
-    issueCount: listIssues(document).issueCount,
-  }
-}
-
-/** The disciplines that have nothing placed. */
-export function listEmptyDisciplines({ analysis }: ProjectDocument): Discipline[] {
-  const placedItemIds = [...analysis.index.componentsByItemId.keys()]
-  const placedIds = new Set(placedItemIds.map((itemId) => getCatalogItem(itemId).disciplineId))
-  return disciplines.filter((discipline) => !placedIds.has(discipline.id))
-}

@@ -1,5 +1,5 @@
+import { getItemNoun } from "../catalog"
 import type { ComponentIndex, PlacedComponent } from "../project"
-import { getItemNoun } from "../systems"
 import { findConnectionDefinition } from "./connections"
 import {
   type CommandPlan,

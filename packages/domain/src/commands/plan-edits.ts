@@ -12,7 +12,6 @@ import {
 } from "./document-change"
 import { pickEditableFields } from "./editable-fields"
 import { assignHost, reassignHostedComponents } from "./hosts"
-import { withoutConnection } from "./plan-connection"
 import type { ComponentEdit, ProjectDocument } from "./types"
 import { findDraftError, findLockedInputError } from "./validate-component"
 
@@ -68,25 +67,4 @@ export function planEdits(document: ProjectDocument, edits: readonly ComponentEd
     return connectAutomatically(overlay, project, component)
   })
   return createChange({ components: overlay.listChanged(), subjectIds, automaticConnections })
-}
-
-/** Never cascades: dependents only lose their host or connection, and the rules flag them. */
-export function planDeletion(document: ProjectDocument, componentId: string): CommandPlan {
-  const { index } = document.analysis
-  const deleted = index.componentsById.get(componentId)
-  if (!deleted) return COMPONENT_NOT_FOUND
-
-  const overlay = new ComponentOverlay(index, [componentId])
-  for (const component of document.components) {
-    if (component === deleted) continue
-    if (component.connectedTo.includes(componentId)) {
-      overlay.setComponent(withoutConnection(component, componentId))
-    }
-    if (component.hostId === componentId) assignHost(overlay, component)
-  }
-  return createChange({
-    action: "delete",
-    components: overlay.listChanged(),
-    deletedIds: [componentId],
-  })
 }

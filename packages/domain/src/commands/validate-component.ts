@@ -1,22 +1,21 @@
-import { type CatalogItem, getCatalogItem, type InputDefinition } from "../catalog"
 import {
-  containsPoint,
-  EPSILON_M,
-  getCenter,
-  getCorners,
-  getPathLength,
-  type Point,
-} from "../geometry"
+  type CatalogItem,
+  findInputDefinition,
+  findOptionDefinition,
+  getCatalogItem,
+  type InputDefinition,
+} from "../catalog"
+import { containsPoint, EPSILON_M, getPathLength } from "../geometry"
 import {
   type ComponentDraft,
   getCanvasBounds,
   getComponentSegments,
+  getControlPoints,
   getEndStorey,
   type HouseSettings,
 } from "../project"
 import { layerMaterials } from "../reference"
-import { createQuantity, type Message } from "../units"
-import { isInRange, isIntegerInRange } from "./validate-project"
+import { createQuantity, isInRange, isIntegerInRange, type Message } from "../units"
 
 const MIN_EXTENT_M = 0.01
 const LAYER_THICKNESS_RANGE_M = { min: 0.001, max: 1 }
@@ -37,9 +36,9 @@ function findValueError(input: InputDefinition, value: number): Message | null {
   ]
 }
 
-function findInputError(draft: ComponentDraft, item: CatalogItem): Message | null {
+function findInputError(draft: ComponentDraft): Message | null {
   for (const [name, value] of Object.entries(draft.inputs)) {
-    const input = item.inputSchema.find((definition) => definition.name === name)
+    const input = findInputDefinition(draft.itemId, name)
     const error = input ? findValueError(input, value) : [`There is no input called “${name}”.`]
     if (error) return error
   }
@@ -49,9 +48,9 @@ function findInputError(draft: ComponentDraft, item: CatalogItem): Message | nul
   return null
 }
 
-function findOptionError(draft: ComponentDraft, item: CatalogItem): Message | null {
+function findOptionError(draft: ComponentDraft): Message | null {
   for (const [name, choiceId] of Object.entries(draft.selectedOptions ?? {})) {
-    const option = item.optionSchema.find((definition) => definition.name === name)
+    const option = findOptionDefinition(draft.itemId, name)
     if (option && !option.choices.some((choice) => choice.id === choiceId)) {
       return [`${option.label} cannot be “${choiceId}”.`]
     }
@@ -99,26 +98,15 @@ function findShapeError(draft: ComponentDraft, item: CatalogItem): Message | nul
 }
 
 /** A line or a point item may overhang the edge by half its width. */
-function getBoundedPoints(draft: ComponentDraft, item: CatalogItem): readonly Point[] {
-  return draft.path ?? (item.placementKind === "area" ? getCorners(draft) : [getCenter(draft)])
-}
-
-function findPositionError(
-  draft: ComponentDraft,
-  item: CatalogItem,
-  settings: HouseSettings,
-): Message | null {
+function findPositionError(draft: ComponentDraft, settings: HouseSettings): Message | null {
   const canvasBounds = getCanvasBounds(settings)
-  const isInside = getBoundedPoints(draft, item).every((point) =>
-    containsPoint(canvasBounds, point),
-  )
+  const isInside = getControlPoints(draft).every((point) => containsPoint(canvasBounds, point))
   return isInside ? null : ["That reaches outside the site. Keep it on the grid around the house."]
 }
 
 /** The first input, option or layer of `draft` that its catalog item does not allow. */
 export function findValuesError(draft: ComponentDraft): Message | null {
-  const item = getCatalogItem(draft.itemId)
-  return findInputError(draft, item) ?? findOptionError(draft, item) ?? findLayerError(draft)
+  return findInputError(draft) ?? findOptionError(draft) ?? findLayerError(draft)
 }
 
 /** The first reason why `draft` cannot be part of a house with these settings. */
@@ -128,7 +116,7 @@ export function findDraftError(draft: ComponentDraft, settings: HouseSettings): 
     findValuesError(draft) ??
     findStoreyError(draft, settings) ??
     findShapeError(draft, item) ??
-    findPositionError(draft, item, settings)
+    findPositionError(draft, settings)
   )
 }
 

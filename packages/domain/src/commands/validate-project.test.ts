@@ -1,4 +1,4 @@
-import { validateProjectName } from "./validate-project"
+import { validateProjectName } from "./validate-project-name"
 
 test("a name is trimmed", () => {
   expect(validateProjectName("  Lake\nhouse ")).toEqual({ isValid: true, value: "Lake house" })

@@ -6,7 +6,7 @@ import {
   getBoxRectangle,
   getCenter,
   intersectRectangles,
-  overlapsVertically,
+  intersectsBox,
   type Rectangle,
   roundRectangle,
 } from "../geometry"
@@ -67,14 +67,6 @@ function canConflict(
     !isAttachedTo(first, second) &&
     !isAttachedTo(second, first) &&
     sharesStorey(settings, first, second)
-  )
-}
-
-/** False for boxes whose faces only touch. */
-export function intersectsBox(first: Box, second: Box): boolean {
-  return (
-    overlapsVertically(first, second) &&
-    intersectRectangles(getBoxRectangle(first), getBoxRectangle(second)) !== null
   )
 }
 

@@ -6,6 +6,7 @@ import {
   getSegmentAxis,
   getSegmentLength,
   GRID_STEP_M,
+  intersectsBox,
   type PathVertex,
   roundCoordinate,
   type Segment,
@@ -17,7 +18,6 @@ import {
   getComponentSegments,
 } from "../project"
 import { roundDownToMultiple, roundUpToMultiple } from "../units"
-import { intersectsBox } from "./conflict-region"
 
 /** The gap that a rerouted run leaves to the obstacle. */
 const ROUTE_CLEARANCE_M = 0.025

@@ -1,5 +1,10 @@
-import { type CatalogItem, getCatalogItem, type ItemId, type ItemTrait } from "../catalog"
-import { getItemNoun } from "../systems"
+import {
+  type CatalogItem,
+  getCatalogItem,
+  getItemNoun,
+  type ItemId,
+  type ItemTrait,
+} from "../catalog"
 
 /** Why an overlap with an item of this trait matters. The first trait found in the pair applies. */
 const CONSEQUENCES: readonly (readonly [ItemTrait, string])[] = [

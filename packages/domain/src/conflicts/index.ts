@@ -1,4 +1,4 @@
-export { intersectsBox, sharesStorey } from "./conflict-region"
+export { sharesStorey } from "./conflict-region"
 export { explainConflict } from "./explain-conflict"
 export { findConflicts, findConflictsOf } from "./find-conflicts"
 export { planReroute } from "./plan-reroute"

@@ -1,5 +1,12 @@
-import { getCatalogItem } from "../catalog"
-import { containsPoint, EPSILON_M, expandRectangle, getCenter, type Point } from "../geometry"
+import { getCatalogItem, getItemNoun } from "../catalog"
+import {
+  containsPoint,
+  EPSILON_M,
+  expandRectangle,
+  getCenter,
+  intersectsBox,
+  type Point,
+} from "../geometry"
 import {
   getCanvasBounds,
   getComponentBoxes,
@@ -8,9 +15,8 @@ import {
   type HouseSettings,
   type PlacedComponent,
 } from "../project"
-import { getItemNoun } from "../systems"
 import { createQuantity, type Message } from "../units"
-import { findConflictRegion, intersectsBox } from "./conflict-region"
+import { findConflictRegion } from "./conflict-region"
 import { selectObstacles } from "./find-conflicts"
 import {
   hasSpaceBelow,

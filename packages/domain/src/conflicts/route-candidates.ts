@@ -1,4 +1,4 @@
-import { getCatalogItem, hasTrait } from "../catalog"
+import { getCatalogItem, getItemNoun, hasTrait } from "../catalog"
 import { EPSILON_M, GRID_STEP_M, type PathVertex, type Point } from "../geometry"
 import {
   getBodySize,
@@ -7,7 +7,6 @@ import {
   translateComponent,
   withPath,
 } from "../project"
-import { getItemNoun } from "../systems"
 import { convertInchesToM, createQuantity, isAtMost, type Message } from "../units"
 import { createDetourPath, createDipPath, findCrossings, lowerVertices } from "./detour-paths"
 

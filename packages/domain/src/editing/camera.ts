@@ -1,4 +1,5 @@
-import { clampValue, createCenteredRectangle, type Point, type Rectangle } from "../geometry"
+import { createCenteredRectangle, type Point, type Rectangle } from "../geometry"
+import { clampValue } from "../units"
 
 // The "worklet" directives let the app call these functions on the UI thread. A worklet is not
 // hoisted, so each one is declared before its callers.
@@ -22,8 +23,8 @@ export interface ViewportInsets {
   readonly horizontal: number
 }
 
-export const MIN_SCALE = 4
-export const MAX_SCALE = 320
+const MIN_SCALE = 4
+const MAX_SCALE = 320
 const MIN_FIT_EXTENT_PT = 120
 const OVERSCAN_RATIO = 1.5
 const DETAIL_LEVELS_PER_DOUBLING = 3

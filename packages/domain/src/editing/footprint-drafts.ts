@@ -1,8 +1,9 @@
 import { getCatalogItem, type ItemId, type ItemShape, type ItemTrait } from "../catalog"
-import { expandRectangle, getEdges, type Rectangle, snapToGrid } from "../geometry"
+import { expandRectangle, getEdges, type Rectangle } from "../geometry"
 import {
   type ComponentDraft,
   getFootprint,
+  getGridCenter,
   type HouseSettings,
   positionAt,
   withPath,
@@ -53,10 +54,9 @@ export function createFootprintDraft(
   return withRectangle(draft, getOutline(draft, settings))
 }
 
-/** Centres `draft` on the grid point nearest to the middle of the footprint. */
 export function createCenteredDraft(
   draft: ComponentDraft,
-  { widthM, depthM }: HouseSettings,
+  settings: HouseSettings,
 ): ComponentDraft {
-  return positionAt(draft, { x: snapToGrid(widthM / 2), y: snapToGrid(depthM / 2) })
+  return positionAt(draft, getGridCenter(settings))
 }

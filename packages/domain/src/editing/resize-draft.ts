@@ -1,3 +1,4 @@
+import { findMinimum } from "../collections"
 import {
   type Axis,
   EPSILON_M,
@@ -91,10 +92,8 @@ export function applyEditDrag(
   )
   const getHandleDistance = ({ position }: ResizeHandle): number =>
     getPointDistance(position, startPoint)
-  const [handle] = getResizeHandles(draft)
-    .filter((candidate) => getHandleDistance(candidate) <= reachM)
-    .sort((first, second) => getHandleDistance(first) - getHandleDistance(second))
-  if (!handle) return moveDraft(draft, offset, context)
+  const handle = findMinimum(getResizeHandles(draft), getHandleDistance)
+  if (!handle || getHandleDistance(handle) > reachM) return moveDraft(draft, offset, context)
 
   const target = { x: handle.position.x + offset.x, y: handle.position.y + offset.y }
   const resizedDraft = resizeDraft(draft, handle, snapPoint(target, draft.itemId, context))

@@ -1,13 +1,12 @@
 import { getCatalogItem, hasTrait, type ItemId } from "../catalog"
+import { getPointDistance, type Point, snapToGrid } from "../geometry"
 import {
-  clampValue,
-  getCenter,
-  getCorners,
-  getPointDistance,
-  type Point,
-  snapToGrid,
-} from "../geometry"
-import { type ComponentDraft, getCanvasBounds, translateComponent } from "../project"
+  type ComponentDraft,
+  getCanvasBounds,
+  getControlPoints,
+  translateComponent,
+} from "../project"
+import { clampValue } from "../units"
 import type { EditingContext } from "./types"
 
 const SNAP_DISTANCE_PT = 10
@@ -28,18 +27,12 @@ function isSnapTarget(itemId: ItemId, neighborItemId: ItemId): boolean {
   )
 }
 
-function getEndPoints(component: ComponentDraft): readonly Point[] {
-  if (component.path) return component.path
-  const isArea = getCatalogItem(component.itemId).placementKind === "area"
-  return isArea ? getCorners(component) : [getCenter(component)]
-}
-
 function findNearestEnd(point: Point, itemId: ItemId, context: EditingContext): Point | null {
   let nearestEnd: Point | null = null
   let nearestDistanceM = getSnapDistanceM(context)
   for (const neighbor of context.neighbors) {
     if (!isSnapTarget(itemId, neighbor.itemId)) continue
-    for (const end of getEndPoints(neighbor)) {
+    for (const end of getControlPoints(neighbor)) {
       const distanceM = getPointDistance(point, end)
       if (distanceM >= nearestDistanceM) continue
       nearestEnd = { x: end.x, y: end.y }

@@ -1,7 +1,6 @@
 import { type CatalogItem, getCatalogItem, hasTrait } from "../catalog"
 import {
   type Axis,
-  clampValue,
   type CompassDirection,
   getCenter,
   getCrossAxis,
@@ -22,6 +21,7 @@ import {
   withOptions,
   withPath,
 } from "../project"
+import { clampValue } from "../units"
 import { getSnapDistanceM } from "./snap-point"
 import type { EditingContext } from "./types"
 

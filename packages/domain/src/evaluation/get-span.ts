@@ -1,8 +1,8 @@
 import { getCatalogItem, hasTrait } from "../catalog"
 import { type ComponentDraft, type DerivedInputs, getLengthM, getSpanAxis } from "../project"
 
-/** A member that is supported along its whole length is checked over this span. */
-const MIN_SPAN_M = 0.05
+/** Keeps `spanM` positive for a member that is drawn with almost no length. */
+const MIN_CHECKED_SPAN_M = 0.05
 
 function getDrawnSpanM(draft: ComponentDraft): number {
   if (getCatalogItem(draft.itemId).placementKind !== "area") return getLengthM(draft)
@@ -13,5 +13,5 @@ function getDrawnSpanM(draft: ComponentDraft): number {
 
 /** The largest gap between supports when the model knows it, or else the drawn length. */
 export function getSpanM(draft: ComponentDraft, derivedInputs: DerivedInputs): number {
-  return Math.max(derivedInputs.spanM?.value ?? getDrawnSpanM(draft), MIN_SPAN_M)
+  return Math.max(derivedInputs.spanM?.value ?? getDrawnSpanM(draft), MIN_CHECKED_SPAN_M)
 }

@@ -1,5 +1,5 @@
 export { describeInputSources, type InputSource } from "./describe-input-sources"
 export { evaluateComponent } from "./evaluate-component"
 export { getSpanM } from "./get-span"
-export { findHint, findHintForEvaluation } from "./hints/find-hint"
+export { findHint } from "./hints/find-hint"
 export * from "./resolve-inputs"

@@ -1,4 +1,5 @@
-import { clampValue, EPSILON_M } from "./points"
+import { clampValue } from "../units"
+import { EPSILON_M } from "./points"
 
 /** A stretch along one plan axis, with `startM` at most `endM`. Equal values describe a point. */
 export interface Interval {

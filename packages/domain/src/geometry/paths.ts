@@ -1,4 +1,6 @@
-import { clampValue, getPointDistance } from "./points"
+import { sumValues } from "../collections"
+import { clampValue } from "../units"
+import { getPointDistance } from "./points"
 import { getBoundingRectangle, getCorners } from "./rectangles"
 import type { Axis, PathVertex, Point, Rectangle, Segment } from "./types"
 
@@ -33,7 +35,7 @@ export function getSegmentLength({ start, end }: Segment): number {
 }
 
 export function getPathLength(path: readonly PathVertex[]): number {
-  return getSegments(path).reduce((lengthM, segment) => lengthM + getSegmentLength(segment), 0)
+  return sumValues(getSegments(path), getSegmentLength)
 }
 
 /** The nearest point of an orthogonal segment. */

@@ -12,15 +12,14 @@ export const UNIT_VECTORS: Readonly<Record<CompassDirection, Point>> = {
   west: { x: -1, y: 0 },
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  "worklet"
-  return Math.min(max, Math.max(min, value))
-}
-
 /** Rounds to micrometres, which removes floating-point noise and keeps typed values. */
 export function roundCoordinate(valueM: number): number {
   // Adding 0 turns -0 into 0, so that a value is equal to its JSON round trip.
   return Math.round(valueM * 1e6) / 1e6 + 0
+}
+
+export function roundToMillimeters(valueM: number): number {
+  return Math.round(valueM * 1000) / 1000 + 0
 }
 
 export function snapToGrid(valueM: number): number {

@@ -1,5 +1,5 @@
 import { EPSILON_M, roundCoordinate } from "./points"
-import type { Point, Rectangle } from "./types"
+import type { Axis, Point, Rectangle } from "./types"
 
 export function getCenter(rectangle: Rectangle): Point {
   return { x: rectangle.x + rectangle.w / 2, y: rectangle.y + rectangle.h / 2 }
@@ -7,6 +7,11 @@ export function getCenter(rectangle: Rectangle): Point {
 
 export function getArea(rectangle: Rectangle): number {
   return rectangle.w * rectangle.h
+}
+
+/** x for a square. */
+export function getLongerAxis({ w, h }: Rectangle): Axis {
+  return w >= h ? "x" : "y"
 }
 
 /** Clockwise from the north-west corner. */
@@ -122,4 +127,14 @@ export function subtractRectangles(area: Rectangle, covers: readonly Rectangle[]
   let parts = [area]
   for (const cover of covers) parts = parts.flatMap((part) => subtractRectangle(part, cover))
   return parts
+}
+
+/** True when every point of `area` is within `toleranceM` of one of `covers`. */
+export function isAreaCovered(
+  area: Rectangle,
+  covers: readonly Rectangle[],
+  toleranceM: number,
+): boolean {
+  const expandedCovers = covers.map((cover) => expandRectangle(cover, toleranceM))
+  return subtractRectangles(area, expandedCovers).length === 0
 }

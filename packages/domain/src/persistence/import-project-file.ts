@@ -1,6 +1,6 @@
 import { z } from "zod"
 
-import { getCatalogItem } from "../catalog"
+import { getCatalogItem, TUTORIAL_STEP_COUNT } from "../catalog"
 import {
   createDocumentFromContent,
   findDraftError,
@@ -8,7 +8,6 @@ import {
   MAX_COMPONENT_COUNT,
   type ProjectDocument,
   type ProjectFields,
-  TUTORIAL_STEP_COUNT,
   validateProjectName,
 } from "../commands"
 import { type DomainContext, fitBounds, type PlacedComponent } from "../project"

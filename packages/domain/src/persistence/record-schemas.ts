@@ -1,7 +1,6 @@
 import { z } from "zod"
 
-import { itemIds } from "../catalog"
-import { TUTORIAL_STEP_COUNT } from "../commands"
+import { itemIds, TUTORIAL_STEP_COUNT } from "../catalog"
 import { verticalZones } from "../geometry"
 import type { Conflict, PlacedComponent, Project, ProjectSummary, UndoEntry } from "../project"
 

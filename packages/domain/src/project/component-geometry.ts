@@ -5,12 +5,16 @@ import {
   createBox,
   EXCAVATION_LEVEL_M,
   FLOOR_DEPTH_M,
+  getCenter,
+  getCorners,
+  getDistanceToRectangle,
   getFloorLevelM,
   getPathLength,
   getRectangleDistance,
   getSegmentRectangle,
   getSegments,
   getZoneDatumM,
+  type Point,
   type Rectangle,
   type Segment,
   STOREY_HEIGHT_M,
@@ -59,6 +63,19 @@ export const getPlanRectangles = memoizeByReference(
     return getComponentSegments(component).map((segment) => getSegmentRectangle(segment, widthM))
   },
 )
+
+/** The vertices of a line, the corners of an area, or the centre of any other component. */
+export function getControlPoints(component: ComponentDraft): readonly Point[] {
+  if (component.path) return component.path
+  const isArea = getCatalogItem(component.itemId).placementKind === "area"
+  return isArea ? getCorners(component) : [getCenter(component)]
+}
+
+export function getDistanceToComponent(point: Point, component: ComponentDraft): number {
+  return Math.min(
+    ...getPlanRectangles(component).map((rectangle) => getDistanceToRectangle(point, rectangle)),
+  )
+}
 
 /** The smallest plan gap between two components, whatever their storeys. */
 export function getDistanceBetween(first: ComponentDraft, second: ComponentDraft): number {

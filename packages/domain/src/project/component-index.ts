@@ -1,5 +1,11 @@
-import { type CatalogItem, getItemIdsWithTrait, type ItemId, type ItemTrait } from "../catalog"
-import { memoizeByReference } from "../collections"
+import {
+  type CatalogItem,
+  getItemIdsWithTrait,
+  type ItemId,
+  type ItemTrait,
+  listUnmetPrerequisites,
+} from "../catalog"
+import { appendToGroup, memoizeByReference } from "../collections"
 import type { PlacedComponent } from "./types"
 
 export interface ComponentIndex {
@@ -15,9 +21,7 @@ export const getComponentIndex = memoizeByReference(
     const componentsByItemId = new Map<ItemId, PlacedComponent[]>()
     for (const component of components) {
       componentsById.set(component.id, component)
-      const instances = componentsByItemId.get(component.itemId)
-      if (instances) instances.push(component)
-      else componentsByItemId.set(component.itemId, [component])
+      appendToGroup(componentsByItemId, component.itemId, component)
     }
     return { components, componentsById, componentsByItemId }
   },
@@ -48,7 +52,5 @@ export function findMissingPrerequisiteGroups(
   item: CatalogItem,
   index: ComponentIndex,
 ): (readonly ItemId[])[] {
-  return item.prerequisites.filter(
-    (group) => !group.some((itemId) => index.componentsByItemId.has(itemId)),
-  )
+  return listUnmetPrerequisites(item, index.componentsByItemId)
 }

@@ -1,12 +1,10 @@
-import { getCatalogItem } from "../catalog"
+import { findInputDefinition, findOptionDefinition } from "../catalog"
 import type { Axis, CompassDirection } from "../geometry"
 import type { ComponentDraft } from "./types"
 
 /** The typed value of an input, or else its catalog default. Model values are not considered. */
 export function getStoredInput(component: ComponentDraft, name: string): number {
-  const value =
-    component.inputs[name] ??
-    getCatalogItem(component.itemId).inputSchema.find((input) => input.name === name)?.default
+  const value = component.inputs[name] ?? findInputDefinition(component.itemId, name)?.default
   if (value === undefined) {
     throw new RangeError(`name must be an input of "${component.itemId}", received "${name}"`)
   }
@@ -15,12 +13,15 @@ export function getStoredInput(component: ComponentDraft, name: string): number 
 
 export function getSelectedOption(component: ComponentDraft, name: string): string {
   const choiceId =
-    component.selectedOptions?.[name] ??
-    getCatalogItem(component.itemId).optionSchema.find((option) => option.name === name)?.default
+    component.selectedOptions?.[name] ?? findOptionDefinition(component.itemId, name)?.default
   if (choiceId === undefined) {
     throw new RangeError(`name must be an option of "${component.itemId}", received "${name}"`)
   }
   return choiceId
+}
+
+export function hasFacing({ itemId }: ComponentDraft): boolean {
+  return getCatalogItem(itemId).optionSchema.some(({ name }) => name === "facing")
 }
 
 /** Items without a `facing` option face south. */

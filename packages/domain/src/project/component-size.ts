@@ -1,9 +1,8 @@
 import { type Dimension, getCatalogItem } from "../catalog"
 import { getBeamSection, getDuctSize } from "../reference"
+import { MM_PER_M } from "../units"
 import { getSelectedOption, getStoredInput } from "./component-inputs"
 import type { ComponentDraft } from "./types"
-
-const MILLIMETERS_PER_METER = 1000
 
 interface CrossSection {
   readonly widthM: number
@@ -28,7 +27,7 @@ function findStandardSection(component: ComponentDraft): CrossSection | null {
     case "ductSize":
       return getDuctSize(getSelectedOption(component, "ductSize"))
     case "nominalDiameterMm": {
-      const diameterM = getStoredInput(component, "nominalDiameterMm") / MILLIMETERS_PER_METER
+      const diameterM = getStoredInput(component, "nominalDiameterMm") / MM_PER_M
       return { widthM: diameterM, heightM: diameterM }
     }
     case undefined:

@@ -1,9 +1,9 @@
 import { type CatalogItem, getCatalogItem, type ItemId } from "../catalog"
-import { createCenteredRectangle, getCenter, intersectRectangles, snapToGrid } from "../geometry"
+import { createCenteredRectangle, intersectRectangles } from "../geometry"
 import { getDefaultLayers } from "../reference"
 import { getBodySize } from "./component-size"
 import { fitBounds, withPath, withRectangle } from "./component-transforms"
-import { getCanvasBounds, getFootprint } from "./house-bounds"
+import { getCanvasBounds, getGridCenter } from "./house-bounds"
 import type { ComponentDraft, HouseSettings } from "./types"
 
 /** The storey that an item must be on, or null when the learner chooses. */
@@ -21,8 +21,7 @@ export function findFixedStorey(item: CatalogItem, settings: HouseSettings): num
 /** An item at its default size, in the middle of the footprint. */
 export function createDraft(itemId: ItemId, settings: HouseSettings, storey = 1): ComponentDraft {
   const item = getCatalogItem(itemId)
-  const footprintCenter = getCenter(getFootprint(settings))
-  const center = { x: snapToGrid(footprintCenter.x), y: snapToGrid(footprintCenter.y) }
+  const center = getGridCenter(settings)
   const ownedAssembly = item.checkType === "rValue" ? item.assembly : null
   const draft: ComponentDraft = {
     itemId,

@@ -39,6 +39,10 @@ const BUSBAR_SPARE_FRACTION = 0.2
 const INVERTER_CURRENT_FACTOR = 1.25
 const W_PER_KW = 1000
 
+export function exceedsOutletLimit(breakerRatingA: number, voltageV: number): boolean {
+  return voltageV === BRANCH_VOLTAGE_V && breakerRatingA > MAX_OUTLET_BREAKER_A
+}
+
 /** The thinnest wire that the breaker protects. */
 export function getWireGaugeForBreaker(breakerRatingA: number): number {
   const wire = COPPER_WIRES.find(({ maxBreakerA }) => breakerRatingA <= maxBreakerA)

@@ -2,11 +2,13 @@ import {
   type ConnectionKind,
   getCatalogItem,
   getItemIdsWithTrait,
+  getItemNoun,
   type ItemId,
   type ItemTrait,
 } from "../catalog"
 import type { PlacedComponent, RuleFlag } from "../project"
-import { getItemNoun, getTargetItemIds, joinPhrases, type UnsupportedComponent } from "../systems"
+import { getTargetItemIds, type UnsupportedComponent } from "../systems"
+import { joinPhrases } from "../units"
 
 type FlagContent = Omit<RuleFlag, "id" | "ruleId" | "componentId">
 type Suggestion = Pick<RuleFlag, "action" | "dueStep">

@@ -1,5 +1,6 @@
+import { getItemNoun } from "../catalog"
 import type { RuleFlag } from "../project"
-import { filterByTrait, findBreaks, getItemNoun, type Network } from "../systems"
+import { filterByTrait, findBreaks, type Network } from "../systems"
 import { createConnectionFlag } from "./create-flag"
 import { hasFoundation } from "./has-foundation"
 import type { RuleContext } from "./types"

@@ -1,4 +1,4 @@
-import { groupValues } from "../collections"
+import { groupValues, sumValues } from "../collections"
 import { getStoredInput, type PlacedComponent, type RuleFlag } from "../project"
 import { getMaxInverterKw } from "../reference"
 import { type DerivedInputsById, filterByTrait, findPanel, type Network } from "../systems"
@@ -14,11 +14,11 @@ function flagInverters(solar: Network, sharedInputsById: DerivedInputsById): Rul
     findPanel(solar, inverter),
   )
   return [...invertersByPanel].flatMap(([panel, inverters]) => {
-    const lastInverter = inverters[inverters.length - 1]
+    const lastInverter = inverters.at(-1)
     if (!panel || !lastInverter) return []
     const panelRatingA = getStoredInput(panel, "panelRatingA")
     const limitKw = getMaxInverterKw(panelRatingA)
-    const totalKw = inverters.reduce((sumKw, inverter) => sumKw + getOutputKw(inverter), 0)
+    const totalKw = sumValues(inverters, getOutputKw)
     if (isAtMost(totalKw, limitKw)) return []
     const output = createQuantity(totalKw, "power")
     const limit = createQuantity(limitKw, "power")

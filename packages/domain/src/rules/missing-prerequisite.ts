@@ -1,6 +1,18 @@
-import { type CatalogItem, getCatalogItem, type ItemId } from "../catalog"
-import { findMissingPrerequisiteGroups, type PlacedComponent, type RuleFlag } from "../project"
-import { getItemNoun, joinPhrases } from "../systems"
+import {
+  type CatalogItem,
+  getCatalogItem,
+  getItemNoun,
+  getPrerequisiteReason,
+  type ItemId,
+  listUnmetPrerequisites,
+} from "../catalog"
+import {
+  findMissingPrerequisiteGroups,
+  type PlacedComponent,
+  type RuleFlag,
+  selectByItemIds,
+} from "../project"
+import { joinPhrases } from "../units"
 import { createFlag, suggestFirstItem } from "./create-flag"
 import type { RuleContext } from "./types"
 
@@ -10,9 +22,7 @@ function flagInstances(
   missingGroups: readonly (readonly ItemId[])[],
 ): RuleFlag[] {
   const phrases = missingGroups.map((group) => joinPhrases(group.map(getItemNoun), "or"))
-  const reasons = missingGroups.flatMap(
-    (group) => item.prerequisiteReasons[item.prerequisites.indexOf(group)] ?? [],
-  )
+  const reasons = missingGroups.map((group) => getPrerequisiteReason(item, group))
   const { action } = suggestFirstItem(missingGroups.flat())
   return instances.map((component) =>
     createFlag("missing-prerequisite", component, {
@@ -25,13 +35,21 @@ function flagInstances(
   )
 }
 
+function listItemsLackingPrerequisites(placedItemIds: readonly ItemId[]): CatalogItem[] {
+  const placedIds = new Set(placedItemIds)
+  return placedItemIds
+    .map(getCatalogItem)
+    .filter((item) => listUnmetPrerequisites(item, placedIds).length > 0)
+}
+
 export function flagMissingPrerequisites({ index, callMemoized }: RuleContext): RuleFlag[] {
-  const flags: RuleFlag[] = []
-  index.componentsByItemId.forEach((instances, itemId) => {
-    const item = getCatalogItem(itemId)
-    const missingGroups = findMissingPrerequisiteGroups(item, index)
-    if (missingGroups.length > 0)
-      flags.push(...callMemoized(flagInstances, item, instances, missingGroups))
-  })
-  return flags
+  const items = callMemoized(listItemsLackingPrerequisites, [...index.componentsByItemId.keys()])
+  return items.flatMap((item) =>
+    callMemoized(
+      flagInstances,
+      item,
+      selectByItemIds(index, [item.id]),
+      findMissingPrerequisiteGroups(item, index),
+    ),
+  )
 }

@@ -1,5 +1,6 @@
+import { getItemNoun } from "../catalog"
 import type { RuleFlag } from "../project"
-import { findBreaks, getItemNoun, type Network } from "../systems"
+import { findBreaks, type Network } from "../systems"
 import { createConnectionFlag } from "./create-flag"
 import { hasFoundation } from "./has-foundation"
 import type { RuleContext } from "./types"

@@ -1,4 +1,4 @@
-import { groupValues } from "../collections"
+import { groupValues, sumValues } from "../collections"
 import { getSegmentLength, type Segment, splitIntoRuns } from "../geometry"
 import {
   getFootprint,
@@ -24,7 +24,7 @@ function flagStorey(
 ): RuleFlag[] {
   const [firstWall] = walls
   if (!firstWall || segments.length === 0) return []
-  const gapM = segments.reduce((totalM, segment) => totalM + getSegmentLength(segment), 0)
+  const gapM = sumValues(segments, getSegmentLength)
   return [
     createFlag("open-perimeter", firstWall, {
       severity: hasRoof ? "error" : "warning",

@@ -1,4 +1,5 @@
 import { catalogItems } from "../catalog"
+import { isAreaCovered } from "../geometry"
 import {
   hasPlacedTrait,
   type PlacedComponent,
@@ -7,7 +8,7 @@ import {
   selectByTrait,
 } from "../project"
 import { getLayerMaterial } from "../reference"
-import { isAreaCovered, MAX_OVERHANG_M } from "../systems"
+import { MAX_OVERHANG_M } from "../systems"
 import { createFlag, suggestFirstItem, suggestItem } from "./create-flag"
 import type { RuleContext } from "./types"
 

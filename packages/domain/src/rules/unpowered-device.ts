@@ -1,6 +1,6 @@
-import { hasTrait } from "../catalog"
+import { getItemNoun, hasTrait } from "../catalog"
 import type { PlacedComponent, RuleFlag } from "../project"
-import { findBreaks, getItemNoun, type Network } from "../systems"
+import { findBreaks, type Network } from "../systems"
 import { createConnectionFlag } from "./create-flag"
 import type { RuleContext } from "./types"
 

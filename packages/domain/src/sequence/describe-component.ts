@@ -1,4 +1,4 @@
-import { getCatalogItem } from "../catalog"
+import { findOptionDefinition, getCatalogItem } from "../catalog"
 import { getArea, getCenter } from "../geometry"
 import {
   type ComponentDraft,
@@ -15,8 +15,7 @@ type MessagePart = Message[number]
 const ROOM_USE_OPTION_NAME = "use"
 
 function describeRoomUse(component: ComponentDraft): MessagePart | null {
-  const { optionSchema } = getCatalogItem(component.itemId)
-  const option = optionSchema.find(({ name }) => name === ROOM_USE_OPTION_NAME)
+  const option = findOptionDefinition(component.itemId, ROOM_USE_OPTION_NAME)
   if (!option) return null
   const choiceId = getSelectedOption(component, option.name)
   return option.choices.find(({ id }) => id === choiceId)?.label ?? null
@@ -52,7 +51,7 @@ function describePosition(component: ComponentDraft, settings: HouseSettings): s
   return spansHouse ? null : "centre"
 }
 
-function describeExtent(component: ComponentDraft): MessagePart | null {
+function describeSize(component: ComponentDraft): MessagePart | null {
   const { placementKind } = getCatalogItem(component.itemId)
   if (placementKind === "line") return createQuantity(getLengthM(component), "length")
   return placementKind === "area" ? createQuantity(getArea(component), "area") : null
@@ -64,7 +63,7 @@ export function describeComponent(component: ComponentDraft, settings: HouseSett
     describeRoomUse(component),
     describeStoreys(component, settings),
     describePosition(component, settings),
-    describeExtent(component),
+    describeSize(component),
   ]
     .filter((part) => part !== null)
     .flatMap((part, index) => (index === 0 ? [part] : [" · ", part]))

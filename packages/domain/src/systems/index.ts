@@ -10,10 +10,8 @@ export {
   listServedComponents,
   type Network,
 } from "./common/network"
-export { formatCount, getItemNoun, joinPhrases } from "./common/wording"
 export { findPanel } from "./electrical/find-panel"
 export { findPerimeterGaps } from "./envelope/find-perimeter-gaps"
-export { isAreaCovered } from "./envelope/is-area-covered"
 export { reconcileSolarInputs } from "./solar/reconcile-solar-inputs"
 export type { Structure } from "./structure/analyze-structure"
 export type { UnsupportedComponent } from "./structure/find-support-gap"

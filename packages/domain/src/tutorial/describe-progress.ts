@@ -1,6 +1,6 @@
 import { TUTORIAL_STEP_COUNT } from "../catalog"
 import { listIssues, type ProjectDocument } from "../commands"
-import { formatCount, joinPhrases } from "../systems"
+import { formatCount, joinPhrases } from "../units"
 import { listStepResultGroups } from "./result-groups"
 import { getStepStatus, isTutorialFinished } from "./step-progress"
 import { getTutorialStep } from "./tutorial-steps"

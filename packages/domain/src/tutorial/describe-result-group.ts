@@ -1,9 +1,8 @@
-import { getCatalogItem } from "../catalog"
+import { getCatalogItem, getItemNoun } from "../catalog"
 import { type CheckType, formatPercentUsed } from "../checks"
 import type { HouseSettings } from "../project"
 import { describeComponent } from "../sequence"
-import { formatCount, getItemNoun, joinPhrases } from "../systems"
-import type { Message } from "../units"
+import { formatCount, joinPhrases, type Message } from "../units"
 import type { ResultGroup } from "./types"
 
 const QUESTIONS_BY_CHECK_TYPE: Readonly<Record<CheckType, string>> = {

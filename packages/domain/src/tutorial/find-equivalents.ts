@@ -1,6 +1,6 @@
 import { type DisciplineId, getCatalogItem, hasTrait, type ItemId } from "../catalog"
 import { groupValues } from "../collections"
-import { containsPoint, getCenter, getPointDistance } from "../geometry"
+import { containsPoint, getCenter, getPointDistance, isAreaCovered } from "../geometry"
 import {
   type ComponentIndex,
   getEndStorey,
@@ -13,7 +13,7 @@ import {
   withPath,
   withRectangle,
 } from "../project"
-import { isAreaCovered, SUPPORT_TOLERANCE_M } from "../systems"
+import { SUPPORT_TOLERANCE_M } from "../systems"
 
 /** A component of the reference house, and the project's component that does its job. */
 export interface Equivalent {

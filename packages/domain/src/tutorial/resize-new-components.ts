@@ -1,6 +1,6 @@
 import { analyzeHouse } from "../analysis"
 import type { ProjectDocument } from "../commands"
-import { findHintForEvaluation } from "../evaluation"
+import { findHint } from "../evaluation"
 import type { PlacedComponent } from "../project"
 
 /**
@@ -22,7 +22,7 @@ export function resizeNewComponents(
   const failuresByComponentId = new Map(failures.map((failure) => [failure.componentId, failure]))
   return batch.map((component) => {
     const failure = failuresByComponentId.get(component.id)
-    const resizedDraft = failure && findHintForEvaluation(component, failure, project.units)?.draft
+    const resizedDraft = failure && findHint(component, failure, project.units)?.draft
     return resizedDraft ? { ...component, ...resizedDraft } : component
   })
 }

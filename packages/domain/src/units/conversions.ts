@@ -1,3 +1,4 @@
+export const MM_PER_M = 1000
 export const M_PER_IN = 0.0254
 export const M_PER_FT = 0.3048
 export const IN_PER_FT = 12

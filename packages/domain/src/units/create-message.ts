@@ -5,7 +5,10 @@ export function createMessage(
   texts: TemplateStringsArray,
   ...parts: readonly (Message | Message[number])[]
 ): Message {
-  return texts
-    .flatMap((text, index) => [text, parts[index] ?? ""].flat())
-    .filter((part) => part !== "")
+  const message: Message[number][] = []
+  texts.forEach((text, index) => {
+    const part = parts[index] ?? ""
+    message.push(text, ...(Array.isArray(part) ? part : [part]))
+  })
+  return message.filter((part) => part !== "")
 }

@@ -1,4 +1,4 @@
-export { isAtLeast, isAtMost } from "./compare"
+export { clampValue, isAtLeast, isAtMost, isInRange, isIntegerInRange } from "./compare"
 export * from "./conversions"
 export { createMessage } from "./create-message"
 export { createQuantity } from "./create-quantity"
@@ -12,6 +12,7 @@ export {
   formatRange,
 } from "./format-quantity"
 export { parseQuantity } from "./parse-quantity"
+export { formatCount, joinPhrases } from "./phrases"
 export { roundDownToMultiple, roundUpToMultiple } from "./round-to-multiple"
 export { stepQuantity } from "./step-quantity"
 export type * from "./types"

@@ -1,4 +1,4 @@
-import { isAtLeast, isAtMost } from "./compare"
+import { clampValue, isInRange } from "./compare"
 import { IN_PER_FT } from "./conversions"
 import { convertFromUnit, FOOT, INCH, type Unit, UNITS_BY_KIND } from "./display-units"
 import { formatRange } from "./format-quantity"
@@ -97,14 +97,14 @@ function validateValue(
   range: QuantityRange | undefined,
 ): ParsedQuantity {
   if (!Number.isFinite(value)) return rejectInput("That number is too large.")
-  if (range && !(isAtLeast(value, range.min) && isAtMost(value, range.max))) {
+  if (range && !isInRange(value, range)) {
     return rejectInput(`Enter a value from ${formatRange(range, kind, unitSystem)}.`)
   }
   if (!range && value < 0) return rejectInput("The value cannot be negative.")
   if (WHOLE_NUMBER_KINDS.includes(kind) && !Number.isInteger(value)) {
     return rejectInput("Enter a whole number.")
   }
-  return { isValid: true, value: range ? Math.min(range.max, Math.max(range.min, value)) : value }
+  return { isValid: true, value: range ? clampValue(value, range.min, range.max) : value }
 }
 
 /**

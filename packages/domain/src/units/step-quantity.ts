@@ -1,3 +1,5 @@
+import { findMinimum } from "../collections"
+import { clampValue } from "./compare"
 import { convertFromUnit, convertToUnit, INCH, type Unit, UNITS_BY_KIND } from "./display-units"
 import { roundDownToMultiple, roundUpToMultiple } from "./round-to-multiple"
 import type { QuantityKind, QuantityRange, UnitSystem } from "./types"
@@ -13,8 +15,7 @@ const DECADE_INCREMENTS = [1, 2, 5, 10]
 const MIN_STEP_FRACTION = 0.25
 
 function findNearestByRatio(candidates: readonly number[], target: number): number {
-  const getDeviation = (candidate: number): number => Math.abs(Math.log(candidate / target))
-  return candidates.reduce((best, next) => (getDeviation(next) < getDeviation(best) ? next : best))
+  return findMinimum(candidates, (candidate) => Math.abs(Math.log(candidate / target))) ?? target
 }
 
 /** The round number of `unit` that is nearest to a metric step. */
@@ -38,5 +39,5 @@ export function stepQuantity(
     unit.factor === units.metric.factor ? step / unit.factor : getImperialIncrement(step, unit)
   const roundOnward = direction === 1 ? roundUpToMultiple : roundDownToMultiple
   const amount = convertToUnit(value, unit) + direction * increment * MIN_STEP_FRACTION
-  return Math.min(max, Math.max(min, convertFromUnit(roundOnward(amount, increment), unit)))
+  return clampValue(convertFromUnit(roundOnward(amount, increment), unit), min, max)
 }

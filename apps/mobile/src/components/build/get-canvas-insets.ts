@@ -1,5 +1,5 @@
 import type { Viewport, ViewportInsets } from "@housewright/domain/editing"
-import { clampValue } from "@housewright/domain/geometry"
+import { clampValue } from "@housewright/domain/units"
 
 const SIDE_INSET_PT = 4
 const VIEW_SWITCHER_INSET_PT = 68

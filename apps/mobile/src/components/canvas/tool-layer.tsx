@@ -4,12 +4,7 @@ import {
   getResizeHandles,
   hasExtent,
 } from "@housewright/domain/editing"
-import {
-  clampValue,
-  expandRectangle,
-  intersectRectangles,
-  type Point,
-} from "@housewright/domain/geometry"
+import { expandRectangle, intersectRectangles, type Point } from "@housewright/domain/geometry"
 import { type ComponentDraft, getComponentIndex } from "@housewright/domain/project"
 import {
   buildViewHighlight,
@@ -18,6 +13,7 @@ import {
   SCENE_PALETTES,
   type SceneView,
 } from "@housewright/domain/scene"
+import { clampValue } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 
 import { ScenePaths } from "@/components/scene/scene-paths"

@@ -1,6 +1,5 @@
 import { type Challenge, challenges } from "@housewright/domain/challenges"
-import { formatCount } from "@housewright/domain/systems"
-import type { UnitSystem } from "@housewright/domain/units"
+import { formatCount, type UnitSystem } from "@housewright/domain/units"
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"

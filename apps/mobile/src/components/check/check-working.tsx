@@ -1,5 +1,5 @@
 import { CHECK_DISCLAIMER, type CheckEvaluation, describeCheck } from "@housewright/domain/checks"
-import { describeInputSources, findHintForEvaluation } from "@housewright/domain/evaluation"
+import { describeInputSources, findHint } from "@housewright/domain/evaluation"
 import type { ComponentDraft, DerivedInputs } from "@housewright/domain/project"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement, ReactNode } from "react"
@@ -36,7 +36,7 @@ export function CheckWorking({
   const { project } = useDocument()
   const unitSystem = project.units
   const description = describeCheck(evaluation)
-  const hint = findHintForEvaluation(draft, evaluation, unitSystem)
+  const hint = findHint(draft, evaluation, unitSystem)
   const fixedDraft = hint?.draft
 
   return (

@@ -1,6 +1,6 @@
+import { getItemNoun } from "@housewright/domain/catalog"
 import type { ConflictDetails } from "@housewright/domain/commands"
 import { buildConflictScene } from "@housewright/domain/scene"
-import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 import { useWindowDimensions, View } from "react-native"
 

@@ -1,7 +1,6 @@
-import { getCatalogItem } from "@housewright/domain/catalog"
+import { getCatalogItem, getItemNoun } from "@housewright/domain/catalog"
 import { explainConflict } from "@housewright/domain/conflicts"
 import type { Conflict } from "@housewright/domain/project"
-import { getItemNoun } from "@housewright/domain/systems"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 

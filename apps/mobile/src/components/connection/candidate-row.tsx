@@ -1,8 +1,7 @@
-import { getCatalogItem } from "@housewright/domain/catalog"
+import { getCatalogItem, getItemNoun } from "@housewright/domain/catalog"
 import type { ConnectionCandidate } from "@housewright/domain/commands"
 import type { PlacedComponent } from "@housewright/domain/project"
 import { describeComponent } from "@housewright/domain/sequence"
-import { getItemNoun } from "@housewright/domain/systems"
 import { formatMessage, formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 

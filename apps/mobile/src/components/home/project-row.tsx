@@ -1,6 +1,6 @@
 import { TUTORIAL_STEP_COUNT } from "@housewright/domain/catalog"
 import type { ProjectSummary } from "@housewright/domain/project"
-import { formatCount } from "@housewright/domain/systems"
+import { formatCount } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 

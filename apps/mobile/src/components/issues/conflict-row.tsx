@@ -1,8 +1,7 @@
-import { getCatalogItem } from "@housewright/domain/catalog"
+import { getCatalogItem, getItemNoun } from "@housewright/domain/catalog"
 import { explainConflict } from "@housewright/domain/conflicts"
 import type { Conflict, ConflictStatus } from "@housewright/domain/project"
 import { describeComponent } from "@housewright/domain/sequence"
-import { getItemNoun } from "@housewright/domain/systems"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 

@@ -1,5 +1,5 @@
 import type { ProjectIssues } from "@housewright/domain/commands"
-import { formatCount } from "@housewright/domain/systems"
+import { formatCount } from "@housewright/domain/units"
 
 /** "1 conflict · 2 errors · 1 warning", or an empty string when nothing is open. */
 export function describeIssueCounts({ flags, openConflicts }: ProjectIssues): string {

@@ -26,7 +26,7 @@ export const architecturalLayoutItems = defineGroup("architectural", "Layout", [
     placementKind: "line",
     verticalZone: "wallCavity",
     hosts: ["subfloor", "slab-on-grade"],
-    traits: ["wall", "lumber"],
+    traits: ["wall"],
     inputSchema: [defineMemberSpacing(0.4064)],
     shape: "studWall",
     appearance: { kind: "studWall", material: "paleLumber" },

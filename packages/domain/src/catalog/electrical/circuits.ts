@@ -1,5 +1,6 @@
 import { defineGroup } from "../define-group"
 import { defineCircuitInputs } from "../inputs"
+import type { ConnectionDefinition } from "../types"
 import {
   applianceCircuit240vText,
   branchCircuitText,
@@ -7,6 +8,11 @@ import {
   junctionBoxText,
   smallApplianceCircuitText,
 } from "./circuits-text"
+
+const FEED_CONNECTION: ConnectionDefinition = {
+  kind: "power",
+  targets: ["service-panel", "junction-box"],
+}
 
 export const electricalCircuitsItems = defineGroup("electrical", "Circuits", [
   {
@@ -16,7 +22,7 @@ export const electricalCircuitsItems = defineGroup("electrical", "Circuits", [
     prerequisites: [["service-panel"]],
     placementKind: "line",
     verticalZone: "wallCavity",
-    connections: [{ kind: "power", targets: ["service-panel", "junction-box"] }],
+    connections: [FEED_CONNECTION],
     traits: ["circuit"],
     checkType: "branchCircuit",
     inputSchema: defineCircuitInputs(15),
@@ -32,7 +38,7 @@ export const electricalCircuitsItems = defineGroup("electrical", "Circuits", [
     prerequisites: [["service-panel"]],
     placementKind: "line",
     verticalZone: "wallCavity",
-    connections: [{ kind: "power", targets: ["service-panel", "junction-box"] }],
+    connections: [FEED_CONNECTION],
     traits: ["circuit", "smallApplianceCircuit"],
     checkType: "branchCircuit",
     inputSchema: defineCircuitInputs(20),
@@ -48,7 +54,7 @@ export const electricalCircuitsItems = defineGroup("electrical", "Circuits", [
     prerequisites: [["service-panel"]],
     placementKind: "line",
     verticalZone: "wallCavity",
-    connections: [{ kind: "power", targets: ["service-panel", "junction-box"] }],
+    connections: [FEED_CONNECTION],
     traits: ["circuit"],
     checkType: "branchCircuit",
     inputSchema: defineCircuitInputs(20),

@@ -13,7 +13,6 @@ export const fireProtectionPassiveProtectionItems = defineGroup(
       placementKind: "line",
       verticalZone: "wallCavity",
       hosts: ["exterior-stud-wall", "bearing-wall", "partition-wall"],
-      traits: ["lumber"],
       shape: "member",
       appearance: { kind: "blocking", model: "fireblocking" },
       body: { width: 0.14, depth: 4, height: 0.038, offsetM: 1.2 },

@@ -16,7 +16,6 @@ export const lifeSafetyAlarmsItems = defineGroup("lifeSafety", "Alarms", [
     placementKind: "line",
     verticalZone: "ceilingCavity",
     connections: [{ kind: "power", targets: ["branch-circuit", "alarm-cable"] }],
-    traits: ["alarmCable"],
     shape: "cable",
     appearance: { kind: "cable", model: "heavyCable" },
     body: { width: 0.012, depth: 4, height: 0.012, offsetM: 0.02 },

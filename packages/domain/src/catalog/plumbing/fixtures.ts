@@ -1,5 +1,6 @@
 import { defineGroup } from "../define-group"
 import { defineFixtureUnits, facingOption } from "../inputs"
+import type { ConnectionDefinition } from "../types"
 import {
   bathtubText,
   kitchenSinkText,
@@ -7,6 +8,18 @@ import {
   toiletText,
   washerStandpipeText,
 } from "./fixtures-text"
+
+const DRAIN_CONNECTION: ConnectionDefinition = {
+  kind: "drain",
+  targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
+}
+
+const COLD_WATER_CONNECTION: ConnectionDefinition = {
+  kind: "coldWater",
+  targets: ["cold-water-pipe"],
+}
+
+const HOT_WATER_CONNECTION: ConnectionDefinition = { kind: "hotWater", targets: ["hot-water-pipe"] }
 
 export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
   {
@@ -16,14 +29,7 @@ export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
     prerequisites: [["drain-stack"]],
     placementKind: "point",
     verticalZone: "room",
-    connections: [
-      {
-        kind: "drain",
-        targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
-      },
-      { kind: "coldWater", targets: ["cold-water-pipe"] },
-      { kind: "hotWater", targets: ["hot-water-pipe"] },
-    ],
+    connections: [DRAIN_CONNECTION, COLD_WATER_CONNECTION, HOT_WATER_CONNECTION],
     conflictClass: "equipment",
     traits: ["fixture"],
     inputSchema: [defineFixtureUnits(2)],
@@ -40,14 +46,7 @@ export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
     prerequisites: [["drain-stack"]],
     placementKind: "point",
     verticalZone: "room",
-    connections: [
-      {
-        kind: "drain",
-        targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
-      },
-      { kind: "coldWater", targets: ["cold-water-pipe"] },
-      { kind: "hotWater", targets: ["hot-water-pipe"] },
-    ],
+    connections: [DRAIN_CONNECTION, COLD_WATER_CONNECTION, HOT_WATER_CONNECTION],
     conflictClass: "equipment",
     traits: ["fixture"],
     inputSchema: [defineFixtureUnits(1)],
@@ -64,13 +63,7 @@ export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
     prerequisites: [["drain-stack"]],
     placementKind: "point",
     verticalZone: "room",
-    connections: [
-      {
-        kind: "drain",
-        targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
-      },
-      { kind: "coldWater", targets: ["cold-water-pipe"] },
-    ],
+    connections: [DRAIN_CONNECTION, COLD_WATER_CONNECTION],
     conflictClass: "equipment",
     traits: ["fixture", "toilet"],
     inputSchema: [defineFixtureUnits(3)],
@@ -87,14 +80,7 @@ export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
     prerequisites: [["drain-stack"]],
     placementKind: "point",
     verticalZone: "room",
-    connections: [
-      {
-        kind: "drain",
-        targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
-      },
-      { kind: "coldWater", targets: ["cold-water-pipe"] },
-      { kind: "hotWater", targets: ["hot-water-pipe"] },
-    ],
+    connections: [DRAIN_CONNECTION, COLD_WATER_CONNECTION, HOT_WATER_CONNECTION],
     conflictClass: "equipment",
     traits: ["fixture"],
     inputSchema: [defineFixtureUnits(2)],
@@ -111,14 +97,7 @@ export const plumbingFixturesItems = defineGroup("plumbing", "Fixtures", [
     prerequisites: [["drain-stack"]],
     placementKind: "point",
     verticalZone: "wallCavity",
-    connections: [
-      {
-        kind: "drain",
-        targets: ["branch-drain", "drain-stack", "building-drain", "under-slab-drain"],
-      },
-      { kind: "coldWater", targets: ["cold-water-pipe"] },
-      { kind: "hotWater", targets: ["hot-water-pipe"] },
-    ],
+    connections: [DRAIN_CONNECTION, COLD_WATER_CONNECTION, HOT_WATER_CONNECTION],
     traits: ["fixture"],
     inputSchema: [defineFixtureUnits(2)],
     optionSchema: [facingOption],

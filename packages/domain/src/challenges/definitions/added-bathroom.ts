@@ -1,5 +1,5 @@
+import { getItemNoun } from "../../catalog"
 import type { PlacedComponent } from "../../project"
-import { getItemNoun } from "../../systems"
 import { createMessage, createQuantity } from "../../units"
 import { GIVEN_INPUTS } from "../given-inputs"
 import {
@@ -63,10 +63,10 @@ export const addedBathroom: Challenge = {
     {
       id: "drains",
       text: ["Size every pipe down to the sewer"],
-      evaluate: (attempt) =>
+      evaluateAttempt: (attempt) =>
         requirePassingRuns(attempt, "drain", selectRetained(attempt, BATHROOM_FIXTURE_IDS)),
     },
-    { id: "venting", text: ["Vent all three fixtures"], evaluate: evaluateVenting },
+    { id: "venting", text: ["Vent all three fixtures"], evaluateAttempt: evaluateVenting },
     NO_ISSUES_GOAL,
   ],
   hints: [

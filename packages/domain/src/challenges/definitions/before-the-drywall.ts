@@ -1,5 +1,5 @@
+import { isAreaCovered } from "../../geometry"
 import { getPlanRectangles } from "../../project"
-import { isAreaCovered } from "../../systems"
 import { GIVEN_INPUTS } from "../given-inputs"
 import {
   createUnmetResult,
@@ -59,12 +59,12 @@ function evaluateInspection(attempt: Attempt): GoalResult {
 }
 
 /** The goal's status names the fault, so it is withheld until the inspection. */
-function createFaultGoal(trade: string, evaluate: Goal["evaluate"]): Goal {
+function createFaultGoal(trade: string, evaluateAttempt: Goal["evaluateAttempt"]): Goal {
   return {
     id: trade,
     text: [`Fix the ${trade} fault`],
-    evaluate: (attempt) => {
-      const result = evaluate(attempt)
+    evaluateAttempt: (attempt) => {
+      const result = evaluateAttempt(attempt)
       return attempt.project.challenge?.hidesIssues ? { ...result, status: null } : result
     },
   }
@@ -105,7 +105,7 @@ export const beforeTheDrywall: Challenge = {
       requireSafeCircuits(attempt, selectRetained(attempt, KITCHEN_OUTLET_IDS)),
     ),
     createFaultGoal("life-safety", requireSmokeAlarms),
-    { id: "inspection", text: ["Pass the inspection"], evaluate: evaluateInspection },
+    { id: "inspection", text: ["Pass the inspection"], evaluateAttempt: evaluateInspection },
   ],
   hints: [
     [

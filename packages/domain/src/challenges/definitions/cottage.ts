@@ -1,9 +1,8 @@
-import { disciplines, type ItemId } from "../../catalog"
+import { disciplines, getItemNoun, type ItemId } from "../../catalog"
 import { listEmptyDisciplines } from "../../commands"
 import { containsPoint, getCenter } from "../../geometry"
 import { getFootprint, type HouseSettings, type PlacedComponent } from "../../project"
-import { getItemNoun, joinPhrases } from "../../systems"
-import { createMessage, formatFootprint } from "../../units"
+import { createMessage, formatFootprint, joinPhrases } from "../../units"
 import { GIVEN_INPUTS } from "../given-inputs"
 import {
   NO_ISSUES_GOAL,
@@ -161,19 +160,23 @@ export const cottage: Challenge = {
     ...ROUGH_OPENINGS.map(({ label }) => `header/${label}`),
   ],
   goals: [
-    { id: "weatherproofing", text: ["Keep the weather out"], evaluate: evaluateWeatherproofing },
+    {
+      id: "weatherproofing",
+      text: ["Keep the weather out"],
+      evaluateAttempt: evaluateWeatherproofing,
+    },
     {
       id: "insulation",
       text: ["Insulate the walls, roof and floor"],
-      evaluate: evaluateInsulation,
+      evaluateAttempt: evaluateInsulation,
     },
-    { id: "plumbing", text: ["Drain a toilet to the sewer"], evaluate: evaluatePlumbing },
-    { id: "heating", text: ["Duct warm air to a room"], evaluate: evaluateHeating },
-    { id: "power", text: ["Power a light and a smoke alarm"], evaluate: evaluatePower },
+    { id: "plumbing", text: ["Drain a toilet to the sewer"], evaluateAttempt: evaluatePlumbing },
+    { id: "heating", text: ["Duct warm air to a room"], evaluateAttempt: evaluateHeating },
+    { id: "power", text: ["Power a light and a smoke alarm"], evaluateAttempt: evaluatePower },
     {
       id: "disciplines",
       text: [`Use all ${disciplines.length} disciplines`],
-      evaluate: evaluateDisciplines,
+      evaluateAttempt: evaluateDisciplines,
     },
     NO_ISSUES_GOAL,
   ],

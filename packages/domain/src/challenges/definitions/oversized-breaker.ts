@@ -1,6 +1,6 @@
 import { getCriterion } from "../../checks"
 import type { PlacedComponent } from "../../project"
-import { formatCount } from "../../systems"
+import { formatCount } from "../../units"
 import { GIVEN_INPUTS } from "../given-inputs"
 import {
   NO_ISSUES_GOAL,
@@ -81,8 +81,16 @@ export const oversizedBreaker: Challenge = {
   lockedInputs: GIVEN_INPUTS,
   replaceableIds: ["small-appliance-circuit"],
   goals: [
-    { id: "protection", text: ["Protect the wire and the outlets"], evaluate: evaluateProtection },
-    { id: "sharing", text: ["Share the load on two passing circuits"], evaluate: evaluateSharing },
+    {
+      id: "protection",
+      text: ["Protect the wire and the outlets"],
+      evaluateAttempt: evaluateProtection,
+    },
+    {
+      id: "sharing",
+      text: ["Share the load on two passing circuits"],
+      evaluateAttempt: evaluateSharing,
+    },
     NO_ISSUES_GOAL,
   ],
   hints: [

@@ -1,6 +1,6 @@
-import { summarizeCheck } from "../../checks"
+import { getItemNoun } from "../../catalog"
+import { type CheckEvaluation, summarizeCheck } from "../../checks"
 import type { PlacedComponent } from "../../project"
-import { getItemNoun } from "../../systems"
 import { createMessage, type Message } from "../../units"
 import type { Attempt, GoalResult } from "../types"
 
@@ -18,6 +18,11 @@ export function requireAll(results: readonly GoalResult[]): GoalResult {
 
 export function requireCondition(isMet: boolean, unmetStatus: string | Message): GoalResult {
   return isMet ? MET : createUnmetResult(unmetStatus)
+}
+
+/** Met when `result` passes. The status gives its figures either way. */
+export function requirePassingResult(result: CheckEvaluation): GoalResult {
+  return { isMet: result.outcome === "pass", status: createMessage`${summarizeCheck(result)}.` }
 }
 
 /** Met when `components` is not empty and none of them has a failed check. */

@@ -1,5 +1,5 @@
 import { listIssues } from "../../commands"
-import { formatCount } from "../../systems"
+import { formatCount } from "../../units"
 import type { Attempt, Goal, GoalResult } from "../types"
 import { requireAll, requireCondition, requirePassing } from "./goal-results"
 
@@ -19,5 +19,5 @@ export function requireNoIssues(attempt: Attempt): GoalResult {
 export const NO_ISSUES_GOAL: Goal = {
   id: "no-issues",
   text: ["Leave no open issue"],
-  evaluate: requireNoIssues,
+  evaluateAttempt: requireNoIssues,
 }

@@ -1,4 +1,4 @@
-import { BRANCH_VOLTAGE_V, MAX_OUTLET_BREAKER_A } from "../../reference"
+import { exceedsOutletLimit, MAX_OUTLET_BREAKER_A } from "../../reference"
 import { createMessage, createQuantity } from "../../units"
 import { BREAKER_LOAD_FACTOR } from "../check-branch-circuit"
 import type { BranchCircuitEvaluation } from "../types"
@@ -8,9 +8,7 @@ import type { CheckWorking } from "./types"
 const LOAD_PERCENT = createQuantity(BREAKER_LOAD_FACTOR * 100, "percent")
 
 function interpretCircuit({ inputs, computed, outcome }: BranchCircuitEvaluation): string {
-  const isOverOutletLimit =
-    inputs.voltageV === BRANCH_VOLTAGE_V && inputs.breakerRatingA > MAX_OUTLET_BREAKER_A
-  if (outcome === "pass" && isOverOutletLimit) {
+  if (outcome === "pass" && exceedsOutletLimit(inputs.breakerRatingA, inputs.voltageV)) {
     return `The wire is protected, but household outlets and lights are not: their breaker may be at most ${MAX_OUTLET_BREAKER_A} A.`
   }
   if (outcome === "pass")

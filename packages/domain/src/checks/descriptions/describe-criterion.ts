@@ -53,16 +53,19 @@ export function formatPercentUsed(result: Pick<Criterion, "utilization" | "outco
 }
 
 export function describeCriterion(criterion: Criterion): DescribedCriterion {
-  const { kind, value, limit, ...result } = criterion
-  const { label, reference } = TEXT_BY_CRITERION_ID[criterion.id]
+  const { id, kind, value, limit, comparison, utilization, outcome } = criterion
+  const { label, reference } = TEXT_BY_CRITERION_ID[id]
   const extraDigits = countExtraDigits(criterion)
   const percentText = formatPercentUsed(criterion)
   return {
-    ...result,
+    id,
+    comparison,
+    utilization,
+    outcome,
     label,
     value: { kind, value, extraDigits },
     limit: { kind, value: limit, extraDigits },
-    limitLabel: criterion.comparison === "atMost" ? "limit" : "minimum",
+    limitLabel: comparison === "atMost" ? "limit" : "minimum",
     percentText,
     caption: `${percentText} ${reference}`,
   }

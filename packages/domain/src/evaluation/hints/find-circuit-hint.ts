@@ -5,8 +5,8 @@ import {
 } from "../../checks"
 import { type ComponentDraft, withInputs, withoutInput } from "../../project"
 import {
-  BRANCH_VOLTAGE_V,
   BREAKER_RATINGS_A,
+  exceedsOutletLimit,
   getWireGaugeForBreaker,
   MAX_OUTLET_BREAKER_A,
 } from "../../reference"
@@ -19,11 +19,10 @@ function selectWireGauge(inputs: BranchCircuitInputs, breakerRatingA: number): n
 }
 
 function findPassingBreaker(inputs: BranchCircuitInputs): number | undefined {
-  const maxRatingA = inputs.voltageV === BRANCH_VOLTAGE_V ? MAX_OUTLET_BREAKER_A : Infinity
   return BREAKER_RATINGS_A.find((breakerRatingA) => {
     const wireGaugeAwg = selectWireGauge(inputs, breakerRatingA)
     const { outcome } = checkBranchCircuit({ ...inputs, breakerRatingA, wireGaugeAwg })
-    return breakerRatingA <= maxRatingA && outcome === "pass"
+    return outcome === "pass" && !exceedsOutletLimit(breakerRatingA, inputs.voltageV)
   })
 }
 
@@ -56,7 +55,7 @@ export function findCircuitHint(
   draft: ComponentDraft,
   { inputs, computed }: BranchCircuitEvaluation,
 ): Hint {
-  if (inputs.voltageV === BRANCH_VOLTAGE_V && inputs.breakerRatingA > MAX_OUTLET_BREAKER_A) {
+  if (exceedsOutletLimit(inputs.breakerRatingA, inputs.voltageV)) {
     return createSmallerBreakerHint(draft, inputs)
   }
   if (isAtMost(inputs.loadVa, computed.capacityVa)) return createWireHint(draft, inputs)

@@ -1,7 +1,7 @@
+import { findInputDefinition } from "../../catalog"
 import type { FootingEvaluation } from "../../checks"
 import { type ComponentDraft, withInputs } from "../../project"
 import { createMessage, isAtMost, roundUpToMultiple, type UnitSystem } from "../../units"
-import { findInputDefinition } from "./find-input-definition"
 import { roundLength } from "./round-length"
 import type { Hint } from "./types"
 
@@ -12,7 +12,7 @@ export function findFootingHint(
 ): Hint {
   const { lengthsM, text } = roundLength(computed.requiredWidthM, roundUpToMultiple)
   const widthM = lengthsM[unitSystem]
-  if (isAtMost(widthM, findInputDefinition(draft, "widthM")?.max ?? 0)) {
+  if (isAtMost(widthM, findInputDefinition(draft.itemId, "widthM")?.max ?? 0)) {
     return {
       message: createMessage`Increase footing width to at least ${text}.`,
       draft: withInputs(draft, { widthM }),

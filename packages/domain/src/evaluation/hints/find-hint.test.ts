@@ -1,8 +1,9 @@
 import fc from "fast-check"
 
-import { evaluateComponent, findHint, resolveInputs } from ".."
+import { evaluateComponent, resolveInputs } from ".."
 import { checkedItems, createScenarioArbitrary } from "../../../test/check-scenarios"
 import { createTestComponent, TEST_SETTINGS } from "../../../test/create-test-component"
+import { findTestHint } from "../../../test/find-test-hint"
 import { withInputs } from "../../project"
 import { getDefaultLayers } from "../../reference"
 import { formatMessage, parseQuantity, UNIT_SYSTEMS } from "../../units"
@@ -12,7 +13,7 @@ function createSpan(spanM) {
 }
 
 function readHint(itemId, fields, derivedInputs = {}, unitSystem = "metric") {
-  const hint = findHint(
+  const hint = findTestHint(
     createTestComponent(itemId, fields),
     derivedInputs,
     TEST_SETTINGS,
@@ -32,7 +33,12 @@ describe.each(checkedItems)("any hint for $id", (item) => {
     .flatMap((scenario) =>
       UNIT_SYSTEMS.map((unitSystem) => ({
         ...scenario,
-        hint: findHint(scenario.component, scenario.derivedInputs, scenario.settings, unitSystem),
+        hint: findTestHint(
+          scenario.component,
+          scenario.derivedInputs,
+          scenario.settings,
+          unitSystem,
+        ),
       })),
     )
   const applicableScenarios = scenarios.filter(({ hint }) => hint?.draft)

@@ -1,7 +1,6 @@
 import type { CheckEvaluation } from "../../checks"
-import type { ComponentDraft, DerivedInputs, HouseSettings } from "../../project"
+import type { ComponentDraft } from "../../project"
 import type { UnitSystem } from "../../units"
-import { evaluateComponent } from "../evaluate-component"
 import { findAssemblyHint } from "./find-assembly-hint"
 import { findCircuitHint } from "./find-circuit-hint"
 import { findDrainHint } from "./find-drain-hint"
@@ -17,7 +16,7 @@ import type { Hint } from "./types"
  * would. It never changes a given. Null unless the check fails. `unitSystem` selects the round
  * number that a free dimension is set to.
  */
-export function findHintForEvaluation(
+export function findHint(
   draft: ComponentDraft,
   evaluation: CheckEvaluation,
   unitSystem: UnitSystem,
@@ -41,15 +40,4 @@ export function findHintForEvaluation(
     case "solar":
       return findSolarHint(draft, evaluation)
   }
-}
-
-/** Evaluates `draft` and returns the result of `findHintForEvaluation`. */
-export function findHint(
-  draft: ComponentDraft,
-  derivedInputs: DerivedInputs,
-  settings: HouseSettings,
-  unitSystem: UnitSystem = "metric",
-): Hint | null {
-  const evaluation = evaluateComponent(draft, derivedInputs, settings)
-  return evaluation && findHintForEvaluation(draft, evaluation, unitSystem)
 }

@@ -1,11 +1,10 @@
-import { getCatalogItem, hasTrait } from "../../catalog"
+import { findInputDefinition, findOptionDefinition, hasTrait } from "../../catalog"
 import type { BeamEvaluation, FramingLoads } from "../../checks"
 import { memoizeByReference } from "../../collections"
 import { type ComponentDraft, getSelectedOption, withInputs, withOptions } from "../../project"
 import { type BeamMaterial, type BeamSection, beamSections, getBeamSection } from "../../reference"
 import { createMessage, createQuantity, type Message, roundDownToMultiple } from "../../units"
 import { checkMember, computeFramingLoads } from "../check-member"
-import { findInputDefinition } from "./find-input-definition"
 import { roundLength } from "./round-length"
 import type { Hint } from "./types"
 
@@ -67,10 +66,10 @@ function findFramingHint(
   spanM: number,
   framing: FramingLoads,
 ): Hint | null {
-  const option = getCatalogItem(draft.itemId).optionSchema.find(({ name }) => name === "section")
+  const option = findOptionDefinition(draft.itemId, "section")
   const sections = (option?.choices ?? []).map(({ id }) => getBeamSection(id))
   const sameSpeciesSections = sections.filter(({ material }) => material === current.material)
-  const spacingsM = (findInputDefinition(draft, "spacingM")?.options ?? [])
+  const spacingsM = (findInputDefinition(draft.itemId, "spacingM")?.options ?? [])
     .filter((spacingM) => spacingM <= framing.spacingM)
     .reverse()
 

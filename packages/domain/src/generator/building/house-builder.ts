@@ -2,11 +2,11 @@ import RBush from "rbush"
 
 import { getCatalogItem, type ItemId } from "../../catalog"
 import { appendToGroup } from "../../collections"
-import { intersectsBox } from "../../conflicts"
 import {
   type Box,
   containsPoint,
   getCenter,
+  intersectsBox,
   type PathVertex,
   type Point,
   type Rectangle,

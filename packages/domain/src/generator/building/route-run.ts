@@ -1,7 +1,6 @@
 import type { ItemId } from "../../catalog"
 import {
   type Axis,
-  clampValue,
   findNearestPoint,
   getBoundingRectangle,
   getCenter,
@@ -16,6 +15,7 @@ import {
   getElevationRange,
   type PlacedComponent,
 } from "../../project"
+import { clampValue } from "../../units"
 import { getFirst, getPassageLineM, type Room } from "../layout"
 import type { ComponentLocation, DraftFields, HouseBuilder } from "./house-builder"
 import { withRoundedPath } from "./round-geometry"

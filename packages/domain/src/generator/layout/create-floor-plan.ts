@@ -1,6 +1,6 @@
-import { clampValue, getArea } from "../../geometry"
+import { getArea, roundToMillimeters } from "../../geometry"
 import type { HouseSettings } from "../../project"
-import { roundToMillimeters } from "./edges"
+import { clampValue } from "../../units"
 import { planCells } from "./plan-cells"
 import { planFacades } from "./plan-facades"
 import { getFirst } from "./plan-queries"

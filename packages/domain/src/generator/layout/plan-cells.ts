@@ -1,5 +1,7 @@
-import { clampValue, EPSILON_M, getIntervalLength } from "../../geometry"
-import { divideInterval, roundToMillimeters } from "./edges"
+import { sumValues } from "../../collections"
+import { EPSILON_M, getIntervalLength, roundToMillimeters } from "../../geometry"
+import { clampValue } from "../../units"
+import { divideInterval } from "./edges"
 import { STANDARD_SERVICE_DEPTH_M } from "./plan-wings"
 import type { Cell, CellKind, Wing, WingCells } from "./types"
 
@@ -120,7 +122,7 @@ const LIVING: CellRequest = {
 }
 
 function sumWidths(requests: readonly CellRequest[], key: "minWidthM" | "preferredWidthM"): number {
-  return requests.reduce((totalM, request) => totalM + request[key], 0)
+  return sumValues(requests, (request) => request[key])
 }
 
 /** Takes cells in order of need, for as long as they fit. */

@@ -2,7 +2,13 @@ import { disciplines, TUTORIAL_STEP_COUNT } from "../../catalog"
 import { evaluateChallenge } from "../../challenges"
 import { listEmptyDisciplines, type ProjectDocument, summarizeProject } from "../../commands"
 import { getClimateZone } from "../../reference"
-import { buildHousePicture, buildIsometricScene, isItemVisible, type Scene } from "../../scene"
+import {
+  buildHousePicture,
+  buildIsometricScene,
+  isItemVisible,
+  NO_FILTERS,
+  type Scene,
+} from "../../scene"
 import { formatCount, formatFootprint, formatNumber, formatQuantity } from "../../units"
 import { renderChallengeBadge } from "./create-challenge-section"
 import { type Content, createMarkup, type Markup } from "./markup"
@@ -49,7 +55,7 @@ function renderFigures({ document, showsResults }: ReportContext): Markup {
 
 /** The house picture omits work below grade, so a project without a frame shows its site. */
 function buildCoverPicture({ project, components }: ProjectDocument): Scene {
-  const groundwork = { lastStage: "foundation", hiddenDisciplineIds: [] } as const
+  const groundwork = { ...NO_FILTERS, lastStage: "foundation" } as const
   if (components.some(({ itemId }) => !isItemVisible(itemId, groundwork))) {
     return buildHousePicture(project, components, "light")
   }
@@ -58,7 +64,6 @@ function buildCoverPicture({ project, components }: ProjectDocument): Scene {
     settings: project,
     components,
     theme: "light",
-    activeDisciplineId: null,
     scale: SITE_PICTURE_SCALE,
     storey: 1,
     rotation: 0,

@@ -7,8 +7,7 @@ import {
   type StraightRun,
 } from "../../geometry"
 import { type ComponentIndex, selectByTrait } from "../../project"
-import { type Gable, listGables } from "../../scene"
-import { SUPPORT_TOLERANCE_M } from "../../systems"
+import { type Gable, isUnderGableEnd, listGables } from "../../scene"
 import { clampValue } from "../../units"
 
 const getGables = memoizeByReference((index: ComponentIndex): readonly Gable[] =>
@@ -21,15 +20,6 @@ export function getSlopeFactor(area: Rectangle, index: ComponentIndex): number {
   const gable = getGables(index).find(({ rectangle }) => containsPoint(rectangle, center))
   const halfSpanM = gable?.halfSpanM ?? Math.min(area.w, area.h) / 2
   return Math.hypot(1, getRoofRiseM(2 * halfSpanM) / halfSpanM)
-}
-
-function isUnderGableEnd(run: StraightRun, { rectangle, ridgeAxis }: Gable): boolean {
-  const startM = rectangle[ridgeAxis]
-  const endM = startM + (ridgeAxis === "x" ? rectangle.w : rectangle.h)
-  return (
-    run.axis !== ridgeAxis &&
-    [startM, endM].some((positionM) => Math.abs(run.offsetM - positionM) <= SUPPORT_TOLERANCE_M)
-  )
 }
 
 /** The signed area of the gable's triangle between its ridge and `positionM`. */

@@ -2,10 +2,11 @@ import { hasTrait } from "../../catalog"
 import { memoizeByReference, sumValues } from "../../collections"
 import {
   areRunsInLine,
-  type Axis,
   createPlanIndex,
   getArea,
+  getAreaRun,
   getCrossAxis,
+  getLongerAxis,
   getRunBounds,
   intersectIntervals,
   type Interval,
@@ -31,11 +32,6 @@ const SAME_WALL_TOLERANCE_M = 0.1
 const getOpeningSearch = memoizeByReference((index: ComponentIndex) =>
   createPlanIndex(selectByTrait(index, "opening"), (opening) => opening),
 )
-
-function getExtent(rectangle: Rectangle, axis: Axis): Interval {
-  const startM = rectangle[axis]
-  return { startM, endM: startM + (axis === "x" ? rectangle.w : rectangle.h) }
-}
 
 /** The components of the same item and storey that were placed before `component`. */
 function listEarlierSiblings(component: PlacedComponent, index: ComponentIndex): PlacedComponent[] {
@@ -73,8 +69,8 @@ function createFace({ startM, endM }: Interval, component: PlacedComponent): Rec
 /** One face of `wall` along `run`, less its windows and doors. */
 function computeFaceAreaM2(wall: PlacedComponent, run: StraightRun, index: ComponentIndex): number {
   const openingFaces = getOpeningSearch(index)(getRunBounds(run), SUPPORT_TOLERANCE_M)
-    .filter((opening) => (opening.w > opening.h ? "x" : "y") === run.axis)
-    .map((opening) => createFace(getExtent(opening, run.axis), opening))
+    .filter((opening) => getLongerAxis(opening) === run.axis)
+    .map((opening) => createFace(getAreaRun(opening, run.axis), opening))
   return sumValues(subtractRectangles(createFace(run, wall), openingFaces), getArea)
 }
 
@@ -95,9 +91,9 @@ export function computeIndoorFaceAreaM2(
   const halfWidthM = getBodySize(wall).widthM / 2
   const maxFaceCount = hasTrait(wall.itemId, "exteriorWall") ? 1 : 2
   return sumValues(splitIntoRuns(wall.path ?? []), (run) => {
-    const interval = intersectIntervals(run, getExtent(area, run.axis))
+    const interval = intersectIntervals(run, getAreaRun(area, run.axis))
     if (!interval) return 0
-    const { startM, endM } = getExtent(area, getCrossAxis(run.axis))
+    const { startM, endM } = getAreaRun(area, getCrossAxis(run.axis))
     const faceOffsetsM = [run.offsetM - halfWidthM, run.offsetM + halfWidthM].filter(
       (offsetM) => offsetM >= startM && offsetM < endM,
     )

@@ -1,4 +1,4 @@
-import { memoizeByReference } from "../../collections"
+import { isDeepEqual, memoizeByReference } from "../../collections"
 import { clampValue } from "../../units"
 import type { IsometricOptions } from "../types"
 import type { View } from "./drawing"
@@ -46,6 +46,6 @@ export function getCanvasView(options: IsometricOptions): View {
     ),
     isCloseUp: false,
   }
-  if (!latestView || JSON.stringify(latestView) !== JSON.stringify(view)) latestView = view
+  if (!latestView || !isDeepEqual(latestView, view)) latestView = view
   return latestView
 }

@@ -2,6 +2,7 @@ import { hasTrait, type ShapeKind } from "../../catalog"
 import type { Box } from "../../geometry"
 import { type ComponentDraft, getComponentBoxes, withPath } from "../../project"
 import { clampValue } from "../../units"
+import { splitRange } from "../common"
 import {
   createPart,
   drawCylinder,
@@ -15,7 +16,7 @@ import {
   type Part,
 } from "../isometric/drawing"
 import { getShapeKind, type HouseLayout } from "../isometric/layout"
-import { createBoxPart, getParts, isRoundDuct, splitRange } from "../isometric/shapes"
+import { createBoxPart, getParts, isRoundDuct } from "../isometric/shapes"
 
 const SUPPORT = { widthM: 0.14, heightM: 0.9, shade: -0.42 }
 

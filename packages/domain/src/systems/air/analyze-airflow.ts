@@ -1,4 +1,5 @@
 import { hasTrait } from "../../catalog"
+import { sumValues } from "../../collections"
 import { getResolvedValue, resolveInputs } from "../../evaluation"
 import { getArea } from "../../geometry"
 import {
@@ -7,15 +8,15 @@ import {
   type HouseSettings,
   type PlacedComponent,
 } from "../../project"
-import { createQuantity, type Message } from "../../units"
+import { createQuantity, formatCount, type Message } from "../../units"
 import {
   createDerivedInput,
   type DerivedInputsById,
   NO_DERIVED_INPUTS,
 } from "../common/derived-input"
+import { describeComponents } from "../common/describe-components"
 import { filterByTrait } from "../common/filter-by-trait"
 import { findBreaks, listServedComponents, type Network } from "../common/network"
-import { describeComponents, formatCount } from "../common/wording"
 import type { RoomShare } from "./share-room-areas"
 
 type AirflowsByComponent = ReadonlyMap<PlacedComponent, number>
@@ -28,7 +29,7 @@ export interface Airflow {
 }
 
 function sumAirflows(ducts: readonly PlacedComponent[], airflows: AirflowsByComponent): number {
-  return ducts.reduce((totalM3PerS, duct) => totalM3PerS + (airflows.get(duct) ?? 0), 0)
+  return sumValues(ducts, (duct) => airflows.get(duct) ?? 0)
 }
 
 function describeShare({ room, registerCount }: RoomShare): Message {
@@ -46,7 +47,7 @@ function deriveBranchInputs(
   const shares = registers.flatMap((register) => sharesByRegister.get(register) ?? [])
   const [firstShare] = shares
   if (!firstShare) return NO_DERIVED_INPUTS
-  const areaM2 = shares.reduce((totalM2, share) => totalM2 + share.areaM2, 0)
+  const areaM2 = sumValues(shares, (share) => share.areaM2)
   const source =
     shares.length > 1
       ? [`From the rooms of ${formatCount(shares.length, "register")}`]

@@ -1,3 +1,4 @@
+import { sumValues } from "../../collections"
 import {
   type DerivedInput,
   type DerivedInputs,
@@ -5,7 +6,7 @@ import {
   type PlacedComponent,
 } from "../../project"
 import { type Message, removeFloatError } from "../../units"
-import { describeComponents } from "./wording"
+import { describeComponents } from "./describe-components"
 
 export type DerivedInputsById = ReadonlyMap<string, DerivedInputs>
 
@@ -17,9 +18,7 @@ export function createDerivedInput(value: number, ...source: Message): DerivedIn
 }
 
 export function sumStoredInputs(components: readonly PlacedComponent[], inputName: string): number {
-  let total = 0
-  for (const component of components) total += getStoredInput(component, inputName)
-  return total
+  return sumValues(components, (component) => getStoredInput(component, inputName))
 }
 
 /** The sum of one input over `components`, with a source that counts them. */

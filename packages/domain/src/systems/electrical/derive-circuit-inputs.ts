@@ -9,9 +9,9 @@ import {
   type DerivedInputsById,
   sumStoredInputs,
 } from "../common/derived-input"
+import { describeComponents } from "../common/describe-components"
 import { filterByTrait } from "../common/filter-by-trait"
 import { listServedComponents, type Network } from "../common/network"
-import { describeComponents } from "../common/wording"
 
 function listTerms(components: readonly PlacedComponent[], inputName: string): DerivedTerm[] {
   return components.map((component) => ({

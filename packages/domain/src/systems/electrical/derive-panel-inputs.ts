@@ -1,5 +1,6 @@
 import { getItemIdsWithTrait, type ItemTrait } from "../../catalog"
-import { groupValues } from "../../collections"
+import { MIN_SMALL_APPLIANCE_CIRCUIT_COUNT } from "../../checks"
+import { findMinimum, groupValues } from "../../collections"
 import {
   type DerivedInput,
   type DerivedInputs,
@@ -7,19 +8,18 @@ import {
   type HouseSettings,
   type PlacedComponent,
 } from "../../project"
-import { createQuantity } from "../../units"
+import { createQuantity, formatCount } from "../../units"
 import {
   createDerivedInput,
   type DerivedInputsById,
   deriveSum,
   sumStoredInputs,
 } from "../common/derived-input"
+import { describeComponents } from "../common/describe-components"
 import { filterByTrait } from "../common/filter-by-trait"
 import type { Network } from "../common/network"
-import { describeComponents, formatCount } from "../common/wording"
 import { findPanel } from "./find-panel"
 
-const MIN_SMALL_APPLIANCE_CIRCUIT_COUNT = 2
 const BACKUP_HEAT_PERCENT = 65
 
 const SERVICE_LOAD_TRAITS: readonly ItemTrait[] = [
@@ -76,22 +76,14 @@ function deriveServiceLoads(loads: readonly PlacedComponent[]): DerivedInputs {
   return inputs
 }
 
-function findNearestPanel(
-  load: PlacedComponent,
-  panels: readonly PlacedComponent[],
-): PlacedComponent {
-  return panels.reduce((nearest, panel) =>
-    getDistanceBetween(load, panel) < getDistanceBetween(load, nearest) ? panel : nearest,
-  )
-}
-
 /** A placed appliance counts on the panel that feeds it or, until it is wired, on the nearest one. */
 export function derivePanelInputs(power: Network, settings: HouseSettings): DerivedInputsById {
   const panels = filterByTrait(power.components, "panel")
   if (panels.length === 0) return new Map()
   const loadsByPanel = groupValues(
     power.components.filter((component) => serviceLoadItemIds.has(component.itemId)),
-    (load) => findPanel(power, load) ?? findNearestPanel(load, panels),
+    (load) =>
+      findPanel(power, load) ?? findMinimum(panels, (panel) => getDistanceBetween(load, panel)),
   )
   const floorAreaM2 = deriveFloorArea(settings, panels.length)
   return new Map(

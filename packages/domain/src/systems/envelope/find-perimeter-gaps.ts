@@ -1,3 +1,4 @@
+import { sumValues } from "../../collections"
 import {
   areRunsInLine,
   createCenteredRectangle,
@@ -50,7 +51,7 @@ function hasClosedLoop(runs: readonly StraightRun[]): boolean {
 }
 
 function sumLengths(runs: readonly StraightRun[]): number {
-  return runs.reduce((totalM, run) => totalM + getIntervalLength(run), 0)
+  return sumValues(runs, getIntervalLength)
 }
 
 function subtractWalls(run: StraightRun, walls: readonly StraightRun[]): StraightRun[] {

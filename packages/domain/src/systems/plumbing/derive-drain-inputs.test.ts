@@ -1,5 +1,6 @@
 import { findDerivedInput } from "../../../test/analyze-test-house"
-import { createTestComponent } from "../../../test/create-test-component"
+import { createTestComponent, TEST_SETTINGS } from "../../../test/create-test-component"
+import { analyzeHouse } from "../../analysis"
 
 const buildingDrain = createTestComponent("building-drain")
 const stack = createTestComponent("drain-stack", { connectedTo: [buildingDrain.id] })
@@ -24,4 +25,12 @@ test("only the pipes downstream of a toilet serve it", () => {
 test("a fixture that names two drains is counted once", () => {
   const tub = createTestComponent("bathtub", { connectedTo: [branch.id, stack.id] })
   expect(findDerivedInput(stack, "fixtureUnits", [branch, tub]).value).toBe(2)
+})
+
+test("every pipe of a loop carries each of its fixtures once", () => {
+  const returnBranch = createTestComponent("branch-drain", { connectedTo: [branch.id] })
+  const loop = [{ ...branch, connectedTo: [returnBranch.id] }, returnBranch]
+  const tub = createTestComponent("bathtub", { connectedTo: [returnBranch.id] })
+  const { getDerivedInputs } = analyzeHouse(TEST_SETTINGS, [...loop, sink, tub])
+  expect(loop.map(({ id }) => getDerivedInputs(id).fixtureUnits.value)).toEqual([4, 4])
 })

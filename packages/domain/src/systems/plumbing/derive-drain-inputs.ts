@@ -2,8 +2,8 @@ import { hasTrait, type ItemId } from "../../catalog"
 import { memoizeByReference, sumValues } from "../../collections"
 import { type DerivedInputs, getStoredInput, type PlacedComponent } from "../../project"
 import { createDerivedInput, type DerivedInputsById } from "../common/derived-input"
+import { describeItemCounts, type ItemCount } from "../common/describe-components"
 import { findLoops, listServedComponents, type Network } from "../common/network"
-import { describeItemCounts, type ItemCount } from "../common/wording"
 
 const SERVES_TOILET = createDerivedInput(1, "A toilet drains through this pipe")
 

@@ -1,3 +1,4 @@
+import { getItemNoun } from "../../catalog"
 import {
   type DerivedInput,
   type DerivedInputs,
@@ -6,7 +7,6 @@ import {
 } from "../../project"
 import { createDerivedInput, type DerivedInputsById, deriveSum } from "../common/derived-input"
 import type { Network } from "../common/network"
-import { getItemNoun } from "../common/wording"
 import { findSolarGroups, listTypedMembers, type SolarGroup } from "./solar-groups"
 
 function shareInput(member: PlacedComponent, inputName: string): DerivedInput {

@@ -28,7 +28,7 @@ function copySizeToArray(
   { inverter, arrays: [array] }: SolarGroup,
   changedById: Map<string, PlacedComponent>,
 ): void {
-  const arrayKwDc = inverter ? changedById.get(inverter.id)?.inputs.arrayKwDc : undefined
+  const arrayKwDc = changedById.get(inverter.id)?.inputs.arrayKwDc
   if (array && arrayKwDc !== undefined)
     changedById.set(array.id, withInputs(changedById.get(array.id) ?? array, { arrayKwDc }))
 }

@@ -17,7 +17,14 @@ import {
   type Load,
   sumLoads,
 } from "./statics"
-import type { LoadOrigin, Member, MemberLoads, Reaction, SupportedMember } from "./types"
+import type {
+  FramingStrip,
+  LoadOrigin,
+  Member,
+  MemberLoads,
+  Reaction,
+  SupportedMember,
+} from "./types"
 
 const WALL_WEIGHTS_KN_PER_M = {
   wall: STUD_WALL_WEIGHT_KN_PER_M,
@@ -37,7 +44,7 @@ function getFramingOrigin({ component }: Member): LoadOrigin {
   return hasTrait(component.itemId, "roofFraming") ? "roof" : "ceiling"
 }
 
-function computeFramingLoads(
+function computeAreaLoads(
   { member: framing, strips }: SupportedMember,
   incomingReactions: readonly Reaction[],
 ): MemberLoads {
@@ -49,15 +56,19 @@ function computeFramingLoads(
   const areaLoadKpa = getAreaLoadKpa(framing)
   const outgoingReactions: Reaction[] = []
   let totalKn = 0
-  for (const strip of listLoadedStrips(strips, imposedLoads)) {
-    const areaLoad = createUniformLoad(extent, areaLoadKpa * getIntervalLength(strip))
-    const stripLoads = [areaLoad, ...strip.imposedLoads]
+  function transferStripLoads(strip: FramingStrip, stripLoads: readonly Load[]): void {
     totalKn += sumLoads(stripLoads)
     for (const { bearing, load } of distributeLoads(stripLoads, strip.bearings)) {
       const lineLoad = { startM: strip.startM, endM: strip.endM, totalKn: load.totalKn }
       outgoingReactions.push({ bearing, load: lineLoad, run: bearing.support.run, origins })
     }
   }
+
+  for (const strip of strips) {
+    transferStripLoads(strip, [createUniformLoad(extent, areaLoadKpa * getIntervalLength(strip))])
+  }
+  for (const strip of listLoadedStrips(strips, imposedLoads))
+    transferStripLoads(strip, strip.imposedLoads)
   return { loads: [], imposedLoads, origins, totalKn, outgoingReactions }
 }
 
@@ -105,6 +116,6 @@ export function computeMemberLoads(
   incomingReactions: readonly Reaction[],
 ): MemberLoads {
   return supported.member.kind === "framing"
-    ? computeFramingLoads(supported, incomingReactions)
+    ? computeAreaLoads(supported, incomingReactions)
     : computeRunLoads(supported, incomingReactions)
 }

@@ -85,7 +85,7 @@ function shareImposedLoads(imposedLoads: readonly ImposedLoad[], width: Interval
   })
 }
 
-/** Splits the strips at the edges of the imposed loads, so that each part is loaded evenly across. */
+/** The parts of `strips` that carry an imposed load, split so that each is loaded evenly across. */
 export function listLoadedStrips(
   strips: readonly FramingStrip[],
   imposedLoads: readonly ImposedLoad[],
@@ -93,11 +93,13 @@ export function listLoadedStrips(
   const cuts = imposedLoads
     .flatMap(({ across }) => [across.startM, across.endM])
     .map(createPointInterval)
-  return strips.flatMap((strip) =>
-    subtractIntervals(strip, cuts).map((width) => ({
-      ...width,
-      bearings: strip.bearings,
-      imposedLoads: shareImposedLoads(imposedLoads, width),
-    })),
-  )
+  return strips
+    .flatMap((strip) =>
+      subtractIntervals(strip, cuts).map((width) => ({
+        ...width,
+        bearings: strip.bearings,
+        imposedLoads: shareImposedLoads(imposedLoads, width),
+      })),
+    )
+    .filter((strip) => strip.imposedLoads.length > 0)
 }

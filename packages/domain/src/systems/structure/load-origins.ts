@@ -1,5 +1,5 @@
 import { memoizeByReference } from "../../collections"
-import { joinPhrases } from "../common/wording"
+import { joinPhrases } from "../../units"
 import type { LoadOrigin } from "./types"
 
 type Origins = readonly LoadOrigin[]

@@ -67,6 +67,18 @@ function computeStartReactionKn(loads: readonly Load[], span: Interval): number 
   return sumMomentsAbout(loads, span.endM) / getIntervalLength(span)
 }
 
+/** The spans on both sides of a point bearing give it one share. */
+function addPointShare<Bearing extends Interval>(
+  shares: LoadShare<Bearing>[],
+  bearing: Bearing,
+  positionM: number,
+  totalKn: number,
+): void {
+  const hasShare = bearing.startM === bearing.endM && shares.at(-1)?.bearing === bearing
+  const earlierKn = hasShare ? (shares.pop()?.load.totalKn ?? 0) : 0
+  shares.push({ bearing, load: createPointLoad(positionM, earlierKn + totalKn) })
+}
+
 /**
  * Shares `loads` among sorted, disjoint `bearings`, conserving the total. Load over a bearing passes
  * straight through, each gap is a simple span, and an overhang goes to the nearest bearing.
@@ -86,12 +98,10 @@ export function distributeLoads<Bearing extends Interval>(
     let beforeKn = 0
     if (before && totalKn > 0) {
       beforeKn = after ? computeStartReactionKn(gapLoads, gap) : totalKn
-      shares.push({ bearing: before, load: createPointLoad(gap.startM, beforeKn) })
+      addPointShare(shares, before, gap.startM, beforeKn)
     }
     if (!after) continue
-    if (totalKn > beforeKn) {
-      shares.push({ bearing: after, load: createPointLoad(gap.endM, totalKn - beforeKn) })
-    }
+    if (totalKn > beforeKn) addPointShare(shares, after, gap.endM, totalKn - beforeKn)
     if (after.endM === after.startM) continue
     for (const load of clipLoads(loads, after.startM, after.endM)) {
       shares.push({ bearing: after, load })

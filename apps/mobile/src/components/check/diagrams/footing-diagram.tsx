@@ -1,6 +1,5 @@
 import { type FootingEvaluation, getCriterion } from "@housewright/domain/checks"
-import { clampValue } from "@housewright/domain/geometry"
-import { formatQuantity } from "@housewright/domain/units"
+import { clampValue, formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { Path, Rect } from "react-native-svg"
 

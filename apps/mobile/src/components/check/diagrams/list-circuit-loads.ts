@@ -1,8 +1,8 @@
+import { getItemNoun } from "@housewright/domain/catalog"
 import type { BranchCircuitEvaluation } from "@housewright/domain/checks"
 import { groupValues } from "@housewright/domain/collections"
 import type { DerivedInput } from "@housewright/domain/project"
-import { formatCount, getItemNoun } from "@housewright/domain/systems"
-import { removeFloatError } from "@housewright/domain/units"
+import { formatCount, removeFloatError } from "@housewright/domain/units"
 
 import type { DiagramPalette } from "./diagram-palette"
 

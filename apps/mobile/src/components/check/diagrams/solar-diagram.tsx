@@ -4,9 +4,8 @@ import {
   getCriterion,
   type SolarEvaluation,
 } from "@housewright/domain/checks"
-import { clampValue } from "@housewright/domain/geometry"
 import { formatPolyline } from "@housewright/domain/scene"
-import { formatQuantity } from "@housewright/domain/units"
+import { clampValue, formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { Circle, Path, Rect } from "react-native-svg"
 

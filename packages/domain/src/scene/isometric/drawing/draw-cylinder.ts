@@ -1,6 +1,6 @@
 import type { Box } from "../../../geometry"
 import { clampValue } from "../../../units"
-import { distributePositions, type Range } from "./box-math"
+import { distributePositions, type Range } from "../../common"
 import { type FaceAxis, getShade, type Painter } from "./painter"
 import { DIAMETER_SCALE, type Vector3 } from "./projection"
 

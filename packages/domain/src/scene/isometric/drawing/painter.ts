@@ -89,9 +89,9 @@ export class Painter {
     return spacingM * Math.ceil((sparseness * this.view.resolutionM) / spacingM)
   }
 
-  /** `widthM`, widened to `minimumPt` on screen. */
-  getLineWidth(widthM: number, minimumPt: number): number {
-    return Math.max(widthM, minimumPt / this.view.scale)
+  /** `widthM`, widened to `minPt` on screen. */
+  getLineWidth(widthM: number, minPt: number): number {
+    return Math.max(widthM, minPt / this.view.scale)
   }
 
   /** `color` as it is lit on the visible face that is perpendicular to the local `axis`. */

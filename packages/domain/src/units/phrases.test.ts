@@ -1,4 +1,4 @@
-import { formatCount } from "./wording"
+import { formatCount } from "./phrases"
 
 test.each([
   ["toilet", "2 toilets"],
