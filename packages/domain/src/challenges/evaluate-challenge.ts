@@ -19,7 +19,11 @@ export const evaluateChallenge = memoizeByReference(
     const attempt = { ...document, retainedById }
     const goals: EvaluatedGoal[] = [
       ...(violation ? [{ ...RESTORATION_GOAL, status: violation }] : []),
-      ...challenge.goals.map(({ id, text, evaluate }) => ({ id, text, ...evaluate(attempt) })),
+      ...challenge.goals.map(({ id, text, evaluateAttempt }) => ({
+        id,
+        text,
+        ...evaluateAttempt(attempt),
+      })),
     ]
     const metCount = goals.filter((goal) => goal.isMet).length
     return {

@@ -23,7 +23,7 @@ export interface GoalResult {
 export interface Goal {
   readonly id: string
   readonly text: Message
-  readonly evaluate: (attempt: Attempt) => GoalResult
+  readonly evaluateAttempt: (attempt: Attempt) => GoalResult
 }
 
 export type Difficulty = "beginner" | "intermediate" | "advanced"

@@ -17,6 +17,7 @@ import {
   getComponentSegments,
   getFootprint,
   getLengthM,
+  hasFacing,
   positionAt,
   withOptions,
   withPath,
@@ -38,18 +39,14 @@ const FACINGS_BY_AXIS: Readonly<Record<Axis, Readonly<Record<1 | -1, CompassDire
   y: { [-1]: "north", 1: "south" },
 }
 
-function hasFacing(item: CatalogItem): boolean {
-  return item.optionSchema.some(({ name }) => name === "facing")
-}
-
 /** True for a part that passes through a wall or stands inside it. Others sit on its face. */
 function isEmbedded(item: CatalogItem): boolean {
   if (item.traits.includes("opening")) return true
-  return item.verticalZone !== "room" && (item.shape === "grille" || !hasFacing(item))
+  return item.verticalZone !== "room" && (item.shape === "grille" || !hasFacing(item.id))
 }
 
 function canSnapTo(item: CatalogItem, neighbor: ComponentDraft): boolean {
-  const isFreeStanding = item.hosts.length === 0 && hasFacing(item)
+  const isFreeStanding = item.hosts.length === 0 && hasFacing(item.id)
   return isFreeStanding ? hasTrait(neighbor.itemId, "wall") : item.hosts.includes(neighbor.itemId)
 }
 
@@ -109,14 +106,14 @@ export function snapPointToHost(
   const center = findCenterOnSegment(
     host.segment,
     alignWithOpening(item, point, context),
-    hasFacing(item) ? widthM : 0,
+    hasFacing(item.id) ? widthM : 0,
   )
   const crossAxis = getCrossAxis(getSegmentAxis(host.segment))
   const isOnCenterLine = Math.abs(point[crossAxis] - center[crossAxis]) <= host.widthM / 2
   const sidePoint = isOnCenterLine ? getCenter(getFootprint(context.settings)) : point
   const side = sidePoint[crossAxis] < center[crossAxis] ? -1 : 1
   const offsetM = isEmbedded(item) ? 0 : (side * (host.widthM + depthM)) / 2
-  const orientedDraft = hasFacing(item)
+  const orientedDraft = hasFacing(item.id)
     ? withOptions(draft, { facing: FACINGS_BY_AXIS[crossAxis][side] })
     : draft
   return positionAt(orientedDraft, { ...center, [crossAxis]: center[crossAxis] + offsetM })

@@ -1,4 +1,4 @@
-import { findInputDefinition, findOptionDefinition } from "../catalog"
+import { findInputDefinition, findOptionDefinition, getCatalogItem, type ItemId } from "../catalog"
 import type { Axis, CompassDirection } from "../geometry"
 import type { ComponentDraft } from "./types"
 
@@ -20,7 +20,7 @@ export function getSelectedOption(component: ComponentDraft, name: string): stri
   return choiceId
 }
 
-export function hasFacing({ itemId }: ComponentDraft): boolean {
+export function hasFacing(itemId: ItemId): boolean {
   return getCatalogItem(itemId).optionSchema.some(({ name }) => name === "facing")
 }
 

@@ -3,6 +3,7 @@ export {
   formatPolyline,
   getDisciplineColor,
   isItemVisible,
+  NO_FILTERS,
   SCENE_PALETTES,
 } from "./common"
 export { escapeText, formatViewBox, renderSceneSvg } from "./render-scene-svg"
@@ -12,4 +13,4 @@ export { buildPlanScene } from "./plan"
 export * from "./view"
 export { buildIsometricHighlight, buildIsometricScene } from "./isometric"
 export * from "./pictures"
-export { type Gable, listGables } from "./isometric/layout/gables"
+export { type Gable, isUnderGableEnd, listGables } from "./isometric/layout"

@@ -1,6 +1,6 @@
-import type { Rectangle } from "../geometry"
+import { type Rectangle, roundToMillimeters } from "../geometry"
 import { formatMessage, type UnitSystem } from "../units"
-import { formatPoint, roundCoordinate, SCENE_PALETTES } from "./common"
+import { formatPoint, SCENE_PALETTES } from "./common"
 import type { Scene, SceneLabel, ScenePath } from "./types"
 
 /** Label height as a share of the longer side of the scene's bounds. */
@@ -31,12 +31,12 @@ function renderLabel(label: SceneLabel, unitSystem: UnitSystem): string {
 }
 
 export function formatViewBox({ x, y, w, h }: Rectangle): string {
-  return [x, y, w, h].map(roundCoordinate).join(" ")
+  return [x, y, w, h].map(roundToMillimeters).join(" ")
 }
 
 /** Renders `scene` as an `<svg>` element for a light page. The element scales to its container. */
 export function renderSceneSvg(scene: Scene, unitSystem: UnitSystem): string {
-  const fontSize = roundCoordinate(Math.max(scene.bounds.w, scene.bounds.h) * LABEL_SIZE_RATIO)
+  const fontSize = roundToMillimeters(Math.max(scene.bounds.w, scene.bounds.h) * LABEL_SIZE_RATIO)
   return [
     `<svg viewBox="${formatViewBox(scene.bounds)}" stroke-linecap="round" stroke-linejoin="round">`,
     ...scene.paths.map(renderPath),

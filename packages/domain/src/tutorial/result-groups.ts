@@ -49,6 +49,10 @@ export function listStepResultGroups(document: ProjectDocument): ResultGroup[] {
   )
 }
 
+export function areStepResultsViewed(document: ProjectDocument): boolean {
+  return listStepResultGroups(document).every((group) => group.isViewed)
+}
+
 /** All results of the house, one group per kind of check, in the order that the steps teach them. */
 export function listCheckTypeGroups(document: ProjectDocument): ResultGroup[] {
   const components = [...document.components].sort(

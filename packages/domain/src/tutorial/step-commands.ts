@@ -2,7 +2,7 @@ import { TUTORIAL_STEP_COUNT } from "../catalog"
 import type { CommandOfType, ProjectChanges, ProjectDocument } from "../commands"
 import type { DomainContext, PlacedComponent, Project, StepStatus } from "../project"
 import { planStepComponents } from "./plan-step-components"
-import { listStepResultGroups } from "./result-groups"
+import { areStepResultsViewed } from "./result-groups"
 import { getStepStatus, listSkippedSteps, listUnreviewedSteps } from "./step-progress"
 
 type BatchCommand = CommandOfType<"applyBatch">
@@ -75,7 +75,7 @@ export function createAdvanceCommand(
   context: DomainContext,
 ): BatchCommand | null {
   const { project } = document
-  const isViewed = listStepResultGroups(document).every((group) => group.isViewed)
+  const isViewed = areStepResultsViewed(document)
   if (!isViewed || getStepStatus(project, project.tutorialStep) === "pending") return null
 
   const [firstUnreviewedStep] = listUnreviewedSteps(project)

@@ -1,6 +1,7 @@
+import { TUTORIAL_STEP_COUNT } from "../catalog"
 import type { ProjectDocument } from "../commands"
 import type { Project, StepStatus } from "../project"
-import { listStepResultGroups } from "./result-groups"
+import { areStepResultsViewed } from "./result-groups"
 import { getTutorialStep, tutorialSteps } from "./tutorial-steps"
 
 const STEP_NUMBERS = tutorialSteps.map((step) => step.number)
@@ -26,15 +27,12 @@ export function listUnreviewedSteps(project: Project): number[] {
 /** False while the current step is placed and has results to view. */
 export function canJumpForward(document: ProjectDocument): boolean {
   const { project } = document
-  return (
-    getStepStatus(project, project.tutorialStep) !== "placed" ||
-    listStepResultGroups(document).every((group) => group.isViewed)
-  )
+  return getStepStatus(project, project.tutorialStep) !== "placed" || areStepResultsViewed(document)
 }
 
 /** True when the project is complete and no earlier step is being revisited. */
 export function isTutorialFinished({ completedAt, tutorialStep }: Project): boolean {
-  return completedAt !== null && tutorialStep === STEP_NUMBERS.length
+  return completedAt !== null && tutorialStep === TUTORIAL_STEP_COUNT
 }
 
 /** True when the project is at a tutorial step whose work is inside the walls. */

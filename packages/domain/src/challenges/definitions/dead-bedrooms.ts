@@ -71,10 +71,10 @@ export const deadBedrooms: Challenge = {
     {
       id: "bedrooms",
       text: ["Power both bedrooms safely"],
-      evaluate: (attempt) =>
+      evaluateAttempt: (attempt) =>
         requireSafeCircuits(attempt, selectPlaced(attempt, "receptacle", "light-fixture")),
     },
-    { id: "alarms", text: ["Power the smoke alarms"], evaluate: requireSmokeAlarms },
+    { id: "alarms", text: ["Power the smoke alarms"], evaluateAttempt: requireSmokeAlarms },
     NO_ISSUES_GOAL,
   ],
   hints: [

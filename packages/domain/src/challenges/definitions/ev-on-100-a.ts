@@ -1,4 +1,3 @@
-import { summarizeCheck } from "../../checks"
 import { getStoredInput } from "../../project"
 import { SERVICE_VOLTAGE_V } from "../../reference"
 import { createMessage, createQuantity } from "../../units"
@@ -10,6 +9,7 @@ import {
   requireCondition,
   requireConnected,
   requirePassing,
+  requirePassingResult,
   selectAdded,
   selectOnPaths,
   selectPlaced,
@@ -67,7 +67,7 @@ function evaluateService(attempt: Attempt): GoalResult {
   }
   const [result] = selectResults(attempt, selectRetained(attempt, ["service-panel"]), "serviceLoad")
   if (!result) return UNMET
-  return { isMet: result.outcome === "pass", status: createMessage`${summarizeCheck(result)}.` }
+  return requirePassingResult(result)
 }
 
 function evaluateCharger(attempt: Attempt): GoalResult {
@@ -112,8 +112,12 @@ export const evOn100A: Challenge = {
   lockedInputs: [...GIVEN_INPUTS.filter((name) => name !== "loadVa"), "panelRatingA"],
   replaceableIds: ["ev-charger", "ev-circuit"],
   goals: [
-    { id: "service", text: ["Keep the house within 100 A"], evaluate: evaluateService },
-    { id: "charger", text: ["Fit the fastest charger that passes"], evaluate: evaluateCharger },
+    { id: "service", text: ["Keep the house within 100 A"], evaluateAttempt: evaluateService },
+    {
+      id: "charger",
+      text: ["Fit the fastest charger that passes"],
+      evaluateAttempt: evaluateCharger,
+    },
     NO_ISSUES_GOAL,
   ],
   hints: [

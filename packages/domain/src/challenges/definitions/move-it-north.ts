@@ -93,17 +93,17 @@ export const moveItNorth: Challenge = {
     {
       id: "walls",
       text: ["Insulate the walls all the way round"],
-      evaluate: (attempt) => requirePerimeterCover(attempt, "wall-assembly"),
+      evaluateAttempt: (attempt) => requirePerimeterCover(attempt, "wall-assembly"),
     },
     {
       id: "roof",
       text: ["Insulate the roof for zone 7"],
-      evaluate: (attempt) => requireFootprintCover(attempt, "roof-assembly"),
+      evaluateAttempt: (attempt) => requireFootprintCover(attempt, "roof-assembly"),
     },
     {
       id: "floor",
       text: ["Insulate the floor for zone 7"],
-      evaluate: (attempt) => requireFootprintCover(attempt, "floor-assembly"),
+      evaluateAttempt: (attempt) => requireFootprintCover(attempt, "floor-assembly"),
     },
     NO_ISSUES_GOAL,
   ],

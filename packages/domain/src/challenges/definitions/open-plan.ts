@@ -90,8 +90,12 @@ export const openPlan: Challenge = {
     "strip-footing/1-west",
   ],
   goals: [
-    { id: "floor", text: ["Carry the upper floor with no wall"], evaluate: evaluateFloor },
-    { id: "load-path", text: ["Bring its load to passing footings"], evaluate: evaluateLoadPath },
+    { id: "floor", text: ["Carry the upper floor with no wall"], evaluateAttempt: evaluateFloor },
+    {
+      id: "load-path",
+      text: ["Bring its load to passing footings"],
+      evaluateAttempt: evaluateLoadPath,
+    },
     NO_ISSUES_GOAL,
   ],
   hints: [

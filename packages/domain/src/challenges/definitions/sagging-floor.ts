@@ -1,9 +1,16 @@
-import { type BeamEvaluation, summarizeCheck } from "../../checks"
+import type { BeamEvaluation } from "../../checks"
 import type { HouseSettings } from "../../project"
 import { getBeamSection } from "../../reference"
 import { createMessage, createQuantity, isAtLeast, isAtMost } from "../../units"
 import { GIVEN_INPUTS } from "../given-inputs"
-import { createUnmetResult, NO_ISSUES_GOAL, selectPlaced, selectResults, UNMET } from "../goals"
+import {
+  createUnmetResult,
+  NO_ISSUES_GOAL,
+  requirePassingResult,
+  selectPlaced,
+  selectResults,
+  UNMET,
+} from "../goals"
 import { createFloorFraming, createFoundation, createLine, overrideFields } from "../houses"
 import type { Attempt, Challenge, GoalResult } from "../types"
 
@@ -39,7 +46,7 @@ function evaluateStiffness(attempt: Attempt): GoalResult {
       createMessage`One beam must carry the floor’s ${LOAD} over the whole ${SPAN}.`,
     )
   }
-  return { isMet: result.outcome === "pass", status: createMessage`${summarizeCheck(result)}.` }
+  return requirePassingResult(result)
 }
 
 function evaluateSectionArea(attempt: Attempt): GoalResult {
@@ -80,11 +87,15 @@ export const saggingFloor: Challenge = {
   lockedInputs: [...GIVEN_INPUTS, "spanDirection"],
   replaceableIds: ["beam"],
   goals: [
-    { id: "stiffness", text: ["Make the beam pass with no new post"], evaluate: evaluateStiffness },
+    {
+      id: "stiffness",
+      text: ["Make the beam pass with no new post"],
+      evaluateAttempt: evaluateStiffness,
+    },
     {
       id: "section-area",
       text: createMessage`Pass with at most ${MAX_SECTION_AREA}`,
-      evaluate: evaluateSectionArea,
+      evaluateAttempt: evaluateSectionArea,
     },
     NO_ISSUES_GOAL,
   ],

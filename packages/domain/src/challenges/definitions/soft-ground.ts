@@ -1,8 +1,13 @@
-import { summarizeCheck } from "../../checks"
 import type { HouseSettings } from "../../project"
 import { createMessage, createQuantity, isAtMost } from "../../units"
 import { GIVEN_INPUTS } from "../given-inputs"
-import { NO_ISSUES_GOAL, selectResults, selectRetained, UNMET } from "../goals"
+import {
+  NO_ISSUES_GOAL,
+  requirePassingResult,
+  selectResults,
+  selectRetained,
+  UNMET,
+} from "../goals"
 import { createFoundation, overrideFields } from "../houses"
 import type { Attempt, Challenge, GoalResult } from "../types"
 
@@ -18,7 +23,7 @@ const REQUIRED_WIDTH = { metric: "0.60 m", imperial: "about 2 ft" }
 function evaluatePressure(attempt: Attempt): GoalResult {
   const [result] = selectResults(attempt, selectRetained(attempt, [FOOTING_ID]), "footing")
   if (!result) return UNMET
-  return { isMet: result.outcome === "pass", status: createMessage`${summarizeCheck(result)}.` }
+  return requirePassingResult(result)
 }
 
 function evaluateWidth(attempt: Attempt): GoalResult {
@@ -50,11 +55,11 @@ export const softGround: Challenge = {
   lockedInputs: GIVEN_INPUTS,
   replaceableIds: [],
   goals: [
-    { id: "pressure", text: ["Make the front footing pass"], evaluate: evaluatePressure },
+    { id: "pressure", text: ["Make the front footing pass"], evaluateAttempt: evaluatePressure },
     {
       id: "width",
       text: createMessage`Pass at no more than ${MAX_WIDTH} wide`,
-      evaluate: evaluateWidth,
+      evaluateAttempt: evaluateWidth,
     },
     NO_ISSUES_GOAL,
   ],

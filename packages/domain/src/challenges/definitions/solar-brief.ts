@@ -1,4 +1,5 @@
 import type { SolarEvaluation } from "../../checks"
+import { sumValues } from "../../collections"
 import { SOLAR_MODULE_KW } from "../../reference"
 import { filterByTrait, findPanel, listServedComponents } from "../../systems"
 import {
@@ -63,10 +64,7 @@ function evaluateEnergy(attempt: Attempt): GoalResult {
   const results = listSystemResults(attempt)
   if (results.length === 0)
     return createUnmetResult("No array reaches the panel through an inverter.")
-  const energyKwh = results.reduce(
-    (totalKwh, { computed }) => totalKwh + computed.annualEnergyKwh,
-    0,
-  )
+  const energyKwh = sumValues(results, ({ computed }) => computed.annualEnergyKwh)
   return {
     isMet: isAtLeast(energyKwh, TARGET_ENERGY.value),
     status: createMessage`The roof makes ${createQuantity(energyKwh, "energy")} a year.`,
@@ -74,10 +72,7 @@ function evaluateEnergy(attempt: Attempt): GoalResult {
 }
 
 function evaluateModuleCount(attempt: Attempt): GoalResult {
-  const arrayKwDc = listSystemResults(attempt).reduce(
-    (totalKw, { inputs }) => totalKw + inputs.arrayKwDc,
-    0,
-  )
+  const arrayKwDc = sumValues(listSystemResults(attempt), ({ inputs }) => inputs.arrayKwDc)
   const moduleCount = removeFloatError(arrayKwDc / SOLAR_MODULE_KW)
   const status = createMessage`${createQuantity(arrayKwDc, "power")} is ${formatNumber(moduleCount, Number.isInteger(moduleCount) ? 0 : 2)} × 400 W.`
   if (!evaluateEnergy(attempt).isMet) return createUnmetResult(status)
@@ -117,9 +112,21 @@ export const solarBrief: Challenge = {
     "solar-disconnect",
   ],
   goals: [
-    { id: "energy", text: createMessage`Make ${TARGET_ENERGY} a year`, evaluate: evaluateEnergy },
-    { id: "module-count", text: ["Use the fewest 400 W modules"], evaluate: evaluateModuleCount },
-    { id: "inverter", text: ["Match the inverter to that array"], evaluate: evaluateInverter },
+    {
+      id: "energy",
+      text: createMessage`Make ${TARGET_ENERGY} a year`,
+      evaluateAttempt: evaluateEnergy,
+    },
+    {
+      id: "module-count",
+      text: ["Use the fewest 400 W modules"],
+      evaluateAttempt: evaluateModuleCount,
+    },
+    {
+      id: "inverter",
+      text: ["Match the inverter to that array"],
+      evaluateAttempt: evaluateInverter,
+    },
     NO_ISSUES_GOAL,
   ],
   hints: [

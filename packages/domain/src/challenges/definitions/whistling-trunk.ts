@@ -84,10 +84,14 @@ export const whistlingTrunk: Challenge = {
     {
       id: "delivery",
       text: createMessage`Deliver ${AIRFLOW} under ${MAX_VELOCITY}`,
-      evaluate: (attempt) =>
+      evaluateAttempt: (attempt) =>
         requirePassingRuns(attempt, "air", selectRetained(attempt, REGISTER_IDS)),
     },
-    { id: "clearance", text: ["Get the trunk past the girder"], evaluate: evaluateClearance },
+    {
+      id: "clearance",
+      text: ["Get the trunk past the girder"],
+      evaluateAttempt: evaluateClearance,
+    },
     NO_ISSUES_GOAL,
   ],
   hints: [

@@ -1,5 +1,11 @@
-import { type CompassDirection, getCorners, type Point, type Rectangle } from "../../geometry"
-import { type Edge, type FloorPlan, getEdge, SIDES } from "../layout"
+import {
+  type CompassDirection,
+  getCorners,
+  type Point,
+  type Rectangle,
+  type StraightRun,
+} from "../../geometry"
+import { type FloorPlan, getEdge, SIDES } from "../layout"
 import type { ComponentLocation } from "./house-builder"
 import { orientSide } from "./orientation"
 
@@ -7,7 +13,7 @@ export const SITE_LOCATION: ComponentLocation = { storey: 1, label: "site" }
 /** For a component on storey 1 that serves the whole house. */
 export const HOUSE_LOCATION: ComponentLocation = { storey: 1, label: "house" }
 
-export interface ExteriorSide extends ComponentLocation, Edge {
+export interface ExteriorSide extends ComponentLocation, StraightRun {
   readonly side: CompassDirection
 }
 

@@ -3,9 +3,9 @@ import {
   type PathVertex,
   type Point,
   type Rectangle,
+  roundToMillimeters,
 } from "../../geometry"
 import { type ComponentDraft, withPath, withRectangle } from "../../project"
-import { roundToMillimeters } from "../layout"
 
 function roundVertex({ x, y, elevationM = 0 }: PathVertex): PathVertex {
   const point = { x: roundToMillimeters(x), y: roundToMillimeters(y) }

@@ -1,6 +1,7 @@
 import { analyzeHouse } from "../../analysis"
 import { getCatalogItem, type ItemId } from "../../catalog"
 import { evaluateComponent } from "../../evaluation"
+import { roundToMillimeters } from "../../geometry"
 import {
   type ComponentDraft,
   type DerivedInputs,
@@ -12,7 +13,6 @@ import {
 } from "../../project"
 import { ductSizes } from "../../reference"
 import { filterByTrait } from "../../systems"
-import { roundToMillimeters } from "../layout"
 
 /** Either an option with its choices in order, or an input that grows from its current value. */
 type SizeSeries =

@@ -1,13 +1,15 @@
-import { getCatalogItem, type ItemId } from "../../catalog"
+import type { ItemId } from "../../catalog"
 import {
   clampToInterval,
   type CompassDirection,
   createBox,
   EPSILON_M,
   getFloorLevelM,
+  getRunPoint,
   intersectIntervals,
   type Interval,
   type Point,
+  type StraightRun,
   UNIT_VECTORS,
   WALL_HEIGHT_M,
 } from "../../geometry"
@@ -15,15 +17,14 @@ import {
   type ComponentDraft,
   getBodySize,
   getFacing,
+  hasFacing,
   type PlacedComponent,
   translateComponent,
   withOptions,
 } from "../../project"
 import {
-  type Edge,
   type FloorPlan,
   getEdge,
-  getEdgePoint,
   isCollinear,
   isExteriorSide,
   OPPOSITE_SIDES,
@@ -42,16 +43,16 @@ const STANDING_DEPTH_M = 0.55
 const STANDING_HEIGHTS_M = { min: 0.05, max: 0.3 }
 
 /** A length of wall, seen from the side that `facing` points to. */
-export interface WallFace extends Edge {
+export interface WallFace extends StraightRun {
   readonly facing: CompassDirection
   /** From the centre line to the back of a component. Null centres the component in the wall. */
-  readonly offsetM: number | null
+  readonly setbackM: number | null
 }
 
 /** The walls on one side of a room. Empty where the room is open. */
 export function listInsideFaces(plan: FloorPlan, room: Room, side: CompassDirection): WallFace[] {
   const edge = getEdge(room, side)
-  const face = { ...edge, facing: OPPOSITE_SIDES[side], offsetM: INSIDE_FACE_OFFSET_M }
+  const face = { ...edge, facing: OPPOSITE_SIDES[side], setbackM: INSIDE_FACE_OFFSET_M }
   if (isExteriorSide(plan, room, side)) return [face]
   return plan.interiorWalls
     .filter((wall) => wall.storey === room.storey && isCollinear(wall, edge))
@@ -61,7 +62,7 @@ export function listInsideFaces(plan: FloorPlan, room: Room, side: CompassDirect
 }
 
 export function getOutsideFace(plan: FloorPlan, side: CompassDirection): WallFace {
-  return { ...getEdge(plan.footprint, side), facing: side, offsetM: OUTSIDE_FACE_OFFSET_M }
+  return { ...getEdge(plan.footprint, side), facing: side, setbackM: OUTSIDE_FACE_OFFSET_M }
 }
 
 /** Positions within `range`, from the nearest to `preferredM` outward to both ends. */
@@ -87,15 +88,16 @@ export function* generateWallCandidates(
   target: Point,
 ): Generator<ComponentDraft> {
   const { widthM, depthM } = getBodySize(draft)
-  const canTurn = getCatalogItem(draft.itemId).optionSchema.some(({ name }) => name === "facing")
   const marginM = widthM / 2 + CORNER_CLEARANCE_M
   for (const face of faces) {
-    const turnedDraft = canTurn ? withOptions(draft, { facing: face.facing }) : draft
+    const turnedDraft = hasFacing(draft.itemId)
+      ? withOptions(draft, { facing: face.facing })
+      : draft
     const normal = UNIT_VECTORS[face.facing]
-    const distanceM = face.offsetM === null ? 0 : face.offsetM + depthM / 2
+    const distanceM = face.setbackM === null ? 0 : face.setbackM + depthM / 2
     const range = { startM: face.startM + marginM, endM: face.endM - marginM }
     for (const positionM of generatePositions(range, target[face.axis])) {
-      const { x, y } = getEdgePoint(face, positionM)
+      const { x, y } = getRunPoint(face, positionM)
       const center = { x: x + normal.x * distanceM, y: y + normal.y * distanceM }
       yield withRoundedCenter(turnedDraft, center)
     }

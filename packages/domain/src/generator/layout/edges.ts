@@ -1,14 +1,17 @@
 import {
+  areRunsInLine,
   compareIntervals,
   type CompassDirection,
   EPSILON_M,
   getCrossAxis,
   getIntervalLength,
   type Interval,
+  mergeRuns,
   type Point,
   type Rectangle,
+  roundToMillimeters,
+  type StraightRun,
 } from "../../geometry"
-import type { Edge } from "./types"
 
 export const SIDES: readonly CompassDirection[] = ["north", "east", "south", "west"]
 
@@ -19,40 +22,27 @@ export const OPPOSITE_SIDES: Readonly<Record<CompassDirection, CompassDirection>
   west: "east",
 }
 
-export function roundToMillimeters(valueM: number): number {
-  // Adding 0 turns -0 into 0.
-  return Math.round(valueM * 1000) / 1000 + 0
-}
-
-export function getEdge({ x, y, w, h }: Rectangle, side: CompassDirection): Edge {
+export function getEdge({ x, y, w, h }: Rectangle, side: CompassDirection): StraightRun {
   return side === "north" || side === "south"
-    ? { axis: "x", lineM: side === "north" ? y : y + h, startM: x, endM: x + w }
-    : { axis: "y", lineM: side === "west" ? x : x + w, startM: y, endM: y + h }
+    ? { axis: "x", offsetM: side === "north" ? y : y + h, startM: x, endM: x + w }
+    : { axis: "y", offsetM: side === "west" ? x : x + w, startM: y, endM: y + h }
 }
 
 /** The sides of `rectangle`, from the nearest to `point`. */
 export function sortSidesByDistance(rectangle: Rectangle, point: Point): CompassDirection[] {
   const getDistanceM = (side: CompassDirection): number => {
-    const { axis, lineM } = getEdge(rectangle, side)
-    return Math.abs(point[getCrossAxis(axis)] - lineM)
+    const { axis, offsetM } = getEdge(rectangle, side)
+    return Math.abs(point[getCrossAxis(axis)] - offsetM)
   }
   return [...SIDES].sort((first, second) => getDistanceM(first) - getDistanceM(second))
-}
-
-export function getEdgePoint({ axis, lineM }: Edge, positionM: number): Point {
-  return axis === "x" ? { x: positionM, y: lineM } : { x: lineM, y: positionM }
-}
-
-export function getEdgePath(edge: Edge): Point[] {
-  return [getEdgePoint(edge, edge.startM), getEdgePoint(edge, edge.endM)]
 }
 
 export function isSamePosition(firstM: number, secondM: number): boolean {
   return Math.abs(firstM - secondM) < EPSILON_M
 }
 
-export function isCollinear(first: Edge, second: Edge): boolean {
-  return first.axis === second.axis && isSamePosition(first.lineM, second.lineM)
+export function isCollinear(first: StraightRun, second: StraightRun): boolean {
+  return areRunsInLine(first, second, 0)
 }
 
 export function createRectangle(xInterval: Interval, yInterval: Interval): Rectangle {
@@ -77,24 +67,13 @@ export function divideIntervalByLength(interval: Interval, maxLengthM: number): 
   return divideInterval(interval, Math.ceil((getIntervalLength(interval) - EPSILON_M) / maxLengthM))
 }
 
-/** Joins the collinear edges that touch or overlap. */
-export function mergeEdges(edges: readonly Edge[]): Edge[] {
-  const sortedEdges = edges
-    .map((edge) => ({ ...edge, lineM: roundToMillimeters(edge.lineM) }))
-    .sort(
-      (first, second) =>
-        Number(first.axis === "y") - Number(second.axis === "y") ||
-        first.lineM - second.lineM ||
-        compareIntervals(first, second),
-    )
-  const mergedEdges: typeof sortedEdges = []
-  for (const edge of sortedEdges) {
-    const previous = mergedEdges.at(-1)
-    if (previous && isCollinear(previous, edge) && edge.startM <= previous.endM + EPSILON_M) {
-      previous.endM = Math.max(previous.endM, edge.endM)
-    } else {
-      mergedEdges.push(edge)
-    }
-  }
-  return mergedEdges
+/** Joins the collinear edges that touch or overlap, and sorts them by axis and position. */
+export function mergeEdges(edges: readonly StraightRun[]): StraightRun[] {
+  const roundedEdges = edges.map((edge) => ({ ...edge, offsetM: roundToMillimeters(edge.offsetM) }))
+  return mergeRuns(roundedEdges, 0).sort(
+    (first, second) =>
+      Number(first.axis === "y") - Number(second.axis === "y") ||
+      first.offsetM - second.offsetM ||
+      compareIntervals(first, second),
+  )
 }

@@ -24,6 +24,6 @@ export function planWalls(
     ...edge,
     storey,
     isBearing:
-      edge.axis === "x" && bearingLinesM.some((lineM) => isSamePosition(lineM, edge.lineM)),
+      edge.axis === "x" && bearingLinesM.some((lineM) => isSamePosition(lineM, edge.offsetM)),
   }))
 }

@@ -1,5 +1,10 @@
-import { getIntervalLength, type Interval, type Rectangle } from "../../geometry"
-import { divideIntervalByLength, getEdge, roundToMillimeters } from "./edges"
+import {
+  getIntervalLength,
+  type Interval,
+  type Rectangle,
+  roundToMillimeters,
+} from "../../geometry"
+import { divideIntervalByLength, getEdge } from "./edges"
 import type { Wing, WingStyle } from "./types"
 
 const MAX_TRUSS_SPAN_M = 12

@@ -1,4 +1,4 @@
-import type { Axis, CompassDirection, Interval, Rectangle } from "../../geometry"
+import type { CompassDirection, Interval, Rectangle, StraightRun } from "../../geometry"
 
 /**
  * `centerHall` has rooms on both sides of a hall. `sideHall` has one row of rooms. `studio` has one
@@ -65,13 +65,7 @@ export interface Room extends Rectangle {
   readonly outerSide: "north" | "south"
 }
 
-/** An interval along `axis` of the line whose other coordinate is `lineM`. */
-export interface Edge extends Interval {
-  readonly axis: Axis
-  readonly lineM: number
-}
-
-export interface InteriorWall extends Edge {
+export interface InteriorWall extends StraightRun {
   readonly storey: number
   readonly isBearing: boolean
 }

@@ -42,7 +42,7 @@ const MIN_COMPRESSOR_VA = 1000
 const BLOWER_VA = 500
 const NAMEPLATE_STEP_VA = 100
 
-const HEAT_PUMP_ROW_OFFSETS_M = [0.55, 1.7]
+const HEAT_PUMP_ROW_SETBACKS_M = [0.55, 1.7]
 const HEAT_PUMP_GAP_M = 0.25
 const RETURN_GRILLE_OFFSET_M = 0.1
 const RETURN_PLENUM_DROP_M = 0.85
@@ -68,8 +68,8 @@ function planAirZones(plan: FloorPlan, wing: Wing): AirZone[] {
       ? utilityRooms.filter(({ storey }) => storey === 1)
       : [getLivingRoom(plan)]
   return groundRooms.flatMap((room, index) => {
-    const getBoundaryM = (neighbour: Room | undefined, wallM: number): number =>
-      neighbour ? (getCenter(neighbour).x + getCenter(room).x) / 2 : wallM
+    const getBoundaryM = (neighbor: Room | undefined, wallM: number): number =>
+      neighbor ? (getCenter(neighbor).x + getCenter(room).x) / 2 : wallM
     const extent = {
       startM: getBoundaryM(groundRooms[index - 1], 0),
       endM: getBoundaryM(groundRooms[index + 1], plan.footprint.w),
@@ -109,7 +109,7 @@ function addReturnDuct(house: HouseBuilder, zone: AirZone, airHandler: PlacedCom
     room.band === "hall"
       ? getCenter(room).y
       : getEdge(expandRectangle(room, -RETURN_GRILLE_OFFSET_M), OPPOSITE_SIDES[room.outerSide])
-          .lineM
+          .offsetM
   const path = [
     { ...center, elevationM: -RETURN_PLENUM_DROP_M },
     center,
@@ -132,7 +132,7 @@ function generateHeatPumpCandidates(
   const faces = [
     { ...sideFace, endM: sideFace.endM - DRIVEWAY_OVERLAP_M },
     getOutsideFace(plan, OPPOSITE_SIDES[plan.streetSide]),
-  ].flatMap((face) => HEAT_PUMP_ROW_OFFSETS_M.map((offsetM): WallFace => ({ ...face, offsetM })))
+  ].flatMap((face) => HEAT_PUMP_ROW_SETBACKS_M.map((setbackM): WallFace => ({ ...face, setbackM })))
   const previousHeatPump = house.selectComponents("heat-pump").at(-1)
   return generateWallCandidates(draft, faces, previousHeatPump ?? plan.footprint)
 }
@@ -172,7 +172,7 @@ function addAirSystem(house: HouseBuilder, zone: AirZone): AirSystem {
   // A riser is on the west wall, so that its trunks pass clear of a stairwell to the east.
   const upperStoreys = storeys.filter((storey) => storey > 1)
   const sides = [upperStoreys.length > 0 ? "west" : "east", "south"] as const
-  const hallCorner = { x: room.x, y: getEdge(room, OPPOSITE_SIDES[room.outerSide]).lineM }
+  const hallCorner = { x: room.x, y: getEdge(room, OPPOSITE_SIDES[room.outerSide]).offsetM }
   const airHandler = addAgainstWall(
     house,
     "air-handler",

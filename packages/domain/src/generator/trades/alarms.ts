@@ -1,4 +1,5 @@
-import { getCenter, getCorners, getPointDistance, type Point } from "../../geometry"
+import { findMinimum } from "../../collections"
+import { getCenter, getCorners, getPointDistance, getRunEnds, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import {
   addAgainstWall,
@@ -11,7 +12,6 @@ import {
 import {
   type FloorPlan,
   getCeilingLineM,
-  getEdgePath,
   getFirst,
   getPassage,
   type Room,
@@ -46,10 +46,9 @@ function addWingAlarms(house: HouseBuilder, wing: Wing, storey: number): PlacedC
 function findWallEnd(plan: FloorPlan, storey: number, point: Point): Point {
   const wallEnds = plan.interiorWalls
     .filter((wall) => wall.storey === storey)
-    .flatMap((wall) => getEdgePath(wall))
-  return [...getCorners(plan.footprint), ...wallEnds].reduce((nearest, wallEnd) =>
-    getPointDistance(wallEnd, point) < getPointDistance(nearest, point) ? wallEnd : nearest,
-  )
+    .flatMap((wall) => getRunEnds(wall))
+  const candidates = [...getCorners(plan.footprint), ...wallEnds]
+  return findMinimum(candidates, (wallEnd) => getPointDistance(wallEnd, point)) ?? point
 }
 
 /** Alarms on one chain of cables, which starts at a junction box on a lighting circuit. */

@@ -39,7 +39,7 @@ function* generateFans(house: HouseBuilder, room: Room): Generator<ComponentDraf
   const outerEdge = getEdge(ceiling, room.outerSide)
   const sideEdge = getEdge(ceiling, "east")
   for (const x of generatePositions(outerEdge, outerEdge.endM, FAN_SEARCH_STEP_M)) {
-    for (const y of generatePositions(sideEdge, outerEdge.lineM, FAN_SEARCH_STEP_M)) {
+    for (const y of generatePositions(sideEdge, outerEdge.offsetM, FAN_SEARCH_STEP_M)) {
       yield withRoundedCenter(draft, { x, y })
     }
   }

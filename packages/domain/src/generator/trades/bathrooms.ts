@@ -1,6 +1,6 @@
-import { getCenter } from "../../geometry"
+import { getCenter, getRunPoint } from "../../geometry"
 import { addAgainstWall, type HouseBuilder, reserveStandingSpace } from "../building"
-import { getEdge, getEdgePoint, getFirst, type Room } from "../layout"
+import { getEdge, getFirst, type Room } from "../layout"
 
 /** From the wall behind the bathtub to the centre of each fixture on the plumbing wall. */
 const TOILET_OFFSET_M = 1.25
@@ -22,7 +22,7 @@ function addBathroom(house: HouseBuilder, room: Room, hasBathtub: boolean): void
     { itemId: "lavatory", side: plumbingSide, offsetM: LAVATORY_OFFSET_M },
   ] as const
   const placedFixtures = fixtures.slice(hasBathtub ? 0 : 1).map(({ itemId, side, offsetM }) => {
-    const target = getEdgePoint(wall, startsAtBathtub ? wall.startM + offsetM : wall.endM - offsetM)
+    const target = getRunPoint(wall, startsAtBathtub ? wall.startM + offsetM : wall.endM - offsetM)
     return addAgainstWall(house, itemId, [room], () => ({ sides: [side], target }))
   })
   for (const fixture of placedFixtures) reserveStandingSpace(house, fixture)

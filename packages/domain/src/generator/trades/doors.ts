@@ -52,7 +52,7 @@ function addFrontDoor(house: HouseBuilder): void {
     ...wall,
     endM: wall.endM - ENTRANCE_CORNER_CLEARANCE_M,
     facing: OPPOSITE_SIDES[plan.streetSide],
-    offsetM: null,
+    setbackM: null,
   }
   const draft = house.createDraft("exterior-door", 1, { inputs: { widthM: FRONT_DOOR_WIDTH_M } })
   const candidates = generateWallCandidates(draft, [face], getEntranceTarget(plan))
@@ -61,22 +61,22 @@ function addFrontDoor(house: HouseBuilder): void {
   addHeader(house, door, "entrance")
 }
 
-/** The walls that `room` shares with `neighbours`, facing into `room`. */
+/** The walls that `room` shares with `neighbors`, facing into `room`. */
 function listSharedFaces(
   room: Room,
   sides: readonly CompassDirection[],
-  neighbours: readonly Room[],
+  neighbors: readonly Room[],
 ): WallFace[] {
   return sides.flatMap((side) => {
     const edge = getEdge(room, side)
     const facing = OPPOSITE_SIDES[side]
-    const neighbourEdges = neighbours
-      .map((neighbour) => getEdge(neighbour, facing))
-      .filter((neighbourEdge) => isCollinear(neighbourEdge, edge))
-    return mergeEdges(neighbourEdges)
-      .map((neighbourEdge) => intersectIntervals(neighbourEdge, edge))
+    const neighborEdges = neighbors
+      .map((neighbor) => getEdge(neighbor, facing))
+      .filter((neighborEdge) => isCollinear(neighborEdge, edge))
+    return mergeEdges(neighborEdges)
+      .map((neighborEdge) => intersectIntervals(neighborEdge, edge))
       .filter((interval) => interval !== null)
-      .map((interval) => ({ ...edge, ...interval, facing, offsetM: null }))
+      .map((interval) => ({ ...edge, ...interval, facing, setbackM: null }))
   })
 }
 
@@ -126,7 +126,7 @@ function addInteriorDoor(
 
   const { y } = getCenter(door)
   const isInBearingWall = house.plan.interiorWalls.some(
-    (wall) => wall.isBearing && wall.storey === room.storey && isSamePosition(wall.lineM, y),
+    (wall) => wall.isBearing && wall.storey === room.storey && isSamePosition(wall.offsetM, y),
   )
   if (isInBearingWall) addHeader(house, door, room.label)
 }
@@ -136,10 +136,10 @@ function addWingDoors(house: HouseBuilder): void {
   const { plan } = house
   const eastRooms = plan.rooms.filter((room) => room.isOpen && isExteriorSide(plan, room, "east"))
   for (const room of eastRooms) {
-    const neighbours = eastRooms.filter(
+    const neighbors = eastRooms.filter(
       ({ wing, storey }) => wing !== room.wing && storey === room.storey,
     )
-    const faces = listSharedFaces(room, ["north"], neighbours)
+    const faces = listSharedFaces(room, ["north"], neighbors)
     if (faces.length > 0) addInteriorDoor(house, room, faces, room)
   }
 }

@@ -81,7 +81,7 @@ function* generateRegisterCenters(room: Room, part: Interval): Generator<Point> 
       : room.outerSide
   for (const y of generatePositions(
     getEdge(floor, "west"),
-    getEdge(floor, side).lineM,
+    getEdge(floor, side).offsetM,
     SEARCH_STEP_M,
   )) {
     for (const x of generatePositions(

@@ -1,15 +1,8 @@
-import { getArea, getCenter, UNIT_VECTORS } from "../../geometry"
+import { getArea, getCenter, getRunPoint, UNIT_VECTORS } from "../../geometry"
 import { getFacing } from "../../project"
 import { getMaxInverterKw, PANEL_RATINGS_A } from "../../reference"
 import { addAgainstWall, addOutsideWall, type HouseBuilder, SITE_LOCATION } from "../building"
-import {
-  type FloorPlan,
-  getEdge,
-  getEdgePoint,
-  getFirst,
-  isExteriorSide,
-  type Room,
-} from "../layout"
+import { type FloorPlan, getEdge, getFirst, isExteriorSide, type Room } from "../layout"
 
 const MAX_AREA_PER_PANEL_M2 = 350
 const GROUND_ROD_DISTANCE_M = 0.6
@@ -39,7 +32,7 @@ export function addElectricalService(house: HouseBuilder, inverterKwAc: number):
       [...rooms.slice(index), ...rooms],
       (room) => {
         const wall = getEdge(room, plan.equipmentSide)
-        return { sides: [plan.equipmentSide], target: getEdgePoint(wall, wall.startM) }
+        return { sides: [plan.equipmentSide], target: getRunPoint(wall, wall.startM) }
       },
       {
         inputs: {

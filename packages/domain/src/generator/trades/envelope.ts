@@ -1,10 +1,10 @@
+import { getRunEnds } from "../../geometry"
 import {
   getOutlinePath,
   getStoreyLocation,
   type HouseBuilder,
   listExteriorSides,
 } from "../building"
-import { getEdgePath } from "../layout"
 
 const WALL_LAYER_ITEM_IDS = [
   "water-resistive-barrier",
@@ -21,7 +21,7 @@ export function addEnvelope(house: HouseBuilder): void {
   house.addArea("floor-insulation", getStoreyLocation(1), plan.footprint)
   for (const storey of plan.storeys) {
     for (const wall of listExteriorSides(plan, storey)) {
-      for (const itemId of WALL_LAYER_ITEM_IDS) house.addLine(itemId, wall, getEdgePath(wall))
+      for (const itemId of WALL_LAYER_ITEM_IDS) house.addLine(itemId, wall, getRunEnds(wall))
     }
     house.addLine("air-sealing", getStoreyLocation(storey), getOutlinePath(plan.footprint))
   }

@@ -1,6 +1,5 @@
-import { expandRectangle } from "../../geometry"
+import { expandRectangle, getRunEnds, getRunPoint } from "../../geometry"
 import { getOutlinePath, HOUSE_LOCATION, type HouseBuilder, listExteriorSides } from "../building"
-import { getEdgePath, getEdgePoint } from "../layout"
 
 const MIN_STRIP_WIDTH_M = 0.4
 const BACKFILL_OFFSET_M = 0.4
@@ -12,7 +11,7 @@ export function addFoundation(house: HouseBuilder): void {
   const { plan } = house
   const { footprint } = plan
   for (const wall of listExteriorSides(plan)) {
-    const path = getEdgePath(wall)
+    const path = getRunEnds(wall)
     house.addLine("footing-trench", wall, path)
     house.addLine("strip-footing", wall, path, { inputs: { widthM: MIN_STRIP_WIDTH_M } })
     house.addLine("foundation-wall", wall, path)
@@ -24,7 +23,7 @@ export function addFoundation(house: HouseBuilder): void {
     const ventM = isAtStart
       ? wall.startM + VENT_CORNER_DISTANCE_M
       : wall.endM - VENT_CORNER_DISTANCE_M
-    house.addPoint("crawlspace-vent", wall, getEdgePoint(wall, ventM), {
+    house.addPoint("crawlspace-vent", wall, getRunPoint(wall, ventM), {
       selectedOptions: { facing: wall.side },
     })
   }

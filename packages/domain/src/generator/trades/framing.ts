@@ -1,10 +1,10 @@
+import { getRunEnds } from "../../geometry"
 import {
   getOutlinePath,
   getStoreyLocation,
   type HouseBuilder,
   listExteriorSides,
 } from "../building"
-import { getEdgePath } from "../layout"
 
 /** The floor platform, the walls and the rooms of each storey. */
 export function addFraming(house: HouseBuilder): void {
@@ -15,13 +15,13 @@ export function addFraming(house: HouseBuilder): void {
     house.addLine("rim-joist", floor, getOutlinePath(plan.footprint))
     house.addArea("subfloor", floor, plan.footprint)
     for (const wall of listExteriorSides(plan, storey)) {
-      house.addLine("exterior-stud-wall", wall, getEdgePath(wall))
-      house.addLine("wall-sheathing", wall, getEdgePath(wall))
+      house.addLine("exterior-stud-wall", wall, getRunEnds(wall))
+      house.addLine("wall-sheathing", wall, getRunEnds(wall))
     }
   }
   for (const wall of plan.interiorWalls) {
     const itemId = wall.isBearing ? "bearing-wall" : "partition-wall"
-    house.addLine(itemId, getStoreyLocation(wall.storey), getEdgePath(wall))
+    house.addLine(itemId, getStoreyLocation(wall.storey), getRunEnds(wall))
   }
   for (const room of plan.rooms) {
     house.addArea("room", room, room, { selectedOptions: { use: room.use } })

@@ -1,3 +1,4 @@
+import { sumValues } from "../../collections"
 import { getArea, getCenter, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import {
@@ -31,8 +32,8 @@ function groupRooms(rooms: readonly Room[], maxAreaM2: number): Room[][] {
   for (const room of rooms) {
     const group = groups.at(-1)
     const members = [...(group ?? []), room]
-    const areaM2 = members.reduce((totalM2, member) => totalM2 + getArea(member), 0)
-    const receptacleCount = members.reduce((total, member) => total + countReceptacles(member), 0)
+    const areaM2 = sumValues(members, getArea)
+    const receptacleCount = sumValues(members, countReceptacles)
     const hasCapacity = areaM2 <= maxAreaM2 && receptacleCount <= MAX_RECEPTACLE_COUNT
     if (group && hasCapacity) group.push(room)
     else groups.push([room])

@@ -2,17 +2,17 @@ import {
   createPointInterval,
   getCenter,
   getIntervalLength,
+  getRunEnds,
   type Interval,
   isNearInterval,
+  type StraightRun,
   subtractIntervals,
 } from "../../geometry"
 import { getStoreyLocation, type HouseBuilder } from "../building"
 import {
   divideIntervalByLength,
-  type Edge,
   type FloorPlan,
   getEdge,
-  getEdgePath,
   isCollinear,
   isSamePosition,
   type Wing,
@@ -63,13 +63,13 @@ function addSpacedPositions(
 }
 
 /** The beams under the floor of `storey`, wherever the storey below has no wall on `line`. */
-function planFloorBeams(plan: FloorPlan, line: Edge, storey: number): FloorBeam[] {
+function planFloorBeams(plan: FloorPlan, line: StraightRun, storey: number): FloorBeam[] {
   const wallsBelow = plan.interiorWalls.filter((wall) => wall.storey === storey - 1)
   const crossWallPositionsM = wallsBelow
     .filter(
-      ({ axis, startM, endM }) => axis === "y" && isNearInterval(line.lineM, { startM, endM }, 0),
+      ({ axis, startM, endM }) => axis === "y" && isNearInterval(line.offsetM, { startM, endM }, 0),
     )
-    .map(({ lineM }) => lineM)
+    .map(({ offsetM }) => offsetM)
   const bearingWalls = wallsBelow.filter((wall) => isCollinear(wall, line))
   return subtractIntervals(line, bearingWalls).map((opening) => {
     const candidatesM = getIntervalLength(opening) > MAX_OPEN_SPAN_M ? crossWallPositionsM : []
@@ -78,9 +78,9 @@ function planFloorBeams(plan: FloorPlan, line: Edge, storey: number): FloorBeam[
   })
 }
 
-function addGirderLine(house: HouseBuilder, line: Edge): void {
+function addGirderLine(house: HouseBuilder, line: StraightRun): void {
   const { plan } = house
-  const y = line.lineM
+  const y = line.offsetM
   const beams = plan.storeys.slice(1).flatMap((storey) => planFloorBeams(plan, line, storey))
   const listPostPositions = (storey: number): number[] =>
     beams.filter((beam) => beam.storey === storey).flatMap((beam) => beam.postPositionsM)
@@ -97,11 +97,11 @@ function addGirderLine(house: HouseBuilder, line: Edge): void {
     house.addPoint("pad-footing", crawlspace, { x, y }, { inputs: { widthM: MIN_PAD_WIDTH_M } })
     house.addPoint("post", crawlspace, { x, y }, isStacked ? { endStorey: 2 } : undefined)
   }
-  house.addLine("beam", crawlspace, getEdgePath(line))
+  house.addLine("beam", crawlspace, getRunEnds(line))
 
   for (const x of listPostPositions(3)) house.addPoint("post", getStoreyLocation(3), { x, y })
   for (const { storey, startM, endM } of beams) {
-    house.addLine("beam", getStoreyLocation(storey), getEdgePath({ ...line, startM, endM }))
+    house.addLine("beam", getStoreyLocation(storey), getRunEnds({ ...line, startM, endM }))
   }
 }
 
@@ -111,7 +111,8 @@ function addGirderLine(house: HouseBuilder, line: Edge): void {
  */
 export function addGirders(house: HouseBuilder): void {
   const { footprint, girderLinesM } = house.plan
-  for (const lineM of girderLinesM) addGirderLine(house, { ...getEdge(footprint, "north"), lineM })
+  for (const lineM of girderLinesM)
+    addGirderLine(house, { ...getEdge(footprint, "north"), offsetM: lineM })
 }
 
 /** The x nearest to `preferredX` at which a run passes between the posts of a wing's service wall. */

@@ -3,7 +3,10 @@ import {
   type CompassDirection,
   expandRectangle,
   getIntervalCenter,
+  getRunEnds,
+  getRunPoint,
   isNearInterval,
+  type StraightRun,
 } from "../../geometry"
 import {
   addAgainstWall,
@@ -12,11 +15,8 @@ import {
   reserveStandingSpace,
 } from "../building"
 import {
-  type Edge,
   type FloorPlan,
   getEdge,
-  getEdgePath,
-  getEdgePoint,
   getKitchen,
   isExteriorSide,
   MIN_SINK_OFFSET_M,
@@ -47,11 +47,11 @@ function chooseSinkPositionM(plan: FloorPlan, kitchen: Room, side: CompassDirect
 }
 
 /** The centre lines of the counter and, in a wide kitchen, of its return along the east wall. */
-function planCounters(kitchen: Room, side: CompassDirection, sinkM: number): Edge[] {
+function planCounters(kitchen: Room, side: CompassDirection, sinkM: number): StraightRun[] {
   const floor = expandRectangle(kitchen, -INSIDE_FACE_OFFSET_M)
-  const getCenterLine = (wallSide: CompassDirection): Edge => ({
+  const getCenterLine = (wallSide: CompassDirection): StraightRun => ({
     ...getEdge(floor, wallSide),
-    lineM: getEdge(expandRectangle(floor, -COUNTER_DEPTH_M / 2), wallSide).lineM,
+    offsetM: getEdge(expandRectangle(floor, -COUNTER_DEPTH_M / 2), wallSide).offsetM,
   })
   const counter = getCenterLine(side)
   const isInCorner = side === "north" && kitchen.wing.style !== "sideHall"
@@ -69,7 +69,7 @@ export function addKitchen(house: HouseBuilder): void {
   const side = chooseCounterSide(plan, kitchen)
   const sinkM = chooseSinkPositionM(plan, kitchen, side)
   const addAppliance = (itemId: ItemId, positionM: number): void => {
-    const target = getEdgePoint(getEdge(kitchen, side), positionM)
+    const target = getRunPoint(getEdge(kitchen, side), positionM)
     reserveStandingSpace(
       house,
       addAgainstWall(house, itemId, [kitchen], () => ({ sides: [side], target })),
@@ -79,6 +79,6 @@ export function addKitchen(house: HouseBuilder): void {
   addAppliance("electric-range", sinkM - RANGE_TO_SINK_M)
   addAppliance("range-hood", sinkM - RANGE_TO_SINK_M)
   for (const counter of planCounters(kitchen, side, sinkM)) {
-    house.reserveDraft(house.addLine("cabinet", kitchen, getEdgePath(counter)))
+    house.reserveDraft(house.addLine("cabinet", kitchen, getRunEnds(counter)))
   }
 }

@@ -1,4 +1,11 @@
-import { createBox, getCenter, type Rectangle, UNIT_VECTORS, uniteRectangles } from "../../geometry"
+import {
+  createBox,
+  getCenter,
+  getLongerAxis,
+  type Rectangle,
+  UNIT_VECTORS,
+  uniteRectangles,
+} from "../../geometry"
 import { type ComponentDraft, getBodySize, getElevationRange, getFacing } from "../../project"
 import type { HouseBuilder } from "../building"
 
@@ -6,12 +13,10 @@ import type { HouseBuilder } from "../building"
 const HEADER_BEARING_M = 0.04
 
 export function addHeader(house: HouseBuilder, opening: ComponentDraft, label: string): void {
-  const { x, y } = getCenter(opening)
+  const center = getCenter(opening)
   const reachM = getBodySize(opening).widthM / 2 + HEADER_BEARING_M
-  const runsAlongX = opening.w > opening.h
-  const path = [-reachM, reachM].map((offsetM) =>
-    runsAlongX ? { x: x + offsetM, y } : { x, y: y + offsetM },
-  )
+  const axis = getLongerAxis(opening)
+  const path = [-reachM, reachM].map((offsetM) => ({ ...center, [axis]: center[axis] + offsetM }))
   house.addLine("header", { storey: opening.storey, label }, path)
 }
 

@@ -1,5 +1,6 @@
+import { getRunEnds } from "../../geometry"
 import { getExteriorSide, getRoofLocation, type HouseBuilder } from "../building"
-import { createRectangle, getEdge, getEdgePath } from "../layout"
+import { createRectangle, getEdge } from "../layout"
 
 const ROOF_LAYER_ITEM_IDS = [
   "roof-sheathing",
@@ -14,17 +15,17 @@ export function addRoof(house: HouseBuilder): void {
   const { plan } = house
   const { footprint } = plan
   const roof = getRoofLocation(plan)
-  const ridge = { ...getEdge(footprint, "north"), lineM: footprint.h / 2 }
+  const ridge = { ...getEdge(footprint, "north"), offsetM: footprint.h / 2 }
   for (const { extent } of plan.wings) {
     house.addArea("roof-truss", roof, createRectangle(ridge, extent), {
       selectedOptions: { spanDirection: "y" },
     })
   }
   for (const itemId of ROOF_LAYER_ITEM_IDS) house.addArea(itemId, roof, footprint)
-  house.addLine("attic-vent", roof, getEdgePath(ridge))
+  house.addLine("attic-vent", roof, getRunEnds(ridge))
   for (const side of ["north", "south"] as const) {
     const eave = getExteriorSide(plan, side, plan.topStorey)
-    house.addLine("hurricane-tie", eave, getEdgePath(eave))
-    house.addLine("gutter", eave, getEdgePath(eave))
+    house.addLine("hurricane-tie", eave, getRunEnds(eave))
+    house.addLine("gutter", eave, getRunEnds(eave))
   }
 }

@@ -1,9 +1,8 @@
-import { getCenter } from "../../geometry"
+import { getCenter, getRunPoint } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import { addAgainstWall, type HouseBuilder, type WallPreference } from "../building"
 import {
   getEdge,
-  getEdgePoint,
   getFirst,
   getPassage,
   type Room,
@@ -12,7 +11,7 @@ import {
 } from "../layout"
 
 function getOuterCorner(room: Room, side: "west" | "east"): WallPreference {
-  const target = { x: getEdge(room, side).lineM, y: getEdge(room, room.outerSide).lineM }
+  const target = { x: getEdge(room, side).offsetM, y: getEdge(room, room.outerSide).offsetM }
   return { sides: [room.outerSide, side], target }
 }
 
@@ -23,7 +22,7 @@ function addDryerVent(house: HouseBuilder, dryer: PlacedComponent): void {
   const facing = getFirst(sortSidesByDistance(footprint, center), "sides")
   const wall = getEdge(footprint, facing)
   const location = { storey: dryer.storey, label: "laundry" }
-  const vent = house.addPoint("dryer-vent", location, getEdgePoint(wall, center[wall.axis]), {
+  const vent = house.addPoint("dryer-vent", location, getRunPoint(wall, center[wall.axis]), {
     selectedOptions: { facing },
   })
   house.connectComponents([dryer], vent)

@@ -1,8 +1,8 @@
 import { getCatalogItem } from "../../catalog"
-import { getCenter, type Point } from "../../geometry"
+import { getCenter, getRunPoint, type Point } from "../../geometry"
 import type { PlacedComponent } from "../../project"
 import { addAgainstWall, addRun, type HouseBuilder, SITE_LOCATION } from "../building"
-import { getEdge, getEdgePoint, selectEquipmentRooms } from "../layout"
+import { getEdge, selectEquipmentRooms } from "../layout"
 import { FRONT_YARD_DEPTH_M } from "./site"
 import type { WetRoom } from "./wet-rooms"
 
@@ -28,9 +28,9 @@ function addWaterService(house: HouseBuilder, waterHeater: PlacedComponent): Pla
   }))
   const center = getCenter(valve)
   const frontWall = getEdge(plan.footprint, plan.streetSide)
-  const street = { ...frontWall, lineM: frontWall.lineM + FRONT_YARD_DEPTH_M }
+  const street = { ...frontWall, offsetM: frontWall.offsetM + FRONT_YARD_DEPTH_M }
   const path = [
-    getEdgePoint(street, center[street.axis]),
+    getRunPoint(street, center[street.axis]),
     center,
     { ...center, elevationM: SERVICE_RISE_M },
   ]

@@ -2,12 +2,13 @@ import {
   type CompassDirection,
   getIntervalCenter,
   getIntervalLength,
+  getRunPoint,
   type Interval,
   isNearInterval,
 } from "../../geometry"
 import type { ComponentDraft } from "../../project"
 import { type HouseBuilder, withRoundedCenter } from "../building"
-import { getEdge, getEdgePoint, isExteriorSide, type Room, type RoomUse, SIDES } from "../layout"
+import { getEdge, isExteriorSide, type Room, type RoomUse, SIDES } from "../layout"
 import { addHeader, reserveAroundOpening } from "./openings"
 
 const WINDOW_WIDTHS_M = [1.5, 1.2, 0.9, 0.6]
@@ -49,7 +50,7 @@ function* generateWindows(
       const fields = { inputs: { widthM, heightM }, selectedOptions: { facing: side } }
       yield withRoundedCenter(
         house.createDraft(itemId, room.storey, fields),
-        getEdgePoint(wall, centerM),
+        getRunPoint(wall, centerM),
       )
     }
   }

@@ -7,7 +7,7 @@ import {
 } from "../../catalog"
 import { expandRectangle, type Rectangle, uniteRectangles } from "../../geometry"
 import { getFootprint, isOnStorey, type PlacedComponent } from "../../project"
-import { buildPlanScene, type Scene } from "../../scene"
+import { buildPlanScene, NO_FILTERS, type Scene } from "../../scene"
 import { addIssueMarks } from "./add-issue-marks"
 import { listReportIssues, MAX_MARKED_ISSUE_COUNT } from "./list-report-issues"
 import { type Content, createMarkup, type Markup } from "./markup"
@@ -51,9 +51,7 @@ function buildPlan(
     components,
     storey,
     theme: "light",
-    lastStage: "complete",
-    hiddenDisciplineIds: [],
-    activeDisciplineId: null,
+    ...NO_FILTERS,
     scale: footprintSizePt / Math.max(project.widthM, project.depthM),
   })
 }

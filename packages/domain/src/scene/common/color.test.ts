@@ -24,12 +24,12 @@ test.each([
   ["light", "line", 3],
   ["dark", "text", 4.5],
   ["dark", "line", 3],
-])("every discipline's %s %s colour has a contrast of %d", (theme, usage, minimumRatio) => {
+])("every discipline's %s %s colour has a contrast of %d", (theme, usage, minRatio) => {
   const { background, muted } = SCENE_PALETTES[theme]
   const ratios = disciplines.flatMap(({ id }) =>
     [background, muted].map((surface) =>
       getContrastRatio(getDisciplineColor(id, theme, usage), surface),
     ),
   )
-  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(minimumRatio)
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(minRatio)
 })

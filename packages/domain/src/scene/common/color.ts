@@ -51,18 +51,14 @@ export function getContrastRatio(colorA: string, colorB: string): number {
   return (Math.max(luminanceA, luminanceB) + 0.05) / (Math.min(luminanceA, luminanceB) + 0.05)
 }
 
-/** Returns the nearest shade of `color` that has `minimumRatio` on `backgroundColor`. */
-export function ensureContrast(
-  color: string,
-  backgroundColor: string,
-  minimumRatio: number,
-): string {
+/** Returns the nearest shade of `color` that has `minRatio` on `backgroundColor`. */
+export function ensureContrast(color: string, backgroundColor: string, minRatio: number): string {
   const isLightBackground =
     getContrastRatio(backgroundColor, BLACK) > getContrastRatio(backgroundColor, WHITE)
   const extremeColor = isLightBackground ? BLACK : WHITE
   for (let ratio = 0; ratio < 1; ratio += CONTRAST_SHADE_STEP) {
     const candidate = mixColors(color, extremeColor, ratio)
-    if (getContrastRatio(candidate, backgroundColor) >= minimumRatio) return candidate
+    if (getContrastRatio(candidate, backgroundColor) >= minRatio) return candidate
   }
   return extremeColor
 }

@@ -4,8 +4,8 @@ import { ensureContrast, mixColors } from "./color"
 import { memoizeByKey } from "./memoize-by-key"
 import { SCENE_PALETTES } from "./scene-palettes"
 
-const MINIMUM_TEXT_CONTRAST = 4.5
-const MINIMUM_LINE_CONTRAST = 3
+const MIN_TEXT_CONTRAST = 4.5
+const MIN_LINE_CONTRAST = 3
 /** Share of the discipline's colour in the background of a chip that holds its name. */
 const CHIP_TINT_RATIO = 0.2
 
@@ -15,7 +15,7 @@ export const getDisciplineColor = memoizeByKey(
     const { colorHex } = getDiscipline(disciplineId)
     const { muted } = SCENE_PALETTES[theme]
     return usage === "text"
-      ? ensureContrast(colorHex, mixColors(muted, colorHex, CHIP_TINT_RATIO), MINIMUM_TEXT_CONTRAST)
-      : ensureContrast(colorHex, muted, MINIMUM_LINE_CONTRAST)
+      ? ensureContrast(colorHex, mixColors(muted, colorHex, CHIP_TINT_RATIO), MIN_TEXT_CONTRAST)
+      : ensureContrast(colorHex, muted, MIN_LINE_CONTRAST)
   },
 )

@@ -10,7 +10,8 @@ export {
   formatPolygon,
   formatPolyline,
   formatRectangle,
-  roundCoordinate,
 } from "./path-data"
+export * from "./pattern-spacings"
+export * from "./ranges"
 export { SCENE_PALETTES } from "./scene-palettes"
-export { isItemDimmed, isItemVisible } from "./visibility"
+export { isItemDimmed, isItemVisible, NO_FILTERS } from "./visibility"

@@ -1,12 +1,7 @@
-import type { Point, Rectangle } from "../../geometry"
-
-/** Rounds a scene coordinate to the millimetre, which keeps path data short. */
-export function roundCoordinate(valueM: number): number {
-  return Math.round(valueM * 1000) / 1000
-}
+import { type Point, type Rectangle, roundToMillimeters } from "../../geometry"
 
 export function formatPoint(point: Point): string {
-  return `${roundCoordinate(point.x)} ${roundCoordinate(point.y)}`
+  return `${roundToMillimeters(point.x)} ${roundToMillimeters(point.y)}`
 }
 
 export function formatPolyline(points: readonly Point[]): string {
@@ -19,9 +14,9 @@ export function formatPolygon(points: readonly Point[]): string {
 
 /** Path data of a clockwise rectangle, with rounded corners when `cornerRadius` is above 0. */
 export function formatRectangle({ x, y, w, h }: Rectangle, cornerRadius = 0): string {
-  const radius = roundCoordinate(Math.min(cornerRadius, w / 2, h / 2))
-  const width = roundCoordinate(w - 2 * radius)
-  const height = roundCoordinate(h - 2 * radius)
+  const radius = roundToMillimeters(Math.min(cornerRadius, w / 2, h / 2))
+  const width = roundToMillimeters(w - 2 * radius)
+  const height = roundToMillimeters(h - 2 * radius)
   const formatCorner = (signX: number, signY: number): string =>
     radius > 0 ? `a${radius} ${radius} 0 0 1 ${signX * radius} ${signY * radius}` : ""
   return (
@@ -31,9 +26,9 @@ export function formatRectangle({ x, y, w, h }: Rectangle, cornerRadius = 0): st
 }
 
 /** Path data of a clockwise ellipse, or of a circle when `radiusY` is omitted. */
-export function formatEllipse(centre: Point, radiusX: number, radiusY = radiusX): string {
-  const arc = `a${roundCoordinate(radiusX)} ${roundCoordinate(radiusY)} 0 0 1 `
-  const diameter = 2 * roundCoordinate(radiusX)
-  const start = formatPoint({ x: centre.x - radiusX, y: centre.y })
+export function formatEllipse(center: Point, radiusX: number, radiusY = radiusX): string {
+  const arc = `a${roundToMillimeters(radiusX)} ${roundToMillimeters(radiusY)} 0 0 1 `
+  const diameter = 2 * roundToMillimeters(radiusX)
+  const start = formatPoint({ x: center.x - radiusX, y: center.y })
   return `M${start}${arc}${diameter} 0${arc}${-diameter} 0Z`
 }

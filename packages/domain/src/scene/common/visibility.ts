@@ -1,6 +1,13 @@
 import { getCatalogItem, getStageIndex, type ItemId } from "../../catalog"
 import type { SceneOptions } from "../types"
 
+/** Shows every stage and every discipline. */
+export const NO_FILTERS = {
+  lastStage: "complete",
+  hiddenDisciplineIds: [],
+  activeDisciplineId: null,
+} as const
+
 /** False when the timeline has not reached the item's stage or its discipline is hidden. */
 export function isItemVisible(
   itemId: ItemId,

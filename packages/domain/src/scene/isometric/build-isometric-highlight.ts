@@ -30,8 +30,8 @@ function recolorMark(mark: Mark, { scale }: View, color: string): ScenePath[] {
   }
   const widthPt = mark.strokeWidth * scale
   if (widthPt < MAX_TEXTURE_WIDTH_PT) return []
-  const minimumWidthPt = mark.outlines.length > 1 ? OUTLINE_WIDTH_PT : MIN_LINE_WIDTH_PT
-  return [{ d, stroke: color, strokeWidth: Math.max(Math.round(widthPt), minimumWidthPt) / scale }]
+  const minWidthPt = mark.outlines.length > 1 ? OUTLINE_WIDTH_PT : MIN_LINE_WIDTH_PT
+  return [{ d, stroke: color, strokeWidth: Math.max(Math.round(widthPt), minWidthPt) / scale }]
 }
 
 /** Draws `drafts` in one colour, to be shown over the scene. The bounds contain the paths. */

@@ -1,17 +1,16 @@
 import { getCatalogItem, type ShapeKind } from "../../catalog"
 import { expandRectangle } from "../../geometry"
 import { getFootprint, type HouseSettings, type PlacedComponent } from "../../project"
-import { COS_30, type View } from "../isometric/drawing"
 import { createViewPart, paintParts } from "../isometric/rendering"
 import { createSitePart } from "../isometric/shapes"
 import type { Scene, SceneTheme } from "../types"
+import { createHouseView } from "./create-house-view"
 import { getPictureBounds } from "./get-picture-bounds"
 import { listWholeHouseParts } from "./list-whole-house-parts"
 
 const YARD_WIDTH_M = 2.1
 const GROUND_DEPTH_M = 0.55
-const NOMINAL_WIDTH_PT = 340
-const RESOLUTION_PT = 4
+const PICTURE_SIZE = { widthPt: 340, resolutionPt: 4 }
 /** Site work that lies beyond the narrow yard, and translucent layers that would veil the frame. */
 const OMITTED_KINDS: ReadonlySet<ShapeKind> = new Set<ShapeKind>([
   "fence",
@@ -33,15 +32,7 @@ export function buildHousePicture(
   theme: SceneTheme,
 ): Scene {
   const yard = expandRectangle(getFootprint(settings), YARD_WIDTH_M)
-  const scale = NOMINAL_WIDTH_PT / ((yard.w + yard.h) * COS_30)
-  const view: View = {
-    ...settings,
-    rotation: 0,
-    theme,
-    scale,
-    resolutionM: RESOLUTION_PT / scale,
-    isCloseUp: false,
-  }
+  const view = createHouseView(settings, yard, theme, PICTURE_SIZE)
   const viewParts = [
     createViewPart(createSitePart(yard, GROUND_DEPTH_M), view),
     ...listWholeHouseParts(

@@ -1,14 +1,16 @@
 import { getCatalogItem, type ItemId, type ItemTrait, type ShapeKind } from "../../catalog"
 import { expandRectangle, uniteRectangles } from "../../geometry"
 import { getFootprint, type HouseSettings, type PlacedComponent } from "../../project"
-import { COS_30, getLongestSideM, type View } from "../isometric/drawing"
+import { getLongestSideM } from "../isometric/drawing"
 import { getShapeKind } from "../isometric/layout"
 import { createViewPart, paintParts, type ViewPart } from "../isometric/rendering"
 import { createSitePart } from "../isometric/shapes"
 import type { Scene } from "../types"
+import { createHouseView } from "./create-house-view"
 import { getPictureBounds } from "./get-picture-bounds"
 import { listWholeHouseParts } from "./list-whole-house-parts"
 
+/** Home keeps a thumbnail in memory for each project in view. */
 const MAX_JSON_LENGTH = 11_500
 /** Just wide enough for the entry steps. */
 const YARD_WIDTH_M = 1.8
@@ -74,18 +76,12 @@ export function buildProjectThumbnail(
     expandRectangle(getFootprint(settings), YARD_WIDTH_M),
     ...components.filter(({ itemId }) => isIncluded(itemId)),
   ])
-  const scale = NOMINAL_WIDTH_PT / ((siteRectangle.w + siteRectangle.h) * COS_30)
 
   for (let attemptIndex = 0; ; attemptIndex++) {
-    const resolutionM = (RESOLUTION_PT / scale) * COARSENING_RATIO ** attemptIndex
-    const view: View = {
-      ...settings,
-      rotation: 0,
-      theme: "dark",
-      scale,
-      resolutionM,
-      isCloseUp: false,
-    }
+    const view = createHouseView(settings, siteRectangle, "dark", {
+      widthPt: NOMINAL_WIDTH_PT,
+      resolutionPt: RESOLUTION_PT * COARSENING_RATIO ** attemptIndex,
+    })
     const parts = listWholeHouseParts(settings, components, view, isIncluded)
     const halvingCount = Math.max(0, attemptIndex + 1 - COMPLETE_ATTEMPT_COUNT)
     const viewParts = [

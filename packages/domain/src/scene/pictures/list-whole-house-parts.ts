@@ -1,5 +1,6 @@
 import type { ItemId } from "../../catalog"
 import type { HouseSettings, PlacedComponent } from "../../project"
+import { NO_FILTERS } from "../common"
 import type { View } from "../isometric/drawing"
 import type { ViewPart } from "../isometric/rendering"
 import { listVisibleParts } from "../isometric/visibility"
@@ -16,9 +17,7 @@ export function listWholeHouseParts(
     ...view,
     settings,
     components,
-    lastStage: "complete",
-    hiddenDisciplineIds: [],
-    activeDisciplineId: null,
+    ...NO_FILTERS,
     storey: "all",
     isXray: false,
   }

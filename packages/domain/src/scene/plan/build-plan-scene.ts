@@ -5,15 +5,14 @@ import type { PlanOptions, Scene, ScenePath } from "../types"
 import { createRoomLabels, type RoomLabel } from "./create-room-labels"
 import { drawComponent } from "./draw-component"
 import { drawConnections } from "./draw-connections"
+import { drawDimensions, getPlanBounds } from "./draw-dimensions"
 import {
-  drawDimensions,
   drawEmptyDoorways,
   drawFootprint,
   drawPostsFromAbove,
   drawRoomFloors,
   drawStoreyBelow,
-  getPlanBounds,
-} from "./draw-footprint"
+} from "./draw-surroundings"
 import { listPlanEntries, type PlanEntry } from "./list-plan-entries"
 import { getPlanRenderer, planLayers } from "./plan-renderers"
 import { FLOOR_COLORS, type Prominence } from "./plan-style"

@@ -1,4 +1,5 @@
 import { getCatalogItem, hasTrait } from "../../catalog"
+import { sumValues } from "../../collections"
 import {
   containsRectangle,
   createCenteredRectangle,
@@ -51,10 +52,10 @@ function findLabelBounds(
       const center = { x: room.x + room.w * ratioX, y: room.y + room.h * ratioY }
       const bounds = createCenteredRectangle(center, w, h)
       if (!containsRectangle(room, bounds)) continue
-      const overlapM2 = obstacles.reduce((sum, obstacle) => {
+      const overlapM2 = sumValues(obstacles, (obstacle) => {
         const overlap = intersectRectangles(bounds, obstacle)
-        return overlap ? sum + getArea(overlap) : sum
-      }, 0)
+        return overlap ? getArea(overlap) : 0
+      })
       if (overlapM2 === 0) return bounds
       if (overlapM2 >= leastOverlapM2) continue
       bestBounds = bounds

@@ -1,6 +1,22 @@
-import { type Axis, createCenteredRectangle, getCorners, type Rectangle } from "../../geometry"
+import {
+  type Axis,
+  createCenteredRectangle,
+  getAreaRun,
+  getCorners,
+  getCrossAxis,
+  getRunEnds,
+  type Rectangle,
+} from "../../geometry"
 import { type ComponentDraft, getSpanAxis, getStoredInput } from "../../project"
-import { formatPolyline, formatRectangle, listSolarModules } from "../common"
+import {
+  formatPolyline,
+  formatRectangle,
+  getIntervalRange,
+  listDividers,
+  listSolarModules,
+  PAVING_JOINT_SPACING_M,
+  SOLAR_RAIL_SPACING_M,
+} from "../common"
 import type { ScenePath } from "../types"
 import { drawDashedOutline } from "./draw-lines"
 import { DASHED, type DashPattern, DOTTED, type PlanStyle, strokePath } from "./plan-style"
@@ -9,8 +25,6 @@ const MIN_LINE_SPACING_PT = 5
 const PROPERTY_LINE_DASHES: DashPattern = [14, 5, 1, 5]
 const PROPERTY_LINE_PT = 1.5
 const STAKE_SIZE_PT = 6
-const PAVING_JOINT_SPACING_M = 1.5
-const RAIL_SPACING_M = 0.85
 const SURFACE_FILL_OPACITY = 0.07
 
 /** Lines that run along `axis` and divide `rectangle` into equal strips of about `spacingM`. */
@@ -20,16 +34,11 @@ function formatParallelLines(
   spacingM: number,
   style: PlanStyle,
 ): string {
-  const { x, y, w, h } = rectangle
-  const extentM = axis === "x" ? h : w
-  const stripCount = Math.round(extentM / Math.max(spacingM, MIN_LINE_SPACING_PT * style.pointM))
-  let d = ""
-  for (let index = 1; index < stripCount; index++) {
-    const offsetM = (extentM * index) / stripCount
-    const start = axis === "x" ? { x, y: y + offsetM } : { x: x + offsetM, y }
-    d += formatPolyline([start, axis === "x" ? { ...start, x: x + w } : { ...start, y: y + h }])
-  }
-  return d
+  const line = getAreaRun(rectangle, axis)
+  const extent = getIntervalRange(getAreaRun(rectangle, getCrossAxis(axis)))
+  return listDividers(extent, Math.max(spacingM, MIN_LINE_SPACING_PT * style.pointM))
+    .map((offsetM) => formatPolyline(getRunEnds({ ...line, offsetM })))
+    .join("")
 }
 
 function drawPatternedArea(draft: ComponentDraft, pattern: string, style: PlanStyle): ScenePath[] {
@@ -91,7 +100,7 @@ export function drawPaving(draft: ComponentDraft, style: PlanStyle): ScenePath[]
 }
 
 export function drawRails(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
-  const rails = formatParallelLines(draft, "x", RAIL_SPACING_M, style)
+  const rails = formatParallelLines(draft, "x", SOLAR_RAIL_SPACING_M, style)
   return drawPatternedArea(draft, rails, style)
 }
 

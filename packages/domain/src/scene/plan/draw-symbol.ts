@@ -5,16 +5,11 @@ import {
   getCenter,
   type Point,
   type Rectangle,
+  roundToMillimeters,
   UNIT_VECTORS,
 } from "../../geometry"
 import { type ComponentDraft, getBodySize, getFacing } from "../../project"
-import {
-  formatEllipse,
-  formatPoint,
-  formatPolyline,
-  formatRectangle,
-  roundCoordinate,
-} from "../common"
+import { formatEllipse, formatPoint, formatPolyline, formatRectangle } from "../common"
 import type { ScenePath } from "../types"
 import { type PlanStyle, strokePath } from "./plan-style"
 import type { PlanSymbol, SymbolPart, SymbolPoint } from "./plan-symbols"
@@ -86,7 +81,7 @@ export function drawWindow(draft: ComponentDraft, style: PlanStyle): ScenePath[]
 /** The leaf standing open, and the quarter circle that it sweeps. */
 export function drawDoor(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
   const facing = getFacing(draft)
-  const radiusM = roundCoordinate(getBodySize(draft).widthM)
+  const radiusM = roundToMillimeters(getBodySize(draft).widthM)
   const hinge = orientPoint([-0.5, 0], draft, facing)
   const latch = orientPoint([0.5, 0], draft, facing)
   const leafEnd = {

@@ -1,4 +1,4 @@
 export { buildPlanHighlight } from "./build-plan-highlight"
 export { buildPlanScene } from "./build-plan-scene"
-export { getPlanBounds } from "./draw-footprint"
+export { getPlanBounds } from "./draw-dimensions"
 export { findPlanComponentsAt } from "./find-plan-components-at"

@@ -1,12 +1,7 @@
 import type { DisciplineId } from "../../catalog"
-import {
-  getDisciplineColor,
-  memoizeByKey,
-  mixColors,
-  roundCoordinate,
-  SCENE_PALETTES,
-} from "../common"
-import type { ScenePath, SceneTheme } from "../types"
+import { roundToMillimeters } from "../../geometry"
+import { getDisciplineColor, memoizeByKey, mixColors, SCENE_PALETTES } from "../common"
+import type { PlanOptions, ScenePath, SceneTheme } from "../types"
 
 /**
  * `concealed` is a service behind a finish, `dimmed` is outside the active discipline and `covered`
@@ -65,6 +60,13 @@ export function createPlanStyle(
   }
 }
 
+export function createNeutralStyle(
+  { theme, scale }: PlanOptions,
+  prominence?: Prominence,
+): PlanStyle {
+  return createPlanStyle(SCENE_PALETTES[theme].mutedForeground, theme, scale, prominence)
+}
+
 /** `greyRatio` mixes the discipline's colour toward grey, from 0 to 1. */
 export const getDisciplineStyle = memoizeByKey(
   (
@@ -94,9 +96,9 @@ export function strokePath(d: string, style: PlanStyle, options: StrokeOptions =
     d,
     fill,
     stroke: color,
-    strokeWidth: roundCoordinate(widthPt * style.pointM),
+    strokeWidth: roundToMillimeters(widthPt * style.pointM),
     strokeDasharray: dashPattern
-      ?.map((lengthPt) => roundCoordinate(lengthPt * style.pointM))
+      ?.map((lengthPt) => roundToMillimeters(lengthPt * style.pointM))
       .join(" "),
   }
 }

@@ -1,5 +1,5 @@
 import { GRID_STEP_M, type Rectangle } from "../../geometry"
-import { formatPolyline, SCENE_PALETTES } from "../common"
+import { formatPolyline, listMultiples, SCENE_PALETTES } from "../common"
 import type { ScenePath } from "../types"
 import type { SceneView } from "./scene-view"
 
@@ -10,21 +10,15 @@ const LINE_OPACITIES_BY_VIEW_MODE = { plan: [0.05, 0.055], isometric: [0.035, 0.
 /** The screen slope of a ground axis in the isometric view. */
 const ISOMETRIC_SLOPE = Math.tan(Math.PI / 6)
 
-function listMultiples(stepM: number, minM: number, maxM: number): number[] {
-  const firstIndex = Math.ceil(minM / stepM)
-  const length = Math.floor(maxM / stepM) - firstIndex + 1
-  return Array.from({ length }, (_, index) => (firstIndex + index) * stepM)
-}
-
 function formatSquareGrid({ x, y, w, h }: Rectangle, stepM: number): string {
   return [
-    ...listMultiples(stepM, x, x + w).map((lineX) =>
+    ...listMultiples([x, x + w], stepM).map((lineX) =>
       formatPolyline([
         { x: lineX, y },
         { x: lineX, y: y + h },
       ]),
     ),
-    ...listMultiples(stepM, y, y + h).map((lineY) =>
+    ...listMultiples([y, y + h], stepM).map((lineY) =>
       formatPolyline([
         { x, y: lineY },
         { x: x + w, y: lineY },
@@ -38,7 +32,7 @@ function formatIsometricGrid({ x, y, w, h }: Rectangle, stepM: number): string {
     const [leftRiseM, rightRiseM] = [slope * x, slope * (x + w)]
     const minInterceptM = y - Math.max(leftRiseM, rightRiseM)
     const maxInterceptM = y + h - Math.min(leftRiseM, rightRiseM)
-    return listMultiples(stepM, minInterceptM, maxInterceptM).map((interceptM) =>
+    return listMultiples([minInterceptM, maxInterceptM], stepM).map((interceptM) =>
       formatPolyline([
         { x, y: interceptM + leftRiseM },
         { x: x + w, y: interceptM + rightRiseM },

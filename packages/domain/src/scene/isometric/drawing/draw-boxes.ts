@@ -1,5 +1,5 @@
 import type { Box } from "../../../geometry"
-import type { Range } from "./box-math"
+import type { Range } from "../../common"
 import type { FaceAxis, Painter } from "./painter"
 import type { Vector3 } from "./projection"
 

@@ -43,9 +43,9 @@ export interface Part {
   /** The volume that contains the drawing, which eaves make larger than `box`. Defaults to `box`. */
   readonly extent?: Box
   readonly layer: number
-  /** The coordinate system of `draw`. */
+  /** The coordinate system of `drawContent`. */
   readonly frame: Frame
-  readonly draw: (painter: Painter) => void
+  readonly drawContent: (painter: Painter) => void
   /** On a roof's edge: the outward direction. Facing away, the part is painted behind the attic. */
   readonly outward?: Point
 }
@@ -54,9 +54,9 @@ export function createPart(
   frame: Frame,
   localBox: Box,
   layer: number,
-  draw: (painter: Painter) => void,
+  drawContent: (painter: Painter) => void,
 ): Part {
-  return { box: transformBox(frame, localBox), layer, frame, draw }
+  return { box: transformBox(frame, localBox), layer, frame, drawContent }
 }
 
 export function isGroundLayer(layer: number): boolean {

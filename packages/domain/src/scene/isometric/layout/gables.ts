@@ -1,15 +1,19 @@
 import {
   type Axis,
+  getAreaRun,
   getCenter,
   getCrossAxis,
   getRectangleDistance,
   getRoofRiseM,
   getZoneDatumM,
+  intersectIntervals,
   type Rectangle,
+  type StraightRun,
   uniteRectangles,
 } from "../../../geometry"
 import { type ComponentDraft, getSpanAxis } from "../../../project"
 import { JUNCTION_TOLERANCE_M } from "./runs"
+import { WALL_REACH_M } from "./walls"
 
 /** Height of the roof surface above the wall plate, at the wall's centre line. */
 const HEEL_HEIGHT_M = 0.2
@@ -54,6 +58,16 @@ export function listGables(roofFraming: readonly ComponentDraft[]): Gable[] {
     ]
   }
   return gables
+}
+
+/** True when `run` lies in plan under one of the two triangular ends of a roof. */
+export function isUnderGableEnd(run: StraightRun, { rectangle, ridgeAxis }: Gable): boolean {
+  const ridge = getAreaRun(rectangle, ridgeAxis)
+  return (
+    run.axis !== ridgeAxis &&
+    [ridge.startM, ridge.endM].some((endM) => Math.abs(endM - run.offsetM) <= WALL_REACH_M) &&
+    intersectIntervals(getAreaRun(rectangle, run.axis), run) !== null
+  )
 }
 
 /** Height of the top of the framing above the wall plate, at a plan distance from the ridge. */

@@ -1,6 +1,6 @@
 import { getCatalogItem, type ShapeKind } from "../../../catalog"
 import type { ComponentDraft } from "../../../project"
 
-export function getShapeKind(draft: ComponentDraft): ShapeKind {
-  return getCatalogItem(draft.itemId).appearance.kind
+export function getShapeKind({ itemId }: Pick<ComponentDraft, "itemId">): ShapeKind {
+  return getCatalogItem(itemId).appearance.kind
 }

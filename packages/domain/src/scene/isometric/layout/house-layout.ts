@@ -1,6 +1,7 @@
 import { getCatalogItem, hasTrait, type ItemId, type ShapeKind } from "../../../catalog"
+import { haveSameElements } from "../../../collections"
 import { getCenter, type Rectangle, type StraightRun, uniteRectangles } from "../../../geometry"
-import type { ComponentDraft } from "../../../project"
+import { type ComponentDraft, getFootprint } from "../../../project"
 import { memoizeByKey } from "../../common"
 import type { FootprintSize, Sign } from "../drawing"
 import { type Gable, listGables } from "./gables"
@@ -54,7 +55,7 @@ export function createHouseLayout(
   size: FootprintSize,
   sources: readonly ComponentDraft[],
 ): HouseLayout {
-  const footprint = { x: 0, y: 0, w: size.widthM, h: size.depthM }
+  const footprint = getFootprint(size)
   const center = getCenter(footprint)
   const selectSources = (storey: number, ...kinds: ShapeKind[]): ComponentDraft[] =>
     sources.filter((draft) => draft.storey === storey && kinds.includes(getShapeKind(draft)))
@@ -100,8 +101,7 @@ export function getHouseLayout(
   if (
     latestLayout?.footprint.w !== size.widthM ||
     latestLayout.footprint.h !== size.depthM ||
-    latestLayout.sources.length !== sources.length ||
-    latestLayout.sources.some((source, index) => source !== sources[index])
+    !haveSameElements(latestLayout.sources, sources)
   ) {
     latestLayout = createHouseLayout(size, sources)
   }

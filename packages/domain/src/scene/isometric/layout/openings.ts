@@ -1,10 +1,10 @@
 import {
   areRunsInLine,
-  type Axis,
   getCenter,
   getCrossAxis,
   getFloorLevelM,
   getIntervalLength,
+  getLongerAxis,
   intersectIntervals,
   type StraightRun,
 } from "../../../geometry"
@@ -26,20 +26,16 @@ export interface Opening extends StraightRun {
 
 /** The wall that holds a window or door, whichever way the item faces. */
 export function findOpeningWall(draft: ComponentDraft, walls: readonly Wall[]): Wall | null {
-  const axis = getOwnAxis(draft)
+  const axis = getLongerAxis(draft)
   return (
     findWall(walls, getCenter(draft), axis) ?? findWall(walls, getCenter(draft), getCrossAxis(axis))
   )
 }
 
-function getOwnAxis(draft: ComponentDraft): Axis {
-  return draft.w >= draft.h ? "x" : "y"
-}
-
 /** The stretch of `wall` that a window or door occupies, or its own centre line without a wall. */
 export function getOpeningRun(draft: ComponentDraft, wall: Wall | null): StraightRun {
   const center = getCenter(draft)
-  const axis = wall?.axis ?? getOwnAxis(draft)
+  const axis = wall?.axis ?? getLongerAxis(draft)
   const { widthM } = getBodySize(draft)
   return {
     axis,

@@ -25,7 +25,7 @@ export const getRuns = memoizeByReference((draft: ComponentDraft): readonly Run[
   return splitIntoRuns(draft.path ?? []).map((run) => ({ ...run, widthM }))
 })
 
-function endsAt(run: Run, positionM: number): boolean {
+function hasEndAt(run: Run, positionM: number): boolean {
   const distanceM = Math.min(Math.abs(run.startM - positionM), Math.abs(run.endM - positionM))
   return distanceM <= JUNCTION_TOLERANCE_M
 }
@@ -43,8 +43,8 @@ export function joinRun(run: Run, peers: readonly Run[]): Interval[] {
       startM: peer.offsetM - peer.widthM / 2,
       endM: peer.offsetM + peer.widthM / 2,
     }
-    const isRunEnd = endsAt(run, peer.offsetM)
-    const isPeerEnd = endsAt(peer, run.offsetM)
+    const isRunEnd = hasEndAt(run, peer.offsetM)
+    const isPeerEnd = hasEndAt(peer, run.offsetM)
     const keepsJunction = isRunEnd === isPeerEnd ? run.axis === "x" : isPeerEnd
     if (keepsJunction) {
       startM = Math.min(startM, junction.startM)

@@ -1,5 +1,12 @@
 import { hasTrait } from "../../../catalog"
-import { type Axis, getCrossAxis, isNearInterval, type Point } from "../../../geometry"
+import {
+  type Axis,
+  FLOOR_DEPTH_M,
+  getCrossAxis,
+  getFloorLevelM,
+  isNearInterval,
+  type Point,
+} from "../../../geometry"
 import type { ComponentDraft } from "../../../project"
 import type { Sign } from "../drawing"
 import { findOutwardSide, getRuns, type Run } from "./runs"
@@ -9,6 +16,7 @@ export const CLADDING_FACE_M = 0.12
 export const LINING_THICKNESS_M = 0.013
 /** An item this close to a wall's centre line belongs to that wall. */
 export const WALL_REACH_M = 0.3
+export const FOUNDATION_TOP_M = getFloorLevelM(1) - FLOOR_DEPTH_M
 
 export interface Wall extends Run {
   readonly isExterior: boolean

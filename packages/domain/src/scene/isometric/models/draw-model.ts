@@ -1,8 +1,8 @@
 import type { Box, Point } from "../../../geometry"
+import { distributePositions } from "../../common"
 import {
   CONTACT_TOLERANCE_M,
   DIAMETER_SCALE,
-  distributePositions,
   drawBoxes,
   drawCylinder,
   drawFaces,
@@ -19,7 +19,7 @@ const HOSE_HIGHLIGHT_RATIO = 0.6
 /** A long edge stays visible when it is this many times thinner than the resolution. */
 const EDGE_VISIBILITY_RATIO = 2
 
-type PlaceOnFace = (across: number, up: number) => Vector3
+type GetFaceVertex = (across: number, up: number) => Vector3
 
 function isBehind(first: Box, second: Box, toCamera: Point): boolean {
   const gapX = toCamera.x > 0 ? second.minX - first.maxX : first.minX - second.maxX
@@ -43,7 +43,7 @@ function sortSolids(solids: Model, toCamera: Point): Solid[] {
 function listPatchVertices(
   painter: Painter,
   { across, up, radiusM }: Decal & { type: "patch" },
-  placeOnFace: PlaceOnFace,
+  getFaceVertex: GetFaceVertex,
 ): Vector3[] {
   const cornerCenters = [
     { x: across[1] - radiusM, y: up[1] - radiusM },
@@ -56,7 +56,7 @@ function listPatchVertices(
   return cornerCenters.flatMap(({ x, y }, quadrant) =>
     angles.map((angle) => {
       const turn = angle + (quadrant * Math.PI) / 2
-      return placeOnFace(x + radiusM * Math.cos(turn), y + radiusM * Math.sin(turn))
+      return getFaceVertex(x + radiusM * Math.cos(turn), y + radiusM * Math.sin(turn))
     }),
   )
 }
@@ -66,7 +66,7 @@ function drawDecals(
   decals: readonly Decal[],
   axis: "y" | "z",
   itemColor: string,
-  placeOnFace: PlaceOnFace,
+  getFaceVertex: GetFaceVertex,
 ): void {
   for (const decal of decals) {
     const sizeM =
@@ -77,11 +77,11 @@ function drawDecals(
     const color = painter.getFaceColor(getToneColor(decal.tone, itemColor), axis)
     if (decal.type === "line")
       painter.strokeLine(
-        decal.points.map((point) => placeOnFace(...point)),
+        decal.points.map((point) => getFaceVertex(...point)),
         color,
         decal.widthM,
       )
-    else painter.fillPolygon(listPatchVertices(painter, decal, placeOnFace), color)
+    else painter.fillPolygon(listPatchVertices(painter, decal, getFaceVertex), color)
   }
 }
 

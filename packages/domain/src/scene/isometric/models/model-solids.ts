@@ -1,13 +1,7 @@
 import { memoizeByReference } from "../../../collections"
 import type { Box } from "../../../geometry"
-import {
-  createCenteredRange,
-  createRangeBox,
-  type FaceAxis,
-  type Range,
-  uniteBoxes,
-  type Vector3,
-} from "../drawing"
+import { createCenteredRange, type Range } from "../../common"
+import { createRangeBox, type FaceAxis, uniteBoxes, type Vector3 } from "../drawing"
 import type { Tone } from "./tones"
 
 // Models are written in centimetres: x to the right, y toward the front and z up from the underside.

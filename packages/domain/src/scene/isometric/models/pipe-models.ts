@@ -1,4 +1,4 @@
-import type { Range } from "../drawing"
+import type { Range } from "../../common"
 import {
   createBlock,
   createCylinder,

@@ -41,6 +41,6 @@ export function createViewPart(part: Part, view: View, clip = NO_CLIP): ViewPart
 
 export function drawMarks({ part, view, clip }: ViewPart): readonly Mark[] {
   const painter = new Painter(view, part.frame, clip)
-  part.draw(painter)
+  part.drawContent(painter)
   return painter.marks
 }

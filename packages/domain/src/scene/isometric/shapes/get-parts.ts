@@ -27,8 +27,10 @@ import { groundCoverShape, pavingShape } from "./site/ground"
 import { lawnShape } from "./site/lawn"
 import { fenceShape, lotShape, markingShape, stakeoutShape } from "./site/survey"
 import { blockShape, fastenersShape, postShape, slabShape } from "./structure/block"
+import { blockingShape } from "./structure/blocking"
 import { deckShape, flooringShape, joistsShape } from "./structure/floor"
-import { blockingShape, headerShape, studWallShape } from "./structure/stud-wall"
+import { headerShape } from "./structure/header"
+import { studWallShape } from "./structure/stud-wall"
 
 const SHAPES_BY_KIND: Readonly<Record<ShapeKind, Shape>> = {
   assembly: assemblyShape,

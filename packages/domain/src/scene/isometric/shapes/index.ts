@@ -1,8 +1,6 @@
 export { getParts } from "./get-parts"
 export { createSitePart, SITE_DEPTH_M } from "./site/ground"
-export { subtractRectangles } from "./plan-ranges"
 export { createModelPart } from "./services/model"
-export { splitRange } from "./split-range"
 export { isRoundDuct, listStraightTubes } from "./services/service-runs"
 export { createBoxPart } from "./structure/block"
 export { createFootprintPart } from "./site/survey"

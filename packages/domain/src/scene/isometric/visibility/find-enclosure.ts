@@ -7,10 +7,10 @@ import {
   getFloorLevelM,
   type Rectangle,
   subtractIntervals,
+  subtractRectangles,
 } from "../../../geometry"
 import { CONTACT_TOLERANCE_M, LAYERS, uniteBoxes } from "../drawing"
 import { WALL_REACH_M } from "../layout"
-import { subtractRectangles } from "../shapes"
 import type { ScenePart } from "./scene-part"
 
 export const ENCLOSING_KINDS: readonly ShapeKind[] = ["siding", "deck", "shingles"]

@@ -1,4 +1,4 @@
-import { getCatalogItem, type ItemId, type ShapeKind } from "../../../catalog"
+import { getCatalogItem, type ItemId } from "../../../catalog"
 import { memoizeByReference } from "../../../collections"
 import { getComponentIndex, type PlacedComponent, selectByItemIds } from "../../../project"
 import { isItemDimmed, isItemVisible } from "../../common"
@@ -35,10 +35,6 @@ const getFadedView = memoizeByReference((view: View): View => ({
   ),
 }))
 
-function getKind(itemId: ItemId): ShapeKind {
-  return getCatalogItem(itemId).appearance.kind
-}
-
 /** True when X-ray or an active discipline lets the learner see through the ground and the house. */
 export function isSeeThrough({ isXray, activeDisciplineId }: IsometricOptions): boolean {
   return isXray || activeDisciplineId !== null
@@ -49,7 +45,9 @@ function isItemFaded(itemId: ItemId, options: IsometricOptions): boolean {
   // A foundation's own drain and vents fade with it, so that they do not compete with the trades.
   const { stage, disciplineId } = getCatalogItem(itemId)
   const isFoundationWork = stage === "foundation" && disciplineId !== "plumbing"
-  return options.isXray && (isFoundationWork || ROLES_BY_KIND[getKind(itemId)] !== "service")
+  return (
+    options.isXray && (isFoundationWork || ROLES_BY_KIND[getShapeKind({ itemId })] !== "service")
+  )
 }
 
 /** Reuses a part's object while its clip is unchanged, which keeps its path data cached. */
@@ -92,7 +90,7 @@ export function listVisibleParts(
   const visibleItemIds = [...index.componentsByItemId.keys()].filter((itemId) =>
     isItemVisible(itemId, options),
   )
-  const visibleKinds = new Set(visibleItemIds.map(getKind))
+  const visibleKinds = new Set(visibleItemIds.map((itemId) => getShapeKind({ itemId })))
 
   const isCovered = (itemId: ItemId): boolean => {
     const { appearance, disciplineId } = getCatalogItem(itemId)
@@ -112,7 +110,8 @@ export function listVisibleParts(
     ).filter((component) => storey === "all" || !isAboveStorey(component, storey))
   const solidComponents = selectComponents((itemId) => !isItemFaded(itemId, options))
   const fadedComponents = selectComponents(
-    (itemId) => isItemFaded(itemId, options) && ROLES_BY_KIND[getKind(itemId)] !== "infill",
+    (itemId) =>
+      isItemFaded(itemId, options) && ROLES_BY_KIND[getShapeKind({ itemId })] !== "infill",
   )
 
   // The foundation stays in view until entry steps or a lawn stand on the ground.

@@ -1,11 +1,13 @@
-import { type Box, FLOOR_DEPTH_M, getFloorLevelM } from "../../../geometry"
+import { type Box, getFloorLevelM } from "../../../geometry"
 import {
   CONTACT_TOLERANCE_M,
+  containsBox,
   expandBox,
   isGroundLayer,
   LAYERS,
   OVERLAP_TOLERANCE_M,
 } from "../drawing"
+import { FOUNDATION_TOP_M } from "../layout"
 import { findEnclosure } from "./find-enclosure"
 import type { ScenePart } from "./scene-part"
 
@@ -13,18 +15,6 @@ import type { ScenePart } from "./scene-part"
 const CLADDING_TOLERANCE_M = 0.05
 /** A cable or pipe this close to a lined wall runs inside it. */
 const CAVITY_REACH_M = 0.15
-const FOUNDATION_TOP_M = getFloorLevelM(1) - FLOOR_DEPTH_M
-
-function containsBox(outer: Box, inner: Box): boolean {
-  return (
-    inner.minX >= outer.minX &&
-    inner.maxX <= outer.maxX &&
-    inner.minY >= outer.minY &&
-    inner.maxY <= outer.maxY &&
-    inner.minZ >= outer.minZ &&
-    inner.maxZ <= outer.maxZ
-  )
-}
 
 function removeEnclosedParts(
   parts: readonly ScenePart[],

@@ -1,4 +1,5 @@
 import { getFloorLevelM } from "../../../../geometry"
+import { listMultiples } from "../../../common"
 import {
   createPanel,
   getItemColor,
@@ -9,7 +10,7 @@ import {
 } from "../../drawing"
 import { type Gable, getRoofHeightM } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { listMultiples } from "../plan-ranges"
+import { SHEET_WIDTH_M } from "../structure/lumber"
 import {
   createFacadePart,
   createGableParts,
@@ -21,7 +22,6 @@ import {
 
 const NEAR_SKIN_OPACITY = 0.03
 const FAR_SKIN_OPACITY = 0.08
-const SKIN_SHEET_WIDTH_M = 1.22
 const LAP_EXPOSURE_M = 0.23
 const CORNER_BOARD_WIDTH_M = 0.13
 /** Each plane laps the one below, so that no background shows through their common edge. */
@@ -42,7 +42,7 @@ export const wallSkinShape = defineContextualShape(readFacades, (draft, facades)
       for (const { x, z } of panels)
         painter.fillPolygon(createPanel(x, plane.y, z), faceColor, getSkinOpacity(painter))
       for (const { x, z } of painter.view.isCloseUp ? panels : []) {
-        for (const jointX of listMultiples(x, SKIN_SHEET_WIDTH_M)) {
+        for (const jointX of listMultiples(x, SHEET_WIDTH_M)) {
           painter.strokeLine(
             [
               [jointX, plane.y, z[0]],

@@ -1,10 +1,10 @@
 import { hasTrait } from "../../../../catalog"
 import { getFloorLevelM } from "../../../../geometry"
+import { divideRange, expandRange, getIntervalRange, type Range } from "../../../common"
 import {
   createPanel,
   createPart,
   createRangeBox,
-  divideRange,
   drawSphere,
   type Frame,
   getItemColor,
@@ -13,11 +13,9 @@ import {
   MATERIAL_COLORS,
   type Painter,
   type Part,
-  type Range,
 } from "../../drawing"
 import { defineContextualShape } from "../define-shape"
 import { drawFlight } from "../interior/flight"
-import { expandRange, getIntervalRange } from "../plan-ranges"
 import type { FacadePlane } from "./facades"
 import {
   CASING_WIDTH_M,

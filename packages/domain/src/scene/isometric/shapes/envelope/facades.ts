@@ -1,10 +1,6 @@
-import {
-  getFloorLevelM,
-  getZoneDatumM,
-  intersectIntervals,
-  subtractIntervals,
-} from "../../../../geometry"
+import { getFloorLevelM, getZoneDatumM, subtractIntervals } from "../../../../geometry"
 import { type ComponentDraft, getElevationRange } from "../../../../project"
+import { expandRange, getIntervalRange, type Range, splitRange } from "../../../common"
 import {
   createAxisFrame,
   createPart,
@@ -12,7 +8,6 @@ import {
   LAYERS,
   type Painter,
   type Part,
-  type Range,
   type Sign,
   type Vector3,
 } from "../../drawing"
@@ -22,13 +17,11 @@ import {
   getRoofHeightM,
   getRuns,
   type HouseLayout,
+  isUnderGableEnd,
   type Opening,
   type Run,
-  WALL_REACH_M,
 } from "../../layout"
-import { expandRange, getIntervalRange } from "../plan-ranges"
-import { createRoofPart, getGableRanges } from "../roof/roof-parts"
-import { splitRange } from "../split-range"
+import { createRoofPart } from "../roof/roof-parts"
 
 /** One straight stretch of a layer on the outside of a wall. */
 export interface Facade extends Run {
@@ -48,25 +41,16 @@ export interface FacadePlane extends WallPanel {
   readonly y: number
 }
 
-function isGableEnd(gable: Gable, run: Run, storey: number): boolean {
-  const span = {
-    startM: gable.ridgeOffsetM - gable.halfSpanM,
-    endM: gable.ridgeOffsetM + gable.halfSpanM,
-  }
-  return (
-    gable.ridgeAxis !== run.axis &&
-    gable.plateLevelM === getZoneDatumM("roof", storey) &&
-    intersectIntervals(span, run) !== null &&
-    getGableRanges(gable).x.some((endM) => Math.abs(endM - run.offsetM) <= WALL_REACH_M)
-  )
-}
-
 export function readFacades(draft: ComponentDraft, layout: HouseLayout): Facade[] {
+  const plateLevelM = getZoneDatumM("roof", draft.storey)
   return getRuns(draft).map((run) => ({
     ...run,
     outwardSide: layout.getOutwardSide(run, draft.storey),
     holes: findHoles(run, layout.getOpenings(draft.storey), true),
-    gable: layout.gables.find((gable) => isGableEnd(gable, run, draft.storey)) ?? null,
+    gable:
+      layout.gables.find(
+        (gable) => gable.plateLevelM === plateLevelM && isUnderGableEnd(run, gable),
+      ) ?? null,
   }))
 }
 
@@ -82,7 +66,7 @@ function getFacadePlane(draft: ComponentDraft, facade: Facade): FacadePlane {
 export function createFacadePart(
   draft: ComponentDraft,
   facade: Facade,
-  draw: (painter: Painter, plane: FacadePlane) => void,
+  drawContent: (painter: Painter, plane: FacadePlane) => void,
 ): Part {
   const plane = getFacadePlane(draft, facade)
   const frame = createAxisFrame(
@@ -95,7 +79,7 @@ export function createFacadePart(
     frame,
     createRangeBox(plane.x, [plane.y, plane.y], plane.z),
     LAYERS.skin,
-    (painter) => draw(painter, plane),
+    (painter) => drawContent(painter, plane),
   )
 }
 
@@ -104,13 +88,19 @@ export function createGableParts(
   draft: ComponentDraft,
   facade: Facade,
   layer: number,
-  draw: (painter: Painter, plane: FacadePlane, gable: Gable) => void,
+  drawContent: (painter: Painter, plane: FacadePlane, gable: Gable) => void,
 ): Part[] {
   const { gable } = facade
   if (!gable) return []
-  const wall = createFacadePart(draft, facade, (painter, plane) => draw(painter, plane, gable))
+  const wall = createFacadePart(draft, facade, (painter, plane) =>
+    drawContent(painter, plane, gable),
+  )
   return [
-    { ...createRoofPart(gable, layer, wall.draw), frame: wall.frame, outward: wall.frame.yAxis },
+    {
+      ...createRoofPart(gable, layer, wall.drawContent),
+      frame: wall.frame,
+      outward: wall.frame.yAxis,
+    },
   ]
 }
 

@@ -1,12 +1,16 @@
 import { createBox, expandRectangle, getFloorLevelM } from "../../../../geometry"
 import { getElevationRange } from "../../../../project"
 import {
-  createAxisFrame,
   createCenteredRange,
+  divideRange,
+  getIntervalRange,
+  interpolateRange,
+} from "../../../common"
+import {
+  createAxisFrame,
   createPanel,
   createPart,
   createRangeBox,
-  divideRange,
   drawBoxes,
   drawFaces,
   drawSphere,
@@ -17,7 +21,7 @@ import {
 } from "../../drawing"
 import { defineContextualShape, defineShape } from "../define-shape"
 import { createAreaOutline } from "../interior/room"
-import { getIntervalRange, getPlanRanges, interpolateRange } from "../plan-ranges"
+import { getPlanRanges } from "../plan-ranges"
 import { listStudBays } from "../structure/lumber"
 import { readFramedRuns } from "../structure/stud-wall"
 import { cutHoles } from "./facades"

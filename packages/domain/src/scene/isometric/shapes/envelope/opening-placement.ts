@@ -1,19 +1,17 @@
 import { getFloorLevelM, type StraightRun } from "../../../../geometry"
 import { type ComponentDraft, getElevationRange } from "../../../../project"
+import { getIntervalRange, getRangeEnd, type Range } from "../../../common"
 import {
   createAxisFrame,
   createPart,
   createRangeBox,
   type Frame,
-  getRangeEnd,
   LAYERS,
   type Painter,
   type Part,
-  type Range,
   type Sign,
 } from "../../drawing"
 import { findOpeningWall, getOpeningRun, getWallFaceM, type HouseLayout } from "../../layout"
-import { getIntervalRange } from "../plan-ranges"
 import type { FacadePlane } from "./facades"
 
 export const CASING_WIDTH_M = 0.08
@@ -40,7 +38,7 @@ export function readOpeningPlacement(draft: ComponentDraft, layout: HouseLayout)
 export function createOpeningParts(
   draft: ComponentDraft,
   placement: OpeningPlacement,
-  draw: (painter: Painter, plane: FacadePlane) => void,
+  drawContent: (painter: Painter, plane: FacadePlane) => void,
 ): Part[] {
   const floorM = getFloorLevelM(draft.storey)
   const { minZ, maxZ } = getElevationRange(draft)
@@ -50,7 +48,7 @@ export function createOpeningParts(
   return ([1, -1] as const).map((side) => {
     const y = getRangeEnd(placement.faces, side)
     return createPart(frame, createRangeBox(x, [y, y], z), LAYERS.opening, (painter) => {
-      if (painter.toCamera.y === side) draw(painter, { x, y, z })
+      if (painter.toCamera.y === side) drawContent(painter, { x, y, z })
     })
   })
 }

@@ -1,9 +1,8 @@
 import { hasTrait } from "../../../../catalog"
+import { createCenteredRange, divideRange, expandRange, interpolateRange } from "../../../common"
 import {
-  createCenteredRange,
   createPanel,
   createRangeBox,
-  divideRange,
   drawBoxes,
   getItemColor,
   getShade,
@@ -11,7 +10,6 @@ import {
   type Painter,
 } from "../../drawing"
 import { defineContextualShape } from "../define-shape"
-import { expandRange, interpolateRange } from "../plan-ranges"
 import type { FacadePlane } from "./facades"
 import { CASING_WIDTH_M, createOpeningParts, readOpeningPlacement } from "./opening-placement"
 

@@ -1,22 +1,26 @@
 import { getElevationRange } from "../../../../project"
 import {
-  createAxisFrame,
   createCenteredRange,
+  divideRange,
+  expandRange,
+  getIntervalRange,
+  getRangeEnd,
+  interpolateRange,
+  type Range,
+} from "../../../common"
+import {
+  createAxisFrame,
   createPanel,
   createPart,
   createRangeBox,
-  divideRange,
   drawBoxes,
   getItemColor,
-  getRangeEnd,
   getShade,
   LAYERS,
   type Painter,
-  type Range,
 } from "../../drawing"
 import { getRuns } from "../../layout"
 import { defineShape } from "../define-shape"
-import { expandRange, getIntervalRange, interpolateRange } from "../plan-ranges"
 
 const COUNTERTOP = { thicknessM: 0.05, overhangM: 0.02, color: "#45474d" }
 const DOOR = { widthM: 0.5, gapM: 0.04, z: [0.12, 0.62] as const }

@@ -1,12 +1,5 @@
-import {
-  createPanel,
-  createSheet,
-  getRangeEnd,
-  getShade,
-  type Painter,
-  type Range,
-  type Vector3,
-} from "../../drawing"
+import { getRangeEnd, type Range } from "../../../common"
+import { createPanel, createSheet, getShade, type Painter, type Vector3 } from "../../drawing"
 
 const STRINGER_DEPTH_M = 0.32
 

@@ -6,16 +6,15 @@ import {
   WALL_HEIGHT_M,
 } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
+import { createCenteredRange, getIntervalRange, type Range } from "../../../common"
 import {
   createAxisFrame,
-  createCenteredRange,
   createPart,
   createRangeBox,
   drawFaces,
   getItemColor,
   getShade,
   LAYERS,
-  type Range,
 } from "../../drawing"
 import {
   findHoles,
@@ -28,7 +27,7 @@ import {
 } from "../../layout"
 import { defineContextualShape } from "../define-shape"
 import { cutHoles } from "../envelope/facades"
-import { getIntervalRange, getPlanRanges } from "../plan-ranges"
+import { getPlanRanges } from "../plan-ranges"
 import { createAreaOutline } from "./room"
 
 /** The top of a wall is dark, as the cut surfaces of a section drawing are. */

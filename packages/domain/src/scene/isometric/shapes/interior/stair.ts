@@ -1,20 +1,22 @@
 import { getCenter, getFloorLevelM, STOREY_HEIGHT_M, WALL_HEIGHT_M } from "../../../../geometry"
 import { type ComponentDraft, getFacing } from "../../../../project"
-import { getStairLayout } from "../../../common"
 import {
   createCenteredRange,
+  distributePositions,
+  getStairLayout,
+  interpolateRange,
+  type Range,
+} from "../../../common"
+import {
   createFacingFrame,
   createPart,
   createRangeBox,
-  distributePositions,
   getItemColor,
   LAYERS,
   MATERIAL_COLORS,
   type Painter,
-  type Range,
 } from "../../drawing"
 import { defineShape } from "../define-shape"
-import { interpolateRange } from "../plan-ranges"
 import { drawFlight, type Flight } from "./flight"
 
 const STEP_COUNT = 14

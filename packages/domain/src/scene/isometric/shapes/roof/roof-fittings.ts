@@ -1,9 +1,8 @@
 import { getCenter, getCrossAxis } from "../../../../geometry"
 import { getBodySize, getElevationRange } from "../../../../project"
-import { mixColors } from "../../../common"
+import { createCenteredRange, expandRange, getIntervalRange, mixColors } from "../../../common"
 import {
   createAxisFrame,
-  createCenteredRange,
   createPart,
   createRangeBox,
   createSheet,
@@ -17,7 +16,6 @@ import {
 } from "../../drawing"
 import { CLADDING_FACE_M, type Gable, getRoofHeightM, getRuns, type Run } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { expandRange, getIntervalRange } from "../plan-ranges"
 import { createTubePart, type Tube } from "../services/tube"
 import { createRunPart } from "../structure/block"
 import {
@@ -123,7 +121,7 @@ export const roofVentShape = defineContextualShape(findGable, (draft, gable) => 
   return [
     createTubePart(createTube(minZ, minZ + heightM)),
     {
-      ...createRoofPart(gable, LAYERS.roofPenetration, stub.draw),
+      ...createRoofPart(gable, LAYERS.roofPenetration, stub.drawContent),
       frame: stub.frame,
       extent: stub.box,
     },

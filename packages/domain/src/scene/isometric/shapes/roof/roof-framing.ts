@@ -1,17 +1,9 @@
 import { createBox } from "../../../../geometry"
 import { type ComponentDraft, getBodySize, getStoredInput } from "../../../../project"
-import {
-  createCenteredRange,
-  distributePositions,
-  getItemColor,
-  getShade,
-  LAYERS,
-  type Painter,
-  type Vector3,
-} from "../../drawing"
+import { createCenteredRange, distributePositions, interpolateRange } from "../../../common"
+import { getItemColor, getShade, LAYERS, type Painter, type Vector3 } from "../../drawing"
 import { getRoofHeightM } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { interpolateRange } from "../plan-ranges"
 import { LUMBER_THICKNESS_M } from "../structure/lumber"
 import {
   addOverhang,

@@ -1,13 +1,14 @@
-import { containsPoint, createBox, getCenter, intersectRectangles } from "../../../../geometry"
-import type { ComponentDraft } from "../../../../project"
 import {
-  createAxisFrame,
-  expandBox,
-  type Painter,
-  type Part,
-  type Range,
-  type Vector3,
-} from "../../drawing"
+  containsPoint,
+  createBox,
+  getCenter,
+  getCrossAxis,
+  getLongerAxis,
+  intersectRectangles,
+} from "../../../../geometry"
+import type { ComponentDraft } from "../../../../project"
+import { type Range, splitRange } from "../../../common"
+import { createAxisFrame, expandBox, type Painter, type Part, type Vector3 } from "../../drawing"
 import {
   createGable,
   type Gable,
@@ -16,7 +17,6 @@ import {
   WALL_REACH_M,
 } from "../../layout"
 import { getPlanRanges, type PlanRanges } from "../plan-ranges"
-import { splitRange } from "../split-range"
 
 export const EAVES_OVERHANG_M = 0.5
 const RAKE_OVERHANG_M = 0.4
@@ -32,7 +32,7 @@ export interface RoofPatch extends PlanRanges {
 export function createRoofPart(
   gable: Gable,
   layer: number,
-  draw: (painter: Painter) => void,
+  drawContent: (painter: Painter) => void,
 ): Part {
   const { rectangle, ridgeAxis, ridgeOffsetM, plateLevelM } = gable
   const box = createBox(rectangle, plateLevelM, plateLevelM + getRoofHeightM(gable, 0))
@@ -41,7 +41,7 @@ export function createRoofPart(
     extent: expandBox(box, ROOF_REACH_M),
     layer,
     frame: createAxisFrame(ridgeAxis, ridgeOffsetM, 1, plateLevelM),
-    draw,
+    drawContent,
   }
 }
 
@@ -65,7 +65,7 @@ export function readRoofPatches(draft: ComponentDraft, layout: HouseLayout): Roo
       : []
   })
   if (patches.length > 0) return patches
-  const gable = createGable(draft, draft.w < draft.h ? "x" : "y", draft.storey)
+  const gable = createGable(draft, getCrossAxis(getLongerAxis(draft)), draft.storey)
   return [{ gable, ...getGableRanges(gable) }]
 }
 

@@ -1,20 +1,22 @@
 import { getCatalogItem } from "../../../../catalog"
 import {
-  closeOutline,
   distributePositions,
   divideRange,
-  getItemColor,
   getRangeEnd,
+  listMultiples,
+  type Range,
+  splitRange,
+} from "../../../common"
+import {
+  closeOutline,
+  getItemColor,
   getShade,
   LAYERS,
   MATERIAL_COLORS,
   type Painter,
-  type Range,
 } from "../../drawing"
 import type { Gable } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { listMultiples } from "../plan-ranges"
-import { splitRange } from "../split-range"
 import {
   addOverhang,
   createRoofPart,
@@ -33,8 +35,6 @@ const SKIN_EDGE_OPACITY = 0.55
 const SKIN_COURSE_WIDTH_M = 1
 const SHINGLE_COURSE_M = 0.26
 const SHINGLE_TAB_WIDTH_M = 0.55
-/** One tab in this many is lighter, which gives the roof its mottled look. */
-const LIGHT_TAB_INTERVAL = 4
 const FASCIA_DEPTH_M = 0.17
 
 function getSlopeColor(painter: Painter, color: string, slope: Range): string {
@@ -67,6 +67,12 @@ export const roofSkinShape = defineContextualShape(readRoofPatches, (draft, patc
   ),
 )
 
+/** A quadratic hash that scatters lighter tabs over the roof, with no visible rows or diagonals. */
+function isLightTab(row: number, column: number): boolean {
+  const hash = (column * column + 3 * row * row + column * row) % 11
+  return hash % 4 === 1
+}
+
 function drawShingledSlope(
   painter: Painter,
   gable: Gable,
@@ -84,10 +90,7 @@ function drawShingledSlope(
         x,
         listMultiples(x, SHINGLE_TAB_WIDTH_M, (row * SHINGLE_TAB_WIDTH_M) / 2),
       )
-      const lightTabs = tabs.filter(
-        (_, column) =>
-          ((column * column + row * row * 3 + column * row) % 11) % LIGHT_TAB_INTERVAL === 1,
-      )
+      const lightTabs = tabs.filter((_, column) => isLightTab(row, column))
       for (const tab of lightTabs) painter.fillPolygon(createSlope(gable, tab, course), tabColor)
     })
   }

@@ -1,18 +1,16 @@
 import { intersectRectangles } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
-import { listSolarModules } from "../../../common"
 import {
-  closeOutline,
-  distributePositions,
   divideRange,
-  getItemColor,
-  getShade,
-  LAYERS,
-  type Painter,
-} from "../../drawing"
+  interpolateRange,
+  listDividers,
+  listSolarModules,
+  SOLAR_RAIL_SPACING_M,
+} from "../../../common"
+import { closeOutline, getItemColor, getShade, LAYERS, type Painter } from "../../drawing"
 import type { Gable } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { getPlanRanges, interpolateRange, type PlanRanges } from "../plan-ranges"
+import { getPlanRanges, type PlanRanges } from "../plan-ranges"
 import {
   createRoofPart,
   createSlope,
@@ -25,7 +23,7 @@ import {
 } from "./roof-parts"
 
 const MODULE = { liftM: 0.14, cellM: 0.26, shadowOpacity: 0.3 }
-const RAIL = { spacingM: 0.85, liftM: 0.1, widthM: 0.06, mountSpacingM: 1.2 }
+const RAIL = { liftM: 0.1, widthM: 0.06, mountSpacingM: 1.2 }
 
 /** The modules of `array` on one roof. A module that crosses the ridge is drawn in two pieces. */
 function listModules(array: ComponentDraft, gable: Gable): PlanRanges[] {
@@ -44,12 +42,10 @@ function drawModules(painter: Painter, array: ComponentDraft, gable: Gable): voi
   for (const outline of outlines) painter.fillPolygon(outline, getShade(color, -0.7))
   for (const { x, y } of painter.canResolve(MODULE.cellM) ? modules : []) {
     const cellLines = [
-      ...distributePositions(x, MODULE.cellM)
-        .slice(1, -1)
-        .map((cellX) => getRoofProfile(gable, cellX, y, MODULE.liftM)),
-      ...distributePositions(y, MODULE.cellM)
-        .slice(1, -1)
-        .map((cellY) => getRoofCourse(gable, x, cellY, MODULE.liftM)),
+      ...listDividers(x, MODULE.cellM).map((cellX) =>
+        getRoofProfile(gable, cellX, y, MODULE.liftM),
+      ),
+      ...listDividers(y, MODULE.cellM).map((cellY) => getRoofCourse(gable, x, cellY, MODULE.liftM)),
     ]
     for (const line of cellLines) painter.strokeLine(line, getShade(color, -0.52))
   }
@@ -71,7 +67,9 @@ export const solarArrayShape = defineContextualShape(readRoofPatches, (draft, pa
 
 function drawRails(painter: Painter, { gable, x, y }: RoofPatch, color: string): void {
   const width = painter.getLineWidth(RAIL.widthM, 0.7)
-  const railPositions = divideRange(y, RAIL.spacingM).map((row) => interpolateRange(row, 0.5))
+  const railPositions = divideRange(y, SOLAR_RAIL_SPACING_M).map((row) =>
+    interpolateRange(row, 0.5),
+  )
   const mountPositions = divideRange(x, RAIL.mountSpacingM).map((cell) =>
     interpolateRange(cell, 0.5),
   )

@@ -8,9 +8,9 @@ import {
   type Point,
   UNIT_VECTORS,
 } from "../../../../geometry"
-import { type ComponentDraft, getElevationRange, getFacing } from "../../../../project"
+import { type ComponentDraft, getElevationRange, getFacing, hasFacing } from "../../../../project"
+import { createCenteredRange, expandRange, type Range } from "../../../common"
 import {
-  createCenteredRange,
   createFacingFrame,
   createPart,
   createRangeBox,
@@ -21,7 +21,6 @@ import {
   LAYERS,
   type Painter,
   type Part,
-  type Range,
 } from "../../drawing"
 import {
   findWall,
@@ -32,7 +31,6 @@ import {
 } from "../../layout"
 import { drawModel, getModelBox, type Model, MODELS_BY_NAME } from "../../models"
 import { defineContextualShape } from "../define-shape"
-import { expandRange } from "../plan-ranges"
 
 /** A model is drawn in full once this share of its longest side is resolved. */
 const FULL_DETAIL_RATIO = 0.29
@@ -48,8 +46,7 @@ function getModel(draft: ComponentDraft): Model {
 /** The model's origin: the item's centre, moved out of the wall behind it onto that wall's face. */
 function readOrigin(draft: ComponentDraft, layout: HouseLayout): Point {
   const center = getCenter(draft)
-  if (!getCatalogItem(draft.itemId).optionSchema.some((option) => option.name === "facing"))
-    return center
+  if (!hasFacing(draft.itemId)) return center
   const front = UNIT_VECTORS[getFacing(draft)]
   const axis = front.x === 0 ? "y" : "x"
   const backDepthM = -getModelBox(getModel(draft)).minY

@@ -26,12 +26,12 @@ import {
   type Vector3,
 } from "../../drawing"
 import { defineContextualShape, defineShape } from "../define-shape"
-import { splitAtFloors } from "../split-range"
+import { splitAtFloors } from "../split-at-floors"
 import { createBoxPart } from "../structure/block"
 import { readPenetrations, splitAtPenetration } from "./penetrations"
 import { createTubePart, getLineColor, getTubeBox, type Tube } from "./tube"
 
-const CABLE = { widthM: 0.02, minimumWidthPt: 1.2 }
+const CABLE = { widthM: 0.02, minWidthPt: 1.2 }
 const UTILITY_TRENCH_COLOR = getShade(MATERIAL_COLORS.soil, -0.45)
 
 function splitUprightTube(tube: Tube): Tube[] {
@@ -101,7 +101,7 @@ function createCablePart(tube: Tube): Part {
     painter.strokeLine(
       [tube.start, tube.end],
       getLineColor(tube.color, painter.view.theme),
-      painter.getLineWidth(CABLE.widthM, CABLE.minimumWidthPt),
+      painter.getLineWidth(CABLE.widthM, CABLE.minWidthPt),
     ),
   )
 }

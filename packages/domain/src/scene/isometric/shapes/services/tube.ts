@@ -1,8 +1,13 @@
 import type { Box } from "../../../../geometry"
-import { ensureContrast, memoizeByKey, SCENE_PALETTES } from "../../../common"
-import type { SceneTheme } from "../../../types"
 import {
   createCenteredRange,
+  ensureContrast,
+  memoizeByKey,
+  type Range,
+  SCENE_PALETTES,
+} from "../../../common"
+import type { SceneTheme } from "../../../types"
+import {
   createPart,
   createRangeBox,
   DIAMETER_SCALE,
@@ -14,13 +19,12 @@ import {
   LAYERS,
   type Painter,
   type Part,
-  type Range,
   type Vector3,
 } from "../../drawing"
 
 /** Against the bare canvas. The faded house behind a run in X-ray lowers it to about 3. */
 const RUN_CONTRAST = 4.2
-const MINIMUM_WIDTH_PT = 1.3
+const MIN_WIDTH_PT = 1.3
 /** From this diameter on screen a tube is a cylinder instead of a line. */
 const CYLINDER_DIAMETER_PT = 8
 const HIGHLIGHT_WIDTH_RATIO = 0.55
@@ -56,7 +60,7 @@ export function getTubeBox({ start, end, diameterM }: Tube): Box {
 export function drawTube(painter: Painter, tube: Tube): void {
   const { start, end, diameterM, color } = tube
   const diameterPt = diameterM * painter.view.scale
-  const width = painter.getLineWidth(diameterM * DIAMETER_SCALE, MINIMUM_WIDTH_PT)
+  const width = painter.getLineWidth(diameterM * DIAMETER_SCALE, MIN_WIDTH_PT)
   if (diameterPt >= CYLINDER_DIAMETER_PT && painter.canResolve(diameterM)) {
     drawCylinder(painter, getTubeBox(tube), getTubeAxis(tube), color)
     for (const elbow of tube.elbows ?? []) drawSphere(painter, elbow, diameterM, color)

@@ -1,10 +1,9 @@
 import { createBox, type Rectangle } from "../../../../geometry"
 import { getElevationRange } from "../../../../project"
-import { mixColors } from "../../../common"
+import { listDividers, mixColors, PAVING_JOINT_SPACING_M } from "../../../common"
 import {
   createPart,
   createSheet,
-  distributePositions,
   drawBoxes,
   drawFaces,
   getItemColor,
@@ -28,20 +27,19 @@ const SUBSOIL_COLOR = mixColors(MATERIAL_COLORS.soil, MATERIAL_COLORS.concrete, 
 const PLASTIC_OPACITY = 0.22
 const SOIL_OPACITY = 0.6
 const COVER_STRIP_WIDTH_M = 1.2
-const PAVING_JOINT_SPACING_M = 1.5
 
 /** A part that lies on the ground at `levelM`. */
 export function createGroundPart(
   rectangle: Rectangle,
   layer: number,
-  draw: (painter: Painter) => void,
+  drawContent: (painter: Painter) => void,
   levelM = 0,
 ): Part {
   return createPart(
     HOUSE_FRAME,
     createBox(rectangle, levelM, levelM + SURFACE_THICKNESS_M),
     layer,
-    draw,
+    drawContent,
   )
 }
 
@@ -83,7 +81,7 @@ export const groundCoverShape = defineShape((draft) => {
   const opacity = levelM < 0 ? PLASTIC_OPACITY : SOIL_OPACITY
   const drawCover = (painter: Painter): void => {
     painter.fillPolygon(createSheet(x, y, levelM), color, opacity)
-    for (const seamY of distributePositions(y, COVER_STRIP_WIDTH_M).slice(1, -1)) {
+    for (const seamY of listDividers(y, COVER_STRIP_WIDTH_M)) {
       painter.strokeLine(
         [
           [x[0], seamY, levelM],
@@ -104,7 +102,7 @@ export function drawPaving(painter: Painter, rectangle: Rectangle, topM: number)
   const { x, y } = getPlanRanges(rectangle)
   const jointColor = getShade(MATERIAL_COLORS.concrete, -0.1)
   drawBoxes(painter, [createBox(rectangle, 0, topM)], MATERIAL_COLORS.concrete)
-  for (const jointX of distributePositions(x, PAVING_JOINT_SPACING_M).slice(1, -1)) {
+  for (const jointX of listDividers(x, PAVING_JOINT_SPACING_M)) {
     painter.strokeLine(
       [
         [jointX, y[0], topM],
@@ -113,7 +111,7 @@ export function drawPaving(painter: Painter, rectangle: Rectangle, topM: number)
       jointColor,
     )
   }
-  for (const jointY of distributePositions(y, PAVING_JOINT_SPACING_M).slice(1, -1)) {
+  for (const jointY of listDividers(y, PAVING_JOINT_SPACING_M)) {
     painter.strokeLine(
       [
         [x[0], jointY, topM],

@@ -9,11 +9,12 @@ import {
   intersectRectangles,
   type Point,
   type Rectangle,
+  subtractRectangles,
 } from "../../../../geometry"
 import type { ComponentDraft } from "../../../../project"
+import { divideRange, interpolateRange } from "../../../common"
 import {
   createPart,
-  divideRange,
   drawSphere,
   getShade,
   GRASS_COLORS,
@@ -24,7 +25,7 @@ import {
 } from "../../drawing"
 import { getShapeKind, type HouseLayout, isOutdoorEquipment, WALL_REACH_M } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { getPlanRanges, interpolateRange, subtractRectangles } from "../plan-ranges"
+import { getPlanRanges } from "../plan-ranges"
 import { createGroundPart, drawPaving, fillGround } from "./ground"
 
 const MOWING_STRIPE_WIDTH_M = 1.1

@@ -9,12 +9,16 @@ import {
 } from "../../../../geometry"
 import { getBodySize } from "../../../../project"
 import {
+  distributePositions,
+  divideRange,
+  getIntervalRange,
+  interpolateRange,
+} from "../../../common"
+import {
   createAxisFrame,
   createPanel,
   createPart,
   createRangeBox,
-  distributePositions,
-  divideRange,
   getItemColor,
   getShade,
   GRASS_COLORS,
@@ -26,7 +30,7 @@ import {
 } from "../../drawing"
 import { getRuns } from "../../layout"
 import { defineShape } from "../define-shape"
-import { getIntervalRange, getPlanRanges, interpolateRange } from "../plan-ranges"
+import { getPlanRanges } from "../plan-ranges"
 import { createGroundPart } from "./ground"
 
 const DASH = { pitchM: 0.7, gapM: 0.3 }

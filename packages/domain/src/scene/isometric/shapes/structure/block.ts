@@ -8,26 +8,35 @@ import {
 } from "../../../../geometry"
 import { type ComponentDraft, getElevationRange, getStoredInput } from "../../../../project"
 import {
-  createAxisFrame,
   createCenteredRange,
+  divideRange,
+  getIntervalRange,
+  interpolateRange,
+  type Range,
+} from "../../../common"
+import {
+  createAxisFrame,
   createPart,
   createRangeBox,
-  divideRange,
   drawBoxes,
   type Frame,
   getItemColor,
   HOUSE_FRAME,
   LAYERS,
   type Part,
-  type Range,
 } from "../../drawing"
-import { getRuns, type HouseLayout, joinRun, JUNCTION_TOLERANCE_M, type Run } from "../../layout"
+import {
+  FOUNDATION_TOP_M,
+  getRuns,
+  type HouseLayout,
+  joinRun,
+  JUNCTION_TOLERANCE_M,
+  type Run,
+} from "../../layout"
 import { defineContextualShape, defineShape } from "../define-shape"
-import { getIntervalRange, interpolateRange } from "../plan-ranges"
-import { splitAtFloors } from "../split-range"
+import { splitAtFloors } from "../split-at-floors"
 import { LUMBER_THICKNESS_M } from "./lumber"
 
-const FOUNDATION_TOP_M = getFloorLevelM(1) - FLOOR_DEPTH_M
 /** A slab has no joists on it, so it is drawn up to the sill plates under the first floor's walls. */
 const SLAB_TOP_M = getFloorLevelM(1) - LUMBER_THICKNESS_M
 const POST_EMBEDMENT_M = 0.1

@@ -7,6 +7,7 @@ import {
   getFloorLevelM,
   intersectRectangles,
   type Rectangle,
+  subtractRectangles,
 } from "../../../../geometry"
 import {
   type ComponentDraft,
@@ -17,11 +18,15 @@ import {
 } from "../../../../project"
 import { getBeamSection } from "../../../../reference"
 import {
-  createAxisFrame,
   createCenteredRange,
+  distributePositions,
+  expandRange,
+  listMultiples,
+} from "../../../common"
+import {
+  createAxisFrame,
   createPart,
   createRangeBox,
-  distributePositions,
   drawBoxes,
   drawFaces,
   getItemColor,
@@ -33,8 +38,8 @@ import {
 } from "../../drawing"
 import type { HouseLayout } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { expandRange, getPlanRanges, listMultiples, subtractRectangles } from "../plan-ranges"
-import { getDrawnThickness, LUMBER_THICKNESS_M } from "./lumber"
+import { getPlanRanges } from "../plan-ranges"
+import { getDrawnThickness, LUMBER_THICKNESS_M, SHEET_WIDTH_M } from "./lumber"
 
 interface Board {
   /** Darkens the floor in the house, so that the framing on it stands out. */
@@ -44,7 +49,12 @@ interface Board {
   readonly lengthM: number
 }
 
-const SUBFLOOR_SHEET: Board = { widthM: 1.22, lengthM: 2.44, shade: -0.55, layer: LAYERS.skin }
+const SUBFLOOR_SHEET: Board = {
+  widthM: SHEET_WIDTH_M,
+  lengthM: 2 * SHEET_WIDTH_M,
+  shade: -0.55,
+  layer: LAYERS.skin,
+}
 const FLOORING_PLANK: Board = { widthM: 0.22, lengthM: 1.6, shade: 0, layer: LAYERS.finish }
 /** End joints are drawn once this share of a board's width is resolved. */
 const END_JOINT_RATIO = 0.25

@@ -1,14 +1,14 @@
-import type { Painter, Range } from "../../drawing"
-import { expandRange, listMultiples } from "../plan-ranges"
-import { splitRange } from "../split-range"
+import { expandRange, listMultiples, type Range, splitRange } from "../../../common"
+import type { Painter } from "../../drawing"
 
 export const LUMBER_THICKNESS_M = 0.04
+export const SHEET_WIDTH_M = 1.22
 const STANDARD_SPACING_M = 0.4064
-const MINIMUM_THICKNESS_PT = 0.75
+const MIN_THICKNESS_PT = 0.75
 
 /** The thickness of a stud or joist, exaggerated when it would be too thin to see. */
 export function getDrawnThickness(painter: Painter, thicknessM = LUMBER_THICKNESS_M): number {
-  return painter.getLineWidth(thicknessM, MINIMUM_THICKNESS_PT)
+  return painter.getLineWidth(thicknessM, MIN_THICKNESS_PT)
 }
 
 /** The cavities of `range` between studs at the standard spacing. */

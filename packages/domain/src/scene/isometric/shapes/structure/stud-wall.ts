@@ -2,56 +2,40 @@ import { hasTrait } from "../../../../catalog"
 import {
   type Box,
   getFloorLevelM,
-  getIntervalCenter,
-  getRunPoint,
   type Interval,
   isNearInterval,
   subtractIntervals,
 } from "../../../../geometry"
+import { type ComponentDraft, getBodySize, getStoredInput } from "../../../../project"
 import {
-  type ComponentDraft,
-  getBodySize,
-  getElevationRange,
-  getStoredInput,
-} from "../../../../project"
-import { mixColors } from "../../../common"
+  createCenteredRange,
+  expandRange,
+  getIntervalRange,
+  listMultiples,
+  type Range,
+} from "../../../common"
 import {
   createAxisFrame,
-  createCenteredRange,
   createPart,
   createRangeBox,
   drawFaces,
   getItemColor,
   getShade,
   LAYERS,
-  MATERIAL_COLORS,
   type Painter,
-  type Range,
   type Sign,
 } from "../../drawing"
-import {
-  findHoles,
-  findWall,
-  getRuns,
-  type HouseLayout,
-  joinRun,
-  type Opening,
-  type Run,
-} from "../../layout"
+import { findHoles, getRuns, type HouseLayout, joinRun, type Opening, type Run } from "../../layout"
 import { defineContextualShape } from "../define-shape"
-import { expandRange, getIntervalRange, listMultiples } from "../plan-ranges"
-import { createRunPart } from "./block"
-import { getDrawnThickness, listStudBays } from "./lumber"
+import { getDrawnThickness } from "./lumber"
 
 /** Below this resolved size a stud is one line instead of a lit box. */
-const SOLID_STUD_DETAIL_M = 0.25
+export const SOLID_STUD_DETAIL_M = 0.25
 /** Below this resolved size a wall has no openings. */
 const HOLE_DETAIL_M = 0.5
 /** Walls behind the two nearest are darker and sparser, which gives the frame its depth. */
 const BACKGROUND_SHADE = -0.2
 const INTERIOR_SPARSENESS = 2
-/** Share of lumber colour in blocking, which otherwise takes its discipline's colour. */
-const BLOCKING_LUMBER_RATIO = 0.75
 
 interface FramedRun extends Run {
   readonly outwardSide: Sign
@@ -197,60 +181,6 @@ export const studWallShape = defineContextualShape(readFramedRuns, (draft, runs)
       )
       const drawFraming = isSolid ? drawSolidFraming : drawLineFraming
       drawFraming(painter, framing, color)
-    })
-  })
-})
-
-/** A header fills the width of its wall. Without a wall it stands on its own jack studs. */
-export const headerShape = defineContextualShape(
-  (draft, layout) =>
-    getRuns(draft).map((run) => {
-      const center = getRunPoint(run, getIntervalCenter(run))
-      return { run, wallWidthM: findWall(layout.getWalls(draft.storey), center, run.axis)?.widthM }
-    }),
-  (draft, headers) => {
-    const { minZ, maxZ } = getElevationRange(draft)
-    const color = getItemColor(draft.itemId)
-    return headers.flatMap(({ run, wallWidthM }) => {
-      const header = createRunPart(
-        { ...run, widthM: wallWidthM ?? run.widthM },
-        [minZ, maxZ],
-        LAYERS.blocking,
-        color,
-      )
-      const jackStartsM = wallWidthM ? [] : [run.startM, run.endM - run.widthM]
-      const jacks = jackStartsM.map((startM) =>
-        createRunPart(
-          { ...run, startM, endM: startM + run.widthM },
-          [getFloorLevelM(draft.storey), minZ],
-          LAYERS.framing,
-          color,
-        ),
-      )
-      return [header, ...jacks]
-    })
-  },
-)
-
-/** A row of blocks between studs, which stops at openings. */
-export const blockingShape = defineContextualShape(readFramedRuns, (draft, runs) => {
-  const { minZ, maxZ } = getElevationRange(draft)
-  const color = mixColors(
-    getItemColor(draft.itemId),
-    MATERIAL_COLORS.treatedLumber,
-    BLOCKING_LUMBER_RATIO,
-  )
-  return runs.map((run) => {
-    const y = createCenteredRange(0, run.widthM)
-    const box = createRangeBox(getIntervalRange(run), y, [minZ, maxZ])
-    return createPart(createAxisFrame(run.axis, run.offsetM), box, LAYERS.blocking, (painter) => {
-      const rows = subtractIntervals(run, run.holes).map(getIntervalRange)
-      const bays = painter.canResolve(SOLID_STUD_DETAIL_M)
-        ? rows.flatMap((row) => listStudBays(painter, row))
-        : rows
-      const blocks = bays.map((bay) => createRangeBox(bay, y, [minZ, maxZ]))
-      drawFaces(painter, blocks, "z", color)
-      drawFaces(painter, blocks, "y", color)
     })
   })
 })

@@ -1,49 +1,15 @@
 import { getCatalogItem, hasTrait } from "../../catalog"
-import { expandRectangle, type Point, type Rectangle } from "../../geometry"
-import { getComponentIndex, getFootprint, type HouseSettings, selectByTrait } from "../../project"
-import { createQuantity } from "../../units"
-import {
-  formatPolyline,
-  formatRectangle,
-  isItemDimmed,
-  isItemVisible,
-  SCENE_PALETTES,
-} from "../common"
-import type { PlanOptions, SceneLabel, ScenePath } from "../types"
+import { getComponentIndex, getFootprint, selectByTrait } from "../../project"
+import { formatRectangle, isItemDimmed, isItemVisible } from "../common"
+import type { PlanOptions, ScenePath } from "../types"
 import { drawComponent, getItemStyle } from "./draw-component"
 import { drawWall } from "./draw-lines"
 import { drawStair } from "./draw-stair"
 import { drawWallOpening } from "./draw-symbol"
 import { listVisibleComponents, type PlanEntry } from "./list-plan-entries"
-import {
-  createPlanStyle,
-  DASHED,
-  FLOOR_COLORS,
-  type PlanStyle,
-  type Prominence,
-  strokePath,
-} from "./plan-style"
+import { createNeutralStyle, DASHED, FLOOR_COLORS, strokePath } from "./plan-style"
 
-/** The margin that holds the dimension lines, as a share of the footprint's longer side. */
-const PLAN_MARGIN_RATIO = 0.13
-const DIMENSION_OFFSET_RATIO = 0.07
-/** Keeps the labels inside the usual lot line. */
-const MAX_DIMENSION_OFFSET_M = 1.1
-const TICK_LENGTH_PT = 4
-const LABEL_OFFSET_PT = 10
 const FLOOR_OPACITY = 0.4
-
-function getLongerSideM({ widthM, depthM }: HouseSettings): number {
-  return Math.max(widthM, depthM)
-}
-
-function createNeutralStyle({ theme, scale }: PlanOptions, prominence?: Prominence): PlanStyle {
-  return createPlanStyle(SCENE_PALETTES[theme].mutedForeground, theme, scale, prominence)
-}
-
-export function getPlanBounds(settings: HouseSettings): Rectangle {
-  return expandRectangle(getFootprint(settings), getLongerSideM(settings) * PLAN_MARGIN_RATIO)
-}
 
 export function drawFootprint(options: PlanOptions): ScenePath {
   const style = createNeutralStyle(options)
@@ -93,42 +59,4 @@ export function drawPostsFromAbove(options: PlanOptions): ScenePath[] {
     .flatMap((post) =>
       drawComponent(post, options, isItemDimmed(post.itemId, options) ? "dimmed" : "full"),
     )
-}
-
-/** The overall width above the plan and the overall depth to its left. */
-export function drawDimensions(options: PlanOptions): { path: ScenePath; labels: SceneLabel[] } {
-  const { widthM, depthM } = options.settings
-  const style = createNeutralStyle(options)
-  const lineM = -Math.min(
-    getLongerSideM(options.settings) * DIMENSION_OFFSET_RATIO,
-    MAX_DIMENSION_OFFSET_M,
-  )
-  const labelM = lineM - LABEL_OFFSET_PT * style.pointM
-  const tickM = TICK_LENGTH_PT * style.pointM
-  const formatDimension = (
-    lengthM: number,
-    createPoint: (alongM: number, acrossM: number) => Point,
-  ): string =>
-    [
-      [createPoint(0, lineM), createPoint(lengthM, lineM)],
-      [createPoint(0, lineM - tickM), createPoint(0, lineM + tickM)],
-      [createPoint(lengthM, lineM - tickM), createPoint(lengthM, lineM + tickM)],
-    ]
-      .map((points) => formatPolyline(points))
-      .join("")
-  const d =
-    formatDimension(widthM, (x, y) => ({ x, y })) + formatDimension(depthM, (y, x) => ({ x, y }))
-  return {
-    path: strokePath(d, style, { color: style.midColor }),
-    labels: [
-      { key: "width", x: widthM / 2, y: labelM, text: [createQuantity(widthM, "length")] },
-      {
-        key: "depth",
-        x: labelM,
-        y: depthM / 2,
-        text: [createQuantity(depthM, "length")],
-        isVertical: true,
-      },
-    ],
-  }
 }
