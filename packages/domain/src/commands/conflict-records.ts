@@ -67,7 +67,12 @@ export function retestChangedConflicts(
   change: DocumentChange,
   context: DomainContext,
 ): readonly Conflict[] {
-  const changedIds = new Set(change.components.map((component) => component.id))
+  // A deletion moves nothing, so only a new host can change the overlaps of a dependent.
+  const changedComponents =
+    change.action === "delete"
+      ? change.components.filter(({ hostId }) => hostId)
+      : change.components
+  const changedIds = new Set(changedComponents.map((component) => component.id))
   const deletedIds = new Set(change.deletedIds)
   const subjectIds = new Set(change.subjectIds)
   const involvesAny = (conflict: Conflict, componentIds: ReadonlySet<string>): boolean =>
@@ -82,7 +87,7 @@ export function retestChangedConflicts(
       return involvesAny(conflict, changedIds) ? change.clearedConflictStatus : conflict.status
     },
   }
-  const overlaps = findConflictsOf(project, components, change.components)
+  const overlaps = findConflictsOf(project, components, changedComponents)
   return mergeOverlaps(conflicts, overlaps, policy, context)
 }
 

@@ -1,5 +1,5 @@
 import { type CatalogItem, catalogItems, getCatalogItem, type ItemId } from "../catalog"
-import { findMinimum, memoizeByReference } from "../collections"
+import { appendToGroup, findMinimum, memoizeByReference } from "../collections"
 import { createPlanIndex, getCenter, getRectangleDistance } from "../geometry"
 import {
   getDistanceBetween,
@@ -67,17 +67,21 @@ export function reassignHostedComponents(overlay: ComponentOverlay, host: Placed
 
 /** Finds the host of every component of a whole house. */
 export function assignHosts(components: readonly PlacedComponent[]): PlacedComponent[] {
-  const searchHosts = createPlanIndex(
-    components.filter(({ itemId }) => getHostedItemIds(getCatalogItem(itemId)).length > 0),
-    (host) => host,
+  const hostsByHostedItemId = new Map<ItemId, PlacedComponent[]>()
+  for (const host of components) {
+    for (const itemId of getHostedItemIds(getCatalogItem(host.itemId))) {
+      appendToGroup(hostsByHostedItemId, itemId, host)
+    }
+  }
+  const searchesByItemId = new Map(
+    [...hostsByHostedItemId].map(([itemId, hosts]) => [
+      itemId,
+      createPlanIndex(hosts, (host) => host),
+    ]),
   )
   return components.map((component) => {
-    const { hosts } = getCatalogItem(component.itemId)
-    if (hosts.length === 0) return component
-    const possibleHosts = searchHosts(component, HOST_TOLERANCE_M).filter(({ itemId }) =>
-      hosts.includes(itemId),
-    )
-    const hostId = findHostId(component, possibleHosts)
+    const searchHosts = searchesByItemId.get(component.itemId)
+    const hostId = searchHosts && findHostId(component, searchHosts(component, HOST_TOLERANCE_M))
     return hostId ? { ...component, hostId } : component
   })
 }
