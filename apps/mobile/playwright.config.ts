@@ -21,12 +21,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: "e2e", testDir: "e2e", testIgnore: "**/gallery/**" },
+    { name: "e2e", testDir: "e2e", testIgnore: ["**/gallery/**", "**/bench/**"] },
     {
       name: "screenshots",
       testDir: "e2e/gallery",
       use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
     },
+    { name: "bench", testDir: "e2e/bench", workers: 1, timeout: 0 },
   ],
   webServer: { command: "npm run serve:preview", url: PREVIEW_URL },
 })
