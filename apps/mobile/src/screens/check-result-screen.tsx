@@ -3,6 +3,7 @@ import { describeComponent } from "@housewright/domain/sequence"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 
+import { capitalizeText } from "@/lib/capitalize-text"
 import { CheckResultView } from "@/components/check/check-result-view"
 import { Button } from "@/components/ui/button"
 import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
@@ -40,15 +41,15 @@ export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResul
       header={
         <CompactSheetHeader
           title={getCatalogItem(component.itemId).name}
-          subtitle={formatMessage(describeComponent(component, project), project.units)}
+          subtitle={capitalizeText(formatMessage(describeComponent(component, project), project.units))}
         />
       }
       footer={
         <>
-          <Button label="Keep" variant="secondary" className="flex-1" onPress={closeRoute} />
+          <Button label="Keep" variant="secondary" className="shrink grow" onPress={closeRoute} />
           <Button
             label="Adjust inputs"
-            className="flex-1"
+            className="shrink grow"
             onPress={() => navigation.replace("EngineeringCard", { componentId })}
           />
         </>

@@ -4,6 +4,7 @@ import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { capitalizeText } from "@/lib/capitalize-text"
 import { DisciplineIcon } from "@/components/ui/discipline-icon"
 import { ListRow } from "@/components/ui/list-row"
 import { OutcomeBadge } from "@/components/ui/outcome-badge"
@@ -46,7 +47,7 @@ export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser"
             <ListRow
               key={component.id}
               title={name}
-              subtitle={description || getDiscipline(disciplineId).name}
+              subtitle={capitalizeText(description) || getDiscipline(disciplineId).name}
               leading={<DisciplineIcon disciplineId={disciplineId} />}
               trailing={result && <OutcomeBadge outcome={result.outcome} />}
               hasDivider={index < components.length - 1}

@@ -17,7 +17,7 @@ import { ViewSwitcher } from "./view-switcher"
 
 const MIN_BOTTOM_PADDING_PT = 12
 const TOOLBAR_HEIGHT_PT = 68
-/** Kept free whether or not a panel is shown, so that a selection does not move the drawing. */
+/** Kept free in a tall canvas even without a panel, so that a selection does not move the drawing. */
 const RESERVED_PANEL_HEIGHT_PT = 152
 
 /** The full-bleed canvas and the controls that float over it. */
@@ -28,7 +28,6 @@ export function BuildWorkspace(): ReactElement {
     paddingBottom + TOOLBAR_HEIGHT_PT + RESERVED_PANEL_HEIGHT_PT * useTextScale()
   const [viewport, setViewport] = useState<Viewport | null>(null)
   const [bottomControlsHeight, setBottomControlsHeight] = useState(0)
-  const coveredHeight = Math.max(bottomControlsHeight, reservedHeight)
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout
@@ -42,7 +41,7 @@ export function BuildWorkspace(): ReactElement {
         <HouseCanvas
           key={viewMode}
           viewport={viewport}
-          insets={getCanvasInsets(viewport, coveredHeight)}
+          insets={getCanvasInsets(viewport, bottomControlsHeight, reservedHeight)}
         />
       )}
       <ViewSwitcher />

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
 import { LiveRegion } from "@/components/ui/live-region"
 import { Text } from "@/components/ui/text"
-import { useTextScale } from "@/lib/appearance"
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 
 interface CanvasPanelProps {
   readonly title: string
@@ -14,10 +14,7 @@ interface CanvasPanelProps {
   readonly children?: ReactNode
 }
 
-/** At standard text size. In a narrower window the subtitle takes a row of its own. */
-const MIN_INLINE_WIDTH_PT = 320
-
-/** The card above the toolbar. */
+/** The card above the toolbar. In a narrow window the subtitle takes a row of its own. */
 export function CanvasPanel({
   title,
   subtitle,
@@ -25,14 +22,13 @@ export function CanvasPanel({
   trailing,
   children,
 }: CanvasPanelProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions()
-  const isInline = width / (useTextScale() * fontScale) >= MIN_INLINE_WIDTH_PT
-  const subtitleText = subtitle ? <Text variant="secondary">{subtitle}</Text> : null
+  const isInline = !useIsNarrowWindow()
+  const subtitleText = subtitle ? <Text variant={isInline ? "secondary" : "caption"}>{subtitle}</Text> : null
   return (
     <View className="shrink overflow-hidden rounded-3xl border border-border bg-card">
       <LiveRegion
         announcement={subtitle ? `${title}, ${subtitle}` : title}
-        className="py-2.5 pr-2.5 pl-4"
+        className={isInline ? "py-2.5 pr-2.5 pl-4" : "pt-1 pr-2.5 pb-2 pl-4"}
       >
         <View className="min-h-11 flex-row items-center gap-3">
           {isInline && leading}

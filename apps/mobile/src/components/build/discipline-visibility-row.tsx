@@ -2,6 +2,7 @@ import type { Discipline } from "@housewright/domain/catalog"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { DisciplineIcon } from "@/components/ui/discipline-icon"
 import { IconButton } from "@/components/ui/icon-button"
 import { ListRow } from "@/components/ui/list-row"
@@ -17,6 +18,7 @@ export function DisciplineVisibilityRow({
   readonly discipline: Discipline
 }): ReactElement {
   const playHaptic = useHaptics()
+  const isNarrowWindow = useIsNarrowWindow()
   const isHidden = useCanvasView((view) => view.hiddenDisciplineIds.includes(id))
   const isIsolated = useCanvasView((view) => view.isolatedDisciplineId === id)
   const setDisciplineVisibility = useCanvasView((view) => view.setDisciplineVisibility)
@@ -28,9 +30,10 @@ export function DisciplineVisibilityRow({
 
   return (
     <ListRow
-      title={name}
+      // Text does not wrap at a slash unless a space follows it.
+      title={isNarrowWindow ? name.replace("/", " / ") : name}
       tone={isHidden ? "mutedForeground" : "foreground"}
-      leading={<DisciplineIcon disciplineId={id} />}
+      leading={!isNarrowWindow && <DisciplineIcon disciplineId={id} />}
       className="min-h-13 py-1"
       trailing={
         <View className="flex-row">

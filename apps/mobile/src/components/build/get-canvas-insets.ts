@@ -11,9 +11,14 @@ const WIDE_CANVAS = { minWidthPt: 640, topInsetPt: 24 }
 /** How far the drawing's empty lower margin may lie under the bottom controls. */
 const BOTTOM_OVERLAP_PT = 14
 
-/** The margins that "fit" leaves for the controls that float over the canvas. */
-export function getCanvasInsets(viewport: Viewport, bottomControlsHeight: number): ViewportInsets {
-  const bottom = bottomControlsHeight - BOTTOM_OVERLAP_PT
+/**
+ * The margins that "fit" leaves for the controls that float over the canvas. Up to `reservedHeight`
+ * stays free at the bottom, as long as the area above it is at least as tall as it is wide.
+ */
+export function getCanvasInsets(viewport: Viewport, bottomControlsHeight: number, reservedHeight: number): ViewportInsets {
+  const reservableHeight = viewport.height - viewport.width - VIEW_SWITCHER_INSET_PT
+  const coveredHeight = Math.max(bottomControlsHeight, Math.min(reservedHeight, reservableHeight))
+  const bottom = coveredHeight - BOTTOM_OVERLAP_PT
   const spareHeight = viewport.height - bottom - COMPACT_DRAWING_HEIGHT_PT
   const top =
     viewport.width >= WIDE_CANVAS.minWidthPt

@@ -8,6 +8,8 @@ import { formatMessage, type Message } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { capitalizeText } from "@/lib/capitalize-text"
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { DisciplineIcon } from "@/components/ui/discipline-icon"
 import { Icon, type IconName } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
@@ -29,6 +31,8 @@ interface SelectionActionProps {
 }
 
 function SelectionAction({ icon, label, ...pressableProps }: SelectionActionProps): ReactElement {
+  // Five labels share one row, which holds them at up to 14 pt.
+  const labelClassName = useIsNarrowWindow() ? "text-[14px]/5" : undefined
   return (
     <Pressable
       ignoresDoubleTap
@@ -37,7 +41,7 @@ function SelectionAction({ icon, label, ...pressableProps }: SelectionActionProp
       {...pressableProps}
     >
       <Icon name={icon} />
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" className={labelClassName}>{label}</Text>
     </Pressable>
   )
 }
@@ -72,7 +76,7 @@ export function SelectionBar({ component }: { readonly component: PlacedComponen
   return (
     <CanvasPanel
       title={name}
-      subtitle={formatMessage(describeStatus(document, component), project.units)}
+      subtitle={capitalizeText(formatMessage(describeStatus(document, component), project.units))}
       leading={<DisciplineIcon disciplineId={disciplineId} />}
       trailing={
         <View className="flex-row items-center">

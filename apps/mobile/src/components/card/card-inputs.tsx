@@ -10,7 +10,6 @@ import { Text } from "@/components/ui/text"
 
 import { CardNotice } from "./card-notice"
 import { FieldList } from "./field-list"
-import { joinUnits } from "./join-units"
 import { LayerEditor } from "./layer-editor"
 import { UnitToggle } from "./unit-toggle"
 import type { CardForm } from "./use-card-form"
@@ -66,7 +65,7 @@ export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactEl
           <FieldList fields={fields.given} {...listProps} />
         </InputGroup>
       )}
-      <Text>{joinUnits(item.card.inputs)}</Text>
+      <Text>{item.card.inputs}</Text>
       {item.assembly && !layers && (
         <CardNotice
           icon="layers"

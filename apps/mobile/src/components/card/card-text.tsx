@@ -7,7 +7,6 @@ import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
-import { joinUnits } from "./join-units"
 
 const BULLET_SIZE_PT = 16
 
@@ -20,7 +19,7 @@ export function TextSection({ label, text }: TextSectionProps): ReactElement {
   return (
     <View className="gap-1.5">
       <SectionLabel label={label} />
-      <Text>{joinUnits(text)}</Text>
+      <Text>{text}</Text>
     </View>
   )
 }
@@ -40,7 +39,7 @@ function PointsSection({
           <View className="pt-0.75">
             <Icon name={icon} size={bulletSize} tone="mutedForeground" />
           </View>
-          <Text className="flex-1">{joinUnits(point)}</Text>
+          <Text className="flex-1">{point}</Text>
         </View>
       ))}
     </View>

@@ -8,7 +8,6 @@ import { Icon } from "@/components/ui/icon"
 import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 
-import { joinUnits } from "./join-units"
 
 interface FieldHintProps {
   readonly field: CardField
@@ -36,7 +35,7 @@ export function FieldHint({
     )
   }
 
-  const text = joinUnits(formatMessage(hint, unitSystem))
+  const text = formatMessage(hint, unitSystem)
   if (!reset || isReadOnly) return <Text variant="caption">{text}</Text>
   return (
     // The padding makes a 44 pt target, and the negative margin keeps the row at its height.

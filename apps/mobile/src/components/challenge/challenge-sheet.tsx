@@ -1,3 +1,4 @@
+import { formatMessage } from "@housewright/domain/units"
 import { type Challenge, evaluateChallenge } from "@housewright/domain/challenges"
 import { useNavigationState } from "@react-navigation/native"
 import type { ReactElement } from "react"
@@ -10,7 +11,6 @@ import { useSettings } from "@/hooks/use-stores"
 
 import { ChallengeBadges } from "./challenge-badges"
 import { ChallengePicture } from "./challenge-picture"
-import { formatProse } from "./format-prose"
 import { GoalList } from "./goal-list"
 import { HintList } from "./hint-list"
 import { NextChallengeButton } from "./next-challenge-button"
@@ -81,7 +81,7 @@ export function ChallengeSheet({
       ) : (
         <View className="gap-5">
           {!isOverBuild && <ChallengePicture challenge={challenge} />}
-          <Text>{formatProse(challenge.brief, units)}</Text>
+          <Text>{formatMessage(challenge.brief, units)}</Text>
           <GoalList goals={goals} units={units} />
           {document && (
             <HintList

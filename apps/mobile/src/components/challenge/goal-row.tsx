@@ -1,5 +1,5 @@
 import type { EvaluatedGoal } from "@housewright/domain/challenges"
-import type { UnitSystem } from "@housewright/domain/units"
+import { formatMessage, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -7,7 +7,6 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
-import { formatProse } from "./format-prose"
 
 interface GoalRowProps {
   readonly goal: EvaluatedGoal
@@ -18,8 +17,8 @@ interface GoalRowProps {
 
 export function GoalRow({ goal, units, isCompact = false }: GoalRowProps): ReactElement {
   const iconSize = (isCompact ? 15 : 18) * useTextScale()
-  const text = formatProse(goal.text, units)
-  const status = goal.status && formatProse(goal.status, units)
+  const text = formatMessage(goal.text, units)
+  const status = goal.status && formatMessage(goal.status, units)
 
   return (
     <View accessible className="flex-row gap-2">

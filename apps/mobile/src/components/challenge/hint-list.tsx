@@ -1,4 +1,4 @@
-import type { Message, UnitSystem } from "@housewright/domain/units"
+import { formatMessage, type Message, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -7,7 +7,6 @@ import { LiveRegion } from "@/components/ui/live-region"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 
-import { formatProse } from "./format-prose"
 
 const HINT_TITLES = ["Where to look", "The idea", "The answer"]
 
@@ -26,11 +25,11 @@ export function HintList({ hints, revealedCount, units, onReveal }: HintListProp
       {hints.slice(0, revealedCount).map((hint, index) => (
         <LiveRegion
           key={HINT_TITLES[index]}
-          announcement={formatProse(hint, units)}
+          announcement={formatMessage(hint, units)}
           className="gap-0.5 rounded-2xl bg-muted px-3.5 py-3"
         >
           <Text className="font-semibold">{HINT_TITLES[index]}</Text>
-          <Text>{formatProse(hint, units)}</Text>
+          <Text>{formatMessage(hint, units)}</Text>
         </LiveRegion>
       ))}
       {hiddenCount > 0 && (

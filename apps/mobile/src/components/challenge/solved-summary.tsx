@@ -1,5 +1,5 @@
 import { type Challenge, challenges } from "@housewright/domain/challenges"
-import { formatCount, type UnitSystem } from "@housewright/domain/units"
+import { formatMessage, formatCount, type UnitSystem } from "@housewright/domain/units"
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated"
@@ -12,7 +12,6 @@ import { PRESS_SPRING } from "@/lib/springs"
 import { useTheme } from "@/lib/theme"
 
 import { formatSolvedCount } from "./challenge-labels"
-import { formatProse } from "./format-prose"
 import { useSolvedCount } from "./use-solved-count"
 
 const AWARD_SPRING = { ...PRESS_SPRING, damping: 9, stiffness: 90, mass: 1 }
@@ -59,7 +58,7 @@ export function SolvedSummary({ challenge, hintCount, units }: SolvedSummaryProp
       </View>
       <View className="gap-1.5">
         <SectionLabel label="Why it works" />
-        <Text>{formatProse(challenge.explanation, units)}</Text>
+        <Text>{formatMessage(challenge.explanation, units)}</Text>
       </View>
     </>
   )

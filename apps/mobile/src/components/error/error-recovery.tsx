@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import type { FallbackProps } from "react-error-boundary"
 import { ScrollView } from "react-native"
 
+import { ScreenHeader } from "@/components/ui/screen-header"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
@@ -9,7 +10,7 @@ import { Screen } from "@/components/ui/screen"
 /** Replaces the navigator after a render error. Resetting mounts a new navigator at Home. */
 export function ErrorRecovery({ resetErrorBoundary }: FallbackProps): ReactElement {
   return (
-    <Screen>
+    <Screen header={<ScreenHeader title="Housewright" />}>
       <ScrollView contentContainerClassName="grow px-4">
         <EmptyState
           icon="tool"

@@ -18,7 +18,7 @@ export function CompactSheetHeader({ title, subtitle }: CompactSheetHeaderProps)
   return (
     <View className="-mt-2 flex-row items-center gap-2">
       <LiveRegion announcement={`${title}, ${subtitle}`} className="flex-1">
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" variant="heading" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="caption" numberOfLines={1}>

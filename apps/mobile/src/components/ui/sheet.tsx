@@ -9,6 +9,7 @@ import {
 import Animated from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
@@ -123,10 +124,11 @@ interface SheetTitleProps extends Pick<SheetProps, "title" | "subtitle" | "isLoc
 
 function SheetTitle({ title, subtitle, isLocked, onClose }: SheetTitleProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  const titleVariant = useIsNarrowWindow() ? "heading" : "title"
   return (
     <View className="flex-row items-start gap-2">
       <View className="min-h-11 flex-1 justify-center">
-        <Text role="heading" variant="title" numberOfLines={isKeyboardVisible ? 1 : 3}>
+        <Text role="heading" variant={titleVariant} numberOfLines={isKeyboardVisible ? 1 : 3}>
           {title}
         </Text>
         {subtitle && !isKeyboardVisible ? (

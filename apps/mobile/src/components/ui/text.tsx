@@ -2,6 +2,7 @@ import { cva, type VariantProps } from "class-variance-authority"
 import type { ReactElement } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
+import { joinUnits } from "@/lib/join-units"
 import { MAX_SYSTEM_FONT_SCALE } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
@@ -38,6 +39,7 @@ export function Text({
   variant,
   tone,
   className,
+  children,
   ...textProps
 }: NativeTextProps & TextVariants): ReactElement {
   return (
@@ -45,6 +47,6 @@ export function Text({
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       className={mergeClassNames(getTextClassName({ variant, tone }), className)}
       {...textProps}
-    />
+    >{typeof children === "string" ? joinUnits(children) : children}</NativeText>
   )
 }

@@ -3,12 +3,15 @@ import { formatPolyline } from "@housewright/domain/scene"
 import type { ReactElement } from "react"
 import { Path, Rect, Text } from "react-native-svg"
 
+import { useTextScale } from "@/lib/appearance"
 import { FONT_FAMILIES } from "@/lib/fonts"
 
 import { useDiagramPalette } from "./diagram-palette"
 
 const ARROW_HEAD_LENGTH = 5.5
 const ARROW_HEAD_ANGLE = Math.PI / 5
+/** Labels follow the text size setting up to this scale, above which they would collide. */
+const MAX_LABEL_SCALE = 1.2
 
 interface LabelProps extends Point {
   readonly anchor?: "start" | "middle" | "end"
@@ -26,6 +29,7 @@ export function Label({
   size,
   children,
 }: LabelProps): ReactElement {
+  const labelScale = Math.min(useTextScale(), MAX_LABEL_SCALE)
   const palette = useDiagramPalette()
   return (
     <Text
@@ -33,7 +37,7 @@ export function Label({
       y={y}
       textAnchor={anchor}
       fill={color ?? palette.mutedText}
-      fontSize={size ?? (color ? 13 : 12)}
+      fontSize={(size ?? (color ? 13 : 12)) * labelScale}
       fontFamily={color ? FONT_FAMILIES.semibold : FONT_FAMILIES.regular}
     >
       {children}
