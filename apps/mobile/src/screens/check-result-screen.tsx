@@ -3,7 +3,6 @@ import { describeComponent } from "@housewright/domain/sequence"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 
-import { capitalizeText } from "@/lib/capitalize-text"
 import { CheckResultView } from "@/components/check/check-result-view"
 import { Button } from "@/components/ui/button"
 import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
@@ -12,6 +11,7 @@ import { Sheet } from "@/components/ui/sheet"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useProjects } from "@/hooks/use-stores"
+import { capitalizeText } from "@/lib/capitalize-text"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResult">): ReactElement {
@@ -41,7 +41,9 @@ export function CheckResultScreen({ route, navigation }: ScreenProps<"CheckResul
       header={
         <CompactSheetHeader
           title={getCatalogItem(component.itemId).name}
-          subtitle={capitalizeText(formatMessage(describeComponent(component, project), project.units))}
+          subtitle={capitalizeText(
+            formatMessage(describeComponent(component, project), project.units),
+          )}
         />
       }
       footer={

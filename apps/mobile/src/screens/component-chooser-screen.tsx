@@ -4,7 +4,6 @@ import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { capitalizeText } from "@/lib/capitalize-text"
 import { DisciplineIcon } from "@/components/ui/discipline-icon"
 import { ListRow } from "@/components/ui/list-row"
 import { OutcomeBadge } from "@/components/ui/outcome-badge"
@@ -12,6 +11,7 @@ import { Sheet } from "@/components/ui/sheet"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useCanvasView } from "@/hooks/use-stores"
+import { capitalizeText } from "@/lib/capitalize-text"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser">): ReactElement {

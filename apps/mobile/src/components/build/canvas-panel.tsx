@@ -23,7 +23,9 @@ export function CanvasPanel({
   children,
 }: CanvasPanelProps): ReactElement {
   const isInline = !useIsNarrowWindow()
-  const subtitleText = subtitle ? <Text variant={isInline ? "secondary" : "caption"}>{subtitle}</Text> : null
+  const subtitleText = subtitle ? (
+    <Text variant={isInline ? "secondary" : "caption"}>{subtitle}</Text>
+  ) : null
   return (
     <View className="shrink overflow-hidden rounded-3xl border border-border bg-card">
       <LiveRegion

@@ -15,7 +15,11 @@ const BOTTOM_OVERLAP_PT = 14
  * The margins that "fit" leaves for the controls that float over the canvas. Up to `reservedHeight`
  * stays free at the bottom, as long as the area above it is at least as tall as it is wide.
  */
-export function getCanvasInsets(viewport: Viewport, bottomControlsHeight: number, reservedHeight: number): ViewportInsets {
+export function getCanvasInsets(
+  viewport: Viewport,
+  bottomControlsHeight: number,
+  reservedHeight: number,
+): ViewportInsets {
   const reservableHeight = viewport.height - viewport.width - VIEW_SWITCHER_INSET_PT
   const coveredHeight = Math.max(bottomControlsHeight, Math.min(reservedHeight, reservableHeight))
   const bottom = coveredHeight - BOTTOM_OVERLAP_PT

@@ -8,8 +8,6 @@ import { formatMessage, type Message } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { capitalizeText } from "@/lib/capitalize-text"
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { DisciplineIcon } from "@/components/ui/discipline-icon"
 import { Icon, type IconName } from "@/components/ui/icon"
 import { IconButton } from "@/components/ui/icon-button"
@@ -18,8 +16,10 @@ import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { useRunCommand } from "@/hooks/use-run-command"
 import { useCanvasView } from "@/hooks/use-stores"
+import { capitalizeText } from "@/lib/capitalize-text"
 
 import { CanvasPanel } from "./canvas-panel"
 
@@ -41,7 +41,9 @@ function SelectionAction({ icon, label, ...pressableProps }: SelectionActionProp
       {...pressableProps}
     >
       <Icon name={icon} />
-      <Text variant="caption" className={labelClassName}>{label}</Text>
+      <Text variant="caption" className={labelClassName}>
+        {label}
+      </Text>
     </Pressable>
   )
 }

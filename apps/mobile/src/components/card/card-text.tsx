@@ -7,7 +7,6 @@ import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
-
 const BULLET_SIZE_PT = 16
 
 interface TextSectionProps {

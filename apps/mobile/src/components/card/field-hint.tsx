@@ -8,7 +8,6 @@ import { Icon } from "@/components/ui/icon"
 import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 
-
 interface FieldHintProps {
   readonly field: CardField
   readonly unitSystem: UnitSystem

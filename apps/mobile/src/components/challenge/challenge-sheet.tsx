@@ -1,5 +1,5 @@
-import { formatMessage } from "@housewright/domain/units"
 import { type Challenge, evaluateChallenge } from "@housewright/domain/challenges"
+import { formatMessage } from "@housewright/domain/units"
 import { useNavigationState } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { View } from "react-native"

@@ -7,7 +7,6 @@ import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
-
 interface GoalRowProps {
   readonly goal: EvaluatedGoal
   readonly units: UnitSystem

@@ -7,7 +7,6 @@ import { LiveRegion } from "@/components/ui/live-region"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 
-
 const HINT_TITLES = ["Where to look", "The idea", "The answer"]
 
 interface HintListProps {

@@ -3,10 +3,10 @@ import { formatMessage, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { Icon } from "@/components/ui/icon"
 import { LiveRegion } from "@/components/ui/live-region"
 import { Text } from "@/components/ui/text"
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 
 import { UtilizationBar } from "./utilization-bar"
 
@@ -29,7 +29,9 @@ export function CheckVerdict({ description, unitSystem }: CheckVerdictProps): Re
           </Text>
         </View>
         <View className="grow items-end">
-          <Text variant={isNarrowWindow ? "heading" : "title"}>{formatMessage([value], unitSystem)}</Text>
+          <Text variant={isNarrowWindow ? "heading" : "title"}>
+            {formatMessage([value], unitSystem)}
+          </Text>
           <Text variant="secondary">{formatMessage([limitLabel, " ", limit], unitSystem)}</Text>
         </View>
       </View>

@@ -2,10 +2,10 @@ import type { ReactElement } from "react"
 import type { FallbackProps } from "react-error-boundary"
 import { ScrollView } from "react-native"
 
-import { ScreenHeader } from "@/components/ui/screen-header"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Screen } from "@/components/ui/screen"
+import { ScreenHeader } from "@/components/ui/screen-header"
 
 /** Replaces the navigator after a render error. Resetting mounts a new navigator at Home. */
 export function ErrorRecovery({ resetErrorBoundary }: FallbackProps): ReactElement {

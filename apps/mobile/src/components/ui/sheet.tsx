@@ -9,8 +9,8 @@ import {
 import Animated from "react-native-reanimated"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { useCloseRoute } from "@/hooks/use-close-route"
+import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 import { Backdrop } from "./backdrop"

@@ -2,8 +2,8 @@ import { cva, type VariantProps } from "class-variance-authority"
 import type { ReactElement } from "react"
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native"
 
-import { joinUnits } from "@/lib/join-units"
 import { MAX_SYSTEM_FONT_SCALE } from "@/lib/appearance"
+import { joinUnits } from "@/lib/join-units"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 const getTextClassName = cva("text-foreground", {
@@ -47,6 +47,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       className={mergeClassNames(getTextClassName({ variant, tone }), className)}
       {...textProps}
-    >{typeof children === "string" ? joinUnits(children) : children}</NativeText>
+    >
+      {typeof children === "string" ? joinUnits(children) : children}
+    </NativeText>
   )
 }
