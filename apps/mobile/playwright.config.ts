@@ -7,6 +7,8 @@ const PREVIEW_URL = "http://127.0.0.1:4173"
 
 export default defineConfig({
   fullyParallel: true,
+  // The tests spend most of their time waiting between taps, so two workers suit two cores.
+  workers: 2,
   forbidOnly: true,
   reporter: "list",
   timeout: 120_000,
@@ -25,7 +27,7 @@ export default defineConfig({
     {
       name: "screenshots",
       testDir: "e2e/gallery",
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: "reduce" } },
+      use: { deviceScaleFactor: 2 },
     },
     { name: "bench", testDir: "e2e/bench", workers: 1, timeout: 0 },
   ],

@@ -64,8 +64,8 @@ export const scenariosByName: Readonly<Record<string, Scenario>> = {
       ...Array.from({ length: 96 }, (_, index) =>
         createProject(services, { name: `Exercise ${index + 1}` }),
       ),
-      createProject(services, { name: LONG_NAME, units: "imperial" }),
       createHouse(services, "Week 8 demo", USUAL_HOUSE),
+      createProject(services, { name: LONG_NAME, units: "imperial" }),
       createHouse(services, "Solar cottage", COTTAGE),
       createProject(services, { name: "My first house", mode: "tutorial" }),
     ]),

@@ -10,6 +10,7 @@ import { Text } from "@/components/ui/text"
 import { useHaptics } from "@/hooks/use-haptics"
 import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { useCanvasView } from "@/hooks/use-stores"
+import { allowBreakAfterSlash } from "@/lib/allow-break-after-slash"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 export function DisciplineVisibilityRow({
@@ -30,8 +31,7 @@ export function DisciplineVisibilityRow({
 
   return (
     <ListRow
-      // Text does not wrap at a slash unless a space follows it.
-      title={isNarrowWindow ? name.replace("/", " / ") : name}
+      title={allowBreakAfterSlash(name)}
       tone={isHidden ? "mutedForeground" : "foreground"}
       leading={!isNarrowWindow && <DisciplineIcon disciplineId={id} />}
       className="min-h-13 py-1"

@@ -9,6 +9,7 @@ import { View } from "react-native"
 
 import { Icon } from "@/components/ui/icon"
 import { Text } from "@/components/ui/text"
+import { allowBreakAfterSlash } from "@/lib/allow-break-after-slash"
 import { useTextScale } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
@@ -37,11 +38,6 @@ export function AccordionSection({
       <AccordionContent role="group">{children}</AccordionContent>
     </AccordionItem>
   )
-}
-
-/** Inserts a zero-width space, so that a long name such as "Voltage/Communications" can wrap. */
-function allowBreakAfterSlash(text: string): string {
-  return text.replace("/", "/\u200B")
 }
 
 function SectionTrigger({
