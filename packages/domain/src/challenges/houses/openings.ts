@@ -3,6 +3,7 @@ import type { CompassDirection } from "../../geometry"
 import type { StartingComponent } from "../types"
 import { type Coordinates, createLine, createPoint } from "./create-component"
 
+/** Not shared with the generator, because a starting house must not change with it. */
 const HEADER_BEARING_M = 0.04
 
 export interface Opening {
