@@ -1,7 +1,7 @@
 import RBush from "rbush"
 
 import { getCatalogItem, type ItemId } from "../../catalog"
-import { appendToGroup } from "../../collections"
+import { appendToGroup, memoizeByKey } from "../../collections"
 import {
   type Box,
   containsPoint,
@@ -44,6 +44,9 @@ export class HouseBuilder {
   private readonly addedTargetIdsById = new Map<string, string[]>()
   private readonly countsByKey = new Map<string, number>()
   private readonly reservedBoxes = new RBush<Box>()
+  private readonly getDefaultDraft = memoizeByKey((itemId: ItemId, storey: number) =>
+    createDraft(itemId, this.settings, storey),
+  )
 
   constructor(plan: FloorPlan, settings: HouseSettings, context: DomainContext) {
     this.plan = plan
@@ -53,7 +56,7 @@ export class HouseBuilder {
   }
 
   createDraft(itemId: ItemId, storey: number, fields?: DraftFields): ComponentDraft {
-    const draft = createDraft(itemId, this.settings, storey)
+    const draft = this.getDefaultDraft(itemId, storey)
     return fields ? fitBounds({ ...draft, ...fields }) : draft
   }
 

@@ -3,17 +3,36 @@ import type { HouseSettings } from "../../project"
 import { clampValue } from "../../units"
 import { planCells } from "./plan-cells"
 import { planFacades } from "./plan-facades"
-import { getFirst } from "./plan-queries"
+import { getCyclicElement, getFirst } from "./plan-queries"
 import { planRooms, type UnlabeledRoom } from "./plan-rooms"
 import { planWalls } from "./plan-walls"
 import { planWings } from "./plan-wings"
-import type { FloorPlan, Room } from "./types"
+import type { FloorPlan, Room, RoomUse } from "./types"
 
 /** A large house has large rooms, which limits its component count. */
 const ROOM_WIDTH_RANGE_M = { min: 3.9, max: 10 }
 const ROOM_WIDTH_PER_MEAN_SIDE = 0.34
 const MAX_STANDARD_COVERAGE_AREA_M2 = 1300
 const MAX_COVERAGE_FACTOR = 1.58
+
+/** A room without a window cannot be a bedroom, so such rooms take these uses in turn. */
+const WINDOWLESS_USES: readonly RoomUse[] = [
+  "storage",
+  "gym",
+  "games",
+  "media",
+  "storage",
+  "library",
+]
+
+function assignWindowlessUses(rooms: readonly UnlabeledRoom[]): UnlabeledRoom[] {
+  const windowlessRooms = rooms.filter(({ use }) => use === "storage")
+  return rooms.map((room) => {
+    const index = windowlessRooms.indexOf(room)
+    if (index < 0) return room
+    return { ...room, use: getCyclicElement(WINDOWLESS_USES, index) }
+  })
+}
 
 function labelRooms(rooms: readonly UnlabeledRoom[]): Room[] {
   const countsByPrefix = new Map<string, number>()
@@ -45,11 +64,10 @@ export function createFloorPlan({ widthM, depthM, storeys: topStorey }: HouseSet
 
   const wings = planWings(footprint, topStorey)
   const cellsByWing = wings.map((wing) => planCells(wing, options))
-  const rooms = labelRooms(
-    storeys.flatMap((storey) =>
-      cellsByWing.flatMap((cells) => planRooms({ ...cells, footprint, options, storey })),
-    ),
+  const plannedRooms = storeys.flatMap((storey) =>
+    cellsByWing.flatMap((cells) => planRooms({ ...cells, footprint, options, storey })),
   )
+  const rooms = labelRooms(assignWindowlessUses(plannedRooms))
 
   const trussBearingLinesM = wings.slice(1).map(({ extent }) => extent.startM)
   const girderLinesM = [...trussBearingLinesM, ...wings.flatMap((wing) => wing.girderLinesM)]

@@ -67,7 +67,9 @@ function repeatRequest(
 function requestBathrooms(wing: Wing, options: CellOptions): CellRequest[] {
   const bathroomCount =
     countBathrooms(wing, options) - Number(hasBathroomOverUtility(wing, options))
-  const count = Math.min(Math.ceil(bathroomCount / options.storeyCount), MAX_BATHROOM_CELL_COUNT)
+  // An inner wing has few bedrooms.
+  const maxCount = wing.isInner ? 1 : MAX_BATHROOM_CELL_COUNT
+  const count = Math.min(Math.ceil(bathroomCount / options.storeyCount), maxCount)
   const isShallow = getIntervalLength(wing.serviceBand) < STANDARD_SERVICE_DEPTH_M - EPSILON_M
   return repeatRequest(count, (index) => ({
     kind: "bathroom",

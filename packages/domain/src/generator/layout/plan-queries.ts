@@ -16,6 +16,11 @@ export function getFirst<Value>(values: readonly Value[], description: string): 
   return value
 }
 
+/** The element at `index`, counting on from the first of `values` after the last. */
+export function getCyclicElement<Value>(values: readonly Value[], index: number): Value {
+  return getFirst(values.slice(index % values.length), "values")
+}
+
 export function isExteriorSide(plan: FloorPlan, room: Room, side: CompassDirection): boolean {
   return isCollinear(getEdge(room, side), getEdge(plan.footprint, side))
 }

@@ -51,11 +51,15 @@ function planCrossSection(breadthM: number, lengthM: number): CrossSection {
 interface WingOptions {
   readonly lengthM: number
   readonly isMain: boolean
+  readonly isInner: boolean
   readonly hasStair: boolean
   readonly serviceSide: Wing["serviceSide"]
 }
 
-function planWing(extent: Interval, { lengthM, isMain, hasStair, serviceSide }: WingOptions): Wing {
+function planWing(
+  extent: Interval,
+  { lengthM, isMain, isInner, hasStair, serviceSide }: WingOptions,
+): Wing {
   const breadthM = roundToMillimeters(getIntervalLength(extent))
   const { style, serviceDepthM, frontDepthM } = planCrossSection(breadthM, lengthM)
   const hallEndM = breadthM - frontDepthM
@@ -77,6 +81,7 @@ function planWing(extent: Interval, { lengthM, isMain, hasStair, serviceSide }: 
   return {
     style,
     isMain,
+    isInner,
     extent,
     serviceBand: createBand(0, serviceDepthM),
     hallBand: createBand(serviceDepthM, hallEndM),
@@ -95,6 +100,7 @@ export function planWings(footprint: Rectangle, storeyCount: number): Wing[] {
     return planWing(extent, {
       lengthM: footprint.w,
       isMain,
+      isInner: index > 0 && !isMain,
       hasStair: isMain && storeyCount > 1,
       // The first of several wings is mirrored, so that its bedrooms are on the exterior wall.
       serviceSide: index === 0 && !isMain ? "south" : "north",

@@ -11,6 +11,8 @@ export interface Wing {
   readonly style: WingStyle
   /** The main wing is the southernmost. It has the entrance, the kitchen and the stair. */
   readonly isMain: boolean
+  /** True between two other wings, where only the end rooms have windows. */
+  readonly isInner: boolean
   readonly extent: Interval
   /** Bathrooms, utility rooms and the kitchen, so that one drain serves them all. */
   readonly serviceBand: Interval
@@ -44,6 +46,10 @@ export type RoomUse =
   | "bedroom"
   | "bathroom"
   | "study"
+  | "library"
+  | "media"
+  | "games"
+  | "gym"
   | "utility"
   | "storage"
   | "hall"

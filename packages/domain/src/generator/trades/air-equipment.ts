@@ -28,6 +28,7 @@ import {
   MAX_AIR_SYSTEM_AREA_M2,
   OPPOSITE_SIDES,
   type Room,
+  sortSidesByDistance,
   type Wing,
 } from "../layout"
 import { DRIVEWAY_OVERLAP_M } from "./site"
@@ -122,19 +123,34 @@ function addReturnDuct(house: HouseBuilder, zone: AirZone, airHandler: PlacedCom
   })
 }
 
-/** In rows beside the east wall of the site, north of the driveway, and then behind the house. */
+/**
+ * In rows beside the east wall of the site, north of the driveway, and then behind the house. A house
+ * of several wings has too many for one row, so each stands at the side wall nearer its air handler.
+ */
 function generateHeatPumpCandidates(
   house: HouseBuilder,
   draft: ComponentDraft,
+  airHandler: PlacedComponent,
 ): Iterable<ComponentDraft> {
   const { plan } = house
-  const sideFace = getOutsideFace(plan, plan.equipmentSide)
-  const faces = [
-    { ...sideFace, endM: sideFace.endM - DRIVEWAY_OVERLAP_M },
-    getOutsideFace(plan, OPPOSITE_SIDES[plan.streetSide]),
-  ].flatMap((face) => HEAT_PUMP_ROW_SETBACKS_M.map((setbackM): WallFace => ({ ...face, setbackM })))
-  const previousHeatPump = house.selectComponents("heat-pump").at(-1)
-  return generateWallCandidates(draft, faces, previousHeatPump ?? plan.footprint)
+  const { footprint, equipmentSide, streetSide } = plan
+  const rearSide = OPPOSITE_SIDES[streetSide]
+  const isSingleRow = plan.wings.length === 1
+  const target = isSingleRow
+    ? (house.selectComponents("heat-pump").at(-1) ?? footprint)
+    : getCenter(airHandler)
+  const sides = isSingleRow
+    ? [equipmentSide]
+    : sortSidesByDistance(footprint, target).filter(
+        (side) => side !== streetSide && side !== rearSide,
+      )
+  const sideFaces = sides
+    .map((side) => getOutsideFace(plan, side))
+    .map((face) => ({ ...face, endM: face.endM - DRIVEWAY_OVERLAP_M }))
+  const faces = [...sideFaces, getOutsideFace(plan, rearSide)].flatMap((face) =>
+    HEAT_PUMP_ROW_SETBACKS_M.map((setbackM): WallFace => ({ ...face, setbackM })),
+  )
+  return generateWallCandidates(draft, faces, target)
 }
 
 function addHeatPump(
@@ -144,7 +160,10 @@ function addHeatPump(
   loadVa: number,
 ): void {
   const draft = house.createDraft("heat-pump", 1, { inputs: { loadVa } })
-  const heatPump = house.addFirstClear(generateHeatPumpCandidates(house, draft), "outside")
+  const heatPump = house.addFirstClear(
+    generateHeatPumpCandidates(house, draft, airHandler),
+    "outside",
+  )
   house.reserveDraft({ ...heatPump, ...expandRectangle(heatPump, HEAT_PUMP_GAP_M) })
   const firstAxis = getEdge(house.plan.footprint, house.plan.equipmentSide).axis
   addRun(house, "refrigerant-line", room, { source: airHandler, devices: [heatPump], firstAxis })

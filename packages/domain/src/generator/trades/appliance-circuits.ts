@@ -10,7 +10,14 @@ import {
   type HouseBuilder,
   withRoundedCenter,
 } from "../building"
-import { getEdge, getFirst, getKitchen, OPPOSITE_SIDES, type Room } from "../layout"
+import {
+  getCyclicElement,
+  getEdge,
+  getFirst,
+  getKitchen,
+  OPPOSITE_SIDES,
+  type Room,
+} from "../layout"
 
 const OUTLET_TO_FIXTURE_M = 0.55
 const FAN_WALL_DISTANCE_M = 0.35
@@ -116,7 +123,7 @@ export function addApplianceCircuits(house: HouseBuilder): void {
   const panels = house.selectComponents("service-panel").reverse()
   for (const itemId of ["air-handler", "heat-pump"] as const) {
     house.selectComponents(itemId).forEach((unit, index) => {
-      addDoublePoleCircuit(house, getFirst(panels.slice(index % panels.length), "panels"), unit)
+      addDoublePoleCircuit(house, getCyclicElement(panels, index), unit)
     })
   }
 

@@ -7,7 +7,14 @@ import {
   type HouseBuilder,
   listInsideFaces,
 } from "../building"
-import { getCeilingLineM, getFirst, listCeilingRows, type Room, type RoomUse } from "../layout"
+import {
+  getCeilingLineM,
+  getCyclicElement,
+  getFirst,
+  listCeilingRows,
+  type Room,
+  type RoomUse,
+} from "../layout"
 
 const MAX_AREA_PER_CIRCUIT_M2 = 40
 /** Leaves capacity for the lights, a range hood and a media enclosure. */
@@ -64,7 +71,7 @@ export function addGeneralCircuits(house: HouseBuilder): void {
     .flatMap((storey) => listCeilingRows(plan, storey))
     .flatMap((rooms) => groupRooms(rooms, MAX_AREA_PER_CIRCUIT_M2 * plan.coverageFactor))
   groups.forEach((rooms, index) => {
-    const panel = getFirst(panels.slice(index % panels.length), "panels")
+    const panel = getCyclicElement(panels, index)
     const devices = rooms.flatMap((room) => addRoomDevices(house, room))
     addCeilingCircuit(house, "branch-circuit", getFirst(rooms, "rooms"), panel, devices)
   })

@@ -57,12 +57,12 @@ export function renderWorkingTable(
   context: ReportContext,
 ): Markup {
   const columns = [
-    { label: getCatalogItem(example.component.itemId).name, widthPercent: 27 },
+    { label: getCatalogItem(example.component.itemId).name, widthPercent: 25 },
     {
       label: `Working, as for No. ${context.getSequenceNumber(example.component)}`,
-      widthPercent: 47,
+      widthPercent: 44,
     },
-    { label: "Limits", widthPercent: 26 },
+    { label: "Limits", widthPercent: 31 },
   ]
   const rows = calculations.map((calculation) => createRow(calculation, context))
   return createMarkup`<div class="working-table">${renderTable(columns, rows)}</div>`

@@ -17,7 +17,11 @@ const MATERIALS_BY_SHAPE: Readonly<Partial<Record<ItemShape, MaterialName>>> = {
 /** Design inputs that size something other than the product itself. */
 const UNRELATED_INPUT_NAMES: readonly string[] = ["breakerRatingA", "arrayKwDc"]
 
-function resolveInput(component: PlacedComponent, name: string, analysis: HouseAnalysis): number {
+function getResolvedValue(
+  component: PlacedComponent,
+  name: string,
+  analysis: HouseAnalysis,
+): number {
   const derivedInputs = analysis.getDerivedInputs(component.id)
   const inputsByName = resolveInputs(component, derivedInputs, analysis.model.settings)
   return inputsByName[name]?.value ?? getStoredInput(component, name)
@@ -30,7 +34,7 @@ function describeSize(component: PlacedComponent, analysis: HouseAnalysis): Mess
     return [getDuctSize(getSelectedOption(component, "ductSize")).name]
   return inputSchema
     .filter(({ name, role }) => role === "design" && !UNRELATED_INPUT_NAMES.includes(name))
-    .map(({ name, unit }) => createQuantity(resolveInput(component, name, analysis), unit))
+    .map(({ name, unit }) => createQuantity(getResolvedValue(component, name, analysis), unit))
     .flatMap((quantity, index) => (index === 0 ? [quantity] : [" × ", quantity]))
 }
 
@@ -41,7 +45,7 @@ function getOwnArraySizeKw(array: PlacedComponent, analysis: HouseAnalysis): num
   )
   return sharesInverter
     ? getStoredInput(array, "arrayKwDc")
-    : resolveInput(array, "arrayKwDc", analysis)
+    : getResolvedValue(array, "arrayKwDc", analysis)
 }
 
 export const lengthMethod: MeasurementMethod = {

@@ -6,7 +6,7 @@ const CONTRAST_SHADE_STEP = 0.02
 
 function parseColor(color: string): Channels {
   if (!/^#[0-9a-f]{6}$/i.test(color)) {
-    throw new Error(`color must have the form #rrggbb, received ${color}`)
+    throw new RangeError(`color must have the form #rrggbb, received ${color}`)
   }
   const value = Number.parseInt(color.slice(1), 16)
   return [value >> 16, (value >> 8) & 255, value & 255]

@@ -1,7 +1,7 @@
 import { type DisciplineId, getDiscipline } from "../../catalog"
+import { memoizeByKey } from "../../collections"
 import type { SceneTheme } from "../types"
 import { ensureContrast, mixColors } from "./color"
-import { memoizeByKey } from "./memoize-by-key"
 import { SCENE_PALETTES } from "./scene-palettes"
 
 const MIN_TEXT_CONTRAST = 4.5

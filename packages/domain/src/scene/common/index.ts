@@ -2,7 +2,6 @@ export { ensureContrast, mixColors, shadeColor } from "./color"
 export { getDisciplineColor } from "./get-discipline-color"
 export { getStairLayout } from "./get-stair-layout"
 export { listSolarModules } from "./list-solar-modules"
-export { memoizeByKey } from "./memoize-by-key"
 export { mergePaths } from "./merge-paths"
 export {
   formatEllipse,

@@ -1,7 +1,8 @@
 import { getCatalogItem, type ItemId } from "../../catalog"
+import { memoizeByKey } from "../../collections"
 import { expandRectangle } from "../../geometry"
 import { getFootprint } from "../../project"
-import { memoizeByKey, mergePaths, mixColors } from "../common"
+import { mergePaths, mixColors } from "../common"
 import {
   getItemColor,
   HOUSE_FRAME,

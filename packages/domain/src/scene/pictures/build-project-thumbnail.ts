@@ -10,7 +10,7 @@ import { createHouseView } from "./create-house-view"
 import { getPictureBounds } from "./get-picture-bounds"
 import { listWholeHouseParts } from "./list-whole-house-parts"
 
-/** Home keeps a thumbnail in memory for each project in view. */
+/** Limits the stored size of a thumbnail. */
 const MAX_JSON_LENGTH = 11_500
 /** Just wide enough for the entry steps. */
 const YARD_WIDTH_M = 1.8

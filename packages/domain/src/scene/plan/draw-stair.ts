@@ -1,7 +1,7 @@
 import { type ComponentDraft, getFacing } from "../../project"
 import { formatPolyline, formatRectangle, getStairLayout } from "../common"
 import type { ScenePath } from "../types"
-import { orientPoint } from "./draw-symbol"
+import { transformSymbolPoint } from "./draw-symbol"
 import { type PlanStyle, strokePath } from "./plan-style"
 import type { SymbolPoint } from "./plan-symbols"
 
@@ -34,7 +34,9 @@ export function drawStair(draft: ComponentDraft, style: PlanStyle): ScenePath[] 
   const { widthM, runM, isWinder } = getStairLayout(draft)
   const formatLines = (lines: readonly (readonly SymbolPoint[])[]): string =>
     lines
-      .map((line) => formatPolyline(line.map((point) => orientPoint(point, draft, facing))))
+      .map((line) =>
+        formatPolyline(line.map((point) => transformSymbolPoint(point, draft, facing))),
+      )
       .join("")
 
   const flightRatio = isWinder ? TURN_START + 0.5 : 1

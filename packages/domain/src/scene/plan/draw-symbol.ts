@@ -20,7 +20,7 @@ const MIN_OPENING_DEPTH_PT = 10
 const MIN_OPENING_DEPTH_M = 0.28
 
 /** Converts a point of a symbol that fills `frame` to plan coordinates. */
-export function orientPoint(
+export function transformSymbolPoint(
   [across, forward]: SymbolPoint,
   frame: Rectangle,
   facing: CompassDirection,
@@ -43,7 +43,7 @@ function getFrame(draft: ComponentDraft, minAcrossM: number, minForwardM: number
 }
 
 function formatPart(part: SymbolPart, frame: Rectangle, facing: CompassDirection): string {
-  const points = part.points.map((point) => orientPoint(point, frame, facing))
+  const points = part.points.map((point) => transformSymbolPoint(point, frame, facing))
   if (part.type === "line") return formatPolyline(points)
   const bounds = getBoundingRectangle(points)
   return part.type === "box"
@@ -71,7 +71,10 @@ export function drawWallOpening(draft: ComponentDraft, style: PlanStyle): SceneP
 export function drawWindow(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
   const frame = getFrame(draft, 0, MIN_WINDOW_DEPTH_PT * style.detailPointM)
   const facing = getFacing(draft)
-  const glass = [orientPoint([-0.5, 0], frame, facing), orientPoint([0.5, 0], frame, facing)]
+  const glass = [
+    transformSymbolPoint([-0.5, 0], frame, facing),
+    transformSymbolPoint([0.5, 0], frame, facing),
+  ]
   return [
     drawWallOpening(draft, style),
     strokePath(formatRectangle(frame) + formatPolyline(glass), style),
@@ -82,8 +85,8 @@ export function drawWindow(draft: ComponentDraft, style: PlanStyle): ScenePath[]
 export function drawDoor(draft: ComponentDraft, style: PlanStyle): ScenePath[] {
   const facing = getFacing(draft)
   const radiusM = roundToMillimeters(getBodySize(draft).widthM)
-  const hinge = orientPoint([-0.5, 0], draft, facing)
-  const latch = orientPoint([0.5, 0], draft, facing)
+  const hinge = transformSymbolPoint([-0.5, 0], draft, facing)
+  const latch = transformSymbolPoint([0.5, 0], draft, facing)
   const leafEnd = {
     x: hinge.x + UNIT_VECTORS[facing].x * radiusM,
     y: hinge.y + UNIT_VECTORS[facing].y * radiusM,

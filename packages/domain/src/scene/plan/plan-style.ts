@@ -1,6 +1,7 @@
 import type { DisciplineId } from "../../catalog"
+import { memoizeByKey } from "../../collections"
 import { roundToMillimeters } from "../../geometry"
-import { getDisciplineColor, memoizeByKey, mixColors, SCENE_PALETTES } from "../common"
+import { getDisciplineColor, mixColors, SCENE_PALETTES } from "../common"
 import type { PlanOptions, ScenePath, SceneTheme } from "../types"
 
 /**

@@ -22,7 +22,7 @@ function createLine(...points: SymbolPoint[]): SymbolPart {
   return { type: "line", points }
 }
 
-function createBox(from: SymbolPoint, to: SymbolPoint, radiusRatio = 0): SymbolPart {
+function createRectangle(from: SymbolPoint, to: SymbolPoint, radiusRatio = 0): SymbolPart {
   return { type: "box", points: [from, to], radiusRatio }
 }
 
@@ -41,8 +41,8 @@ function defineSymbol(
   return { parts, minSizePt, isSolid }
 }
 
-const SQUARE = createBox([-0.5, -0.5], [0.5, 0.5])
-const CASING = createBox([-0.5, -0.5], [0.5, 0.5], 0.14)
+const SQUARE = createRectangle([-0.5, -0.5], [0.5, 0.5])
+const CASING = createRectangle([-0.5, -0.5], [0.5, 0.5], 0.14)
 const DISC = createCircle(0.5)
 const DIAGONALS = [createLine([-0.5, -0.5], [0.5, 0.5]), createLine([0.5, -0.5], [-0.5, 0.5])]
 const CROSS = [createLine([-0.34, -0.34], [0.34, 0.34]), createLine([0.34, -0.34], [-0.34, 0.34])]
@@ -103,8 +103,8 @@ export const PLAN_SYMBOLS = {
   ]),
   tank: defineSymbol([DISC, createCircle(0.3)], { minSizePt: [7, 7] }),
   sink: defineSymbol([
-    createBox([-0.5, -0.45], [-0.02, 0.45], 0.22),
-    createBox([0.02, -0.45], [0.5, 0.45], 0.22),
+    createRectangle([-0.5, -0.45], [-0.02, 0.45], 0.22),
+    createRectangle([0.02, -0.45], [0.5, 0.45], 0.22),
   ]),
   basin: defineSymbol([
     CASING,
@@ -112,12 +112,12 @@ export const PLAN_SYMBOLS = {
     createLine([0, -0.4], [0, -0.1]),
   ]),
   toilet: defineSymbol([
-    createBox([-0.5, -0.5], [0.5, -0.2], 0.25),
+    createRectangle([-0.5, -0.5], [0.5, -0.2], 0.25),
     createEllipse([-0.42, -0.2], [0.42, 0.5]),
   ]),
   tub: defineSymbol([
     CASING,
-    createBox([-0.44, -0.37], [0.44, 0.37], 0.42),
+    createRectangle([-0.44, -0.37], [0.44, 0.37], 0.42),
     createEllipse([-0.35, -0.05], [-0.3, 0.05]),
   ]),
   sprinklerHead: defineSymbol([DISC], { minSizePt: [4, 4], isSolid: true }),

@@ -1,5 +1,5 @@
-import { GRID_STEP_M, type Rectangle } from "../../geometry"
-import { formatPolyline, listMultiples, SCENE_PALETTES } from "../common"
+import { EPSILON_M, GRID_STEP_M, type Rectangle } from "../../geometry"
+import { expandRange, formatPolyline, listMultiples, type Range, SCENE_PALETTES } from "../common"
 import type { ScenePath } from "../types"
 import type { SceneView } from "./scene-view"
 
@@ -10,15 +10,20 @@ const LINE_OPACITIES_BY_VIEW_MODE = { plan: [0.05, 0.055], isometric: [0.035, 0.
 /** The screen slope of a ground axis in the isometric view. */
 const ISOMETRIC_SLOPE = Math.tan(Math.PI / 6)
 
+/** Includes a line at either end of `range`. */
+function listLinePositions(range: Range, stepM: number): number[] {
+  return listMultiples(expandRange(range, 2 * EPSILON_M), stepM)
+}
+
 function formatSquareGrid({ x, y, w, h }: Rectangle, stepM: number): string {
   return [
-    ...listMultiples([x, x + w], stepM).map((lineX) =>
+    ...listLinePositions([x, x + w], stepM).map((lineX) =>
       formatPolyline([
         { x: lineX, y },
         { x: lineX, y: y + h },
       ]),
     ),
-    ...listMultiples([y, y + h], stepM).map((lineY) =>
+    ...listLinePositions([y, y + h], stepM).map((lineY) =>
       formatPolyline([
         { x, y: lineY },
         { x: x + w, y: lineY },
@@ -32,7 +37,7 @@ function formatIsometricGrid({ x, y, w, h }: Rectangle, stepM: number): string {
     const [leftRiseM, rightRiseM] = [slope * x, slope * (x + w)]
     const minInterceptM = y - Math.max(leftRiseM, rightRiseM)
     const maxInterceptM = y + h - Math.min(leftRiseM, rightRiseM)
-    return listMultiples([minInterceptM, maxInterceptM], stepM).map((interceptM) =>
+    return listLinePositions([minInterceptM, maxInterceptM], stepM).map((interceptM) =>
       formatPolyline([
         { x, y: interceptM + leftRiseM },
         { x: x + w, y: interceptM + rightRiseM },

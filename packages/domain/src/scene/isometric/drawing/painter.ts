@@ -1,7 +1,8 @@
+import { memoizeByKey } from "../../../collections"
 import type { Point } from "../../../geometry"
 import type { ElevationRange } from "../../../project"
 import { clampValue } from "../../../units"
-import { memoizeByKey, shadeColor } from "../../common"
+import { shadeColor } from "../../common"
 import type { Rotation, SceneTheme } from "../../types"
 import type { Frame } from "./frame"
 import {

@@ -1,6 +1,5 @@
-import { memoizeByReference } from "../../../collections"
+import { memoizeByKey, memoizeByReference } from "../../../collections"
 import type { Point } from "../../../geometry"
-import { memoizeByKey } from "../../common"
 import type { ScenePath } from "../../types"
 import type { Mark } from "../drawing"
 import { drawMarks, type ViewPart } from "./view-part"

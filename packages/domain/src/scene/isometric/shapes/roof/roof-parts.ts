@@ -45,7 +45,7 @@ export function createRoofPart(
   }
 }
 
-export function getGableRanges(gable: Gable): PlanRanges {
+function getGableRanges(gable: Gable): PlanRanges {
   return getPlanRanges(gable.rectangle, gable.ridgeAxis, gable.ridgeOffsetM)
 }
 

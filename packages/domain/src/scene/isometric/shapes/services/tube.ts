@@ -1,11 +1,6 @@
+import { memoizeByKey } from "../../../../collections"
 import type { Box } from "../../../../geometry"
-import {
-  createCenteredRange,
-  ensureContrast,
-  memoizeByKey,
-  type Range,
-  SCENE_PALETTES,
-} from "../../../common"
+import { createCenteredRange, ensureContrast, type Range, SCENE_PALETTES } from "../../../common"
 import type { SceneTheme } from "../../../types"
 import {
   createPart,
@@ -57,7 +52,7 @@ export function getTubeBox({ start, end, diameterM }: Tube): Box {
   return createRangeBox(getRange(0), getRange(1), getRange(2))
 }
 
-export function drawTube(painter: Painter, tube: Tube): void {
+function drawTube(painter: Painter, tube: Tube): void {
   const { start, end, diameterM, color } = tube
   const diameterPt = diameterM * painter.view.scale
   const width = painter.getLineWidth(diameterM * DIAMETER_SCALE, MIN_WIDTH_PT)
