@@ -12,7 +12,7 @@ export function IssuesScreen(): ReactElement {
 
   if (document.project.challenge?.hidesIssues) {
     return (
-      <Sheet title="Issues" isDimmed={false}>
+      <Sheet title="Issues">
         <EmptyState
           icon="eye-off"
           title="Find them yourself"
@@ -27,7 +27,7 @@ export function IssuesScreen(): ReactElement {
     <Sheet
       title="Issues"
       subtitle={describeIssueCounts(issues)}
-      isDimmed={false}
+
       isScrollable={false}
     >
       <IssueList issues={issues} />

@@ -11,7 +11,7 @@ import { useTheme } from "@/lib/theme"
 /** The pair and their overlap, with the route that Reroute would take. */
 export function ConflictPicture({ details }: { readonly details: ConflictDetails }): ReactElement {
   const { project } = useDocument()
-  const { height } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
   const theme = useTheme()
   const { componentA, componentB, reroute } = details
   const scene = buildConflictScene({
@@ -24,8 +24,11 @@ export function ConflictPicture({ details }: { readonly details: ConflictDetails
 
   return (
     <>
-      {/* The ground reaches past the picture on both sides, so that it hides the plan behind. */}
-      <View className="absolute inset-x-0 bg-canvas" style={{ top: -height, bottom: -height }} />
+      {/* The ground reaches past the picture and under the sheet, so that it hides the plan behind. */}
+      <View
+        className="absolute left-0 bg-canvas"
+        style={{ width, top: -height, bottom: -height }}
+      />
       <ScenePicture
         scene={scene}
         accessibilityLabel={`The overlap of the ${getItemNoun(componentA.itemId)} and the ${getItemNoun(componentB.itemId)}`}

@@ -21,6 +21,8 @@ import { TextInput } from "./text-input"
 
 const INPUT_WIDTHS_PT: Readonly<Record<UnitSystem, number>> = { metric: 88, imperial: 104 }
 const MIN_LABEL_WIDTH_PT = 96
+/** The label takes a shared row's spare width, so the field grows only on a row of its own. */
+const LABEL_FLEX_GROW = 1000
 /** The fraction of `step` by which the owner may round a typed value without replacing its text. */
 const ROUNDING_TOLERANCE = 0.01
 
@@ -114,10 +116,14 @@ export function QuantityField({
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-        <View className="flex-1" style={{ minWidth: MIN_LABEL_WIDTH_PT * textScale }}>
+        <View style={{ flexBasis: MIN_LABEL_WIDTH_PT * textScale, flexGrow: LABEL_FLEX_GROW }}>
           <FieldLabel label={label} hint={hint ?? formatRange({ min, max }, kind, unitSystem)} />
         </View>
-        <FieldFrame isFocused={isFocused} hasError={hasError} className="max-w-full">
+        <FieldFrame
+          isFocused={isFocused}
+          hasError={hasError}
+          className="max-w-full grow justify-between"
+        >
           <IconButton
             icon="minus"
             accessibilityLabel={`Decrease ${label}`}

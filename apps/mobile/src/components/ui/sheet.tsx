@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import {
   KeyboardAvoidingView,
@@ -20,6 +20,7 @@ import { Text } from "./text"
 import { useSheetDrag } from "./use-sheet-drag"
 
 const TOP_GAP_PT = 12
+const MIN_SIDE_BY_SIDE_WIDTH_PT = 1000
 /** Keeps a focused field and its error above the pinned footer. */
 const FOCUSED_FIELD_CLEARANCE_PT = 140
 
@@ -33,7 +34,7 @@ interface SheetProps extends SheetCloseGuardProps {
   readonly header?: ReactNode
   /** Pinned under the body and above the keyboard, laid out as a row. */
   readonly footer?: ReactNode
-  /** Fills the space between the top of the screen and the sheet. */
+  /** Fills the space between the top of the screen and the sheet, or beside it in a wide window. */
   readonly above?: ReactNode
   /** Fills the screen's height instead of fitting the content. */
   readonly isTall?: boolean
@@ -60,6 +61,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets()
+  const isSideBySide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH_PT && Boolean(above)
   const closeRoute = useCloseRoute()
   const { dragGesture, offsetStyle } = useSheetDrag(closeRoute, hasUnsavedChanges || isLocked)
 
@@ -76,13 +78,18 @@ export function Sheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { marginTop: insets.top + TOP_GAP_PT }]}
+        style={[
+          styles.container,
+          isSideBySide && styles.sideBySide,
+          { marginTop: insets.top + TOP_GAP_PT },
+        ]}
       >
         {above ? <View className="pointer-events-none min-h-36 flex-1">{above}</View> : null}
         <Animated.View
           className={mergeClassNames(
             "w-full max-w-xl shrink self-center rounded-t-3xl bg-card",
             isTall && "flex-1",
+            isSideBySide && "mr-6 max-h-full self-end",
             !isDimmed && "border border-b-0 border-border shadow-2xl",
           )}
           style={[{ paddingBottom: insets.bottom }, offsetStyle]}
@@ -176,4 +183,5 @@ function SheetScrollView({
 const styles = StyleSheet.create({
   // No utility class sets "box-none", which lets a tap beside the sheet reach the backdrop.
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sideBySide: { flexDirection: "row" },
 })
