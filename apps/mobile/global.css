@@ -10,7 +10,6 @@
   --font-bold: "Inter_700Bold";
 
   /* src/lib/appearance.ts multiplies these sizes by the text size setting. */
-  --type-scale: 1;
   --text-xs: 12px;
   --text-xs--line-height: 1.35;
   --text-sm: 13px;

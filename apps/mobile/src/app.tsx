@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { ErrorRecovery } from "@/components/error/error-recovery"
 import { ToastTimer } from "@/components/toast/toast-timer"
+import { AppearanceProvider } from "@/components/ui/appearance-provider"
 import { ServicesContext } from "@/hooks/use-services"
 import { useStartup } from "@/hooks/use-startup"
 import { StoresContext } from "@/hooks/use-stores"
@@ -27,7 +28,9 @@ export function App({ services }: { readonly services: Services }): ReactElement
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <AppContent />
+              <AppearanceProvider>
+                <AppContent />
+              </AppearanceProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

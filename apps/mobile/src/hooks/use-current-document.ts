@@ -4,12 +4,13 @@ import { useEffect } from "react"
 
 import { selectCurrentSummary } from "@/stores/projects-store"
 
+import { useProjectsWhileFocused } from "./use-projects-while-focused"
 import { useProjects } from "./use-stores"
 
 /** Opens the current project once the screen is focused. Null while it loads or when there is none. */
 export function useCurrentDocument(): ProjectDocument | null {
   const isFocused = useIsFocused()
-  const document = useProjects((state) => state.document)
+  const document = useProjectsWhileFocused((state) => state.document)
   const projectId = useProjects((state) => selectCurrentSummary(state)?.project.id)
   const openProject = useProjects((state) => state.openProject)
   const needsDocument = isFocused && document === null

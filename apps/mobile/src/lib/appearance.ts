@@ -1,4 +1,5 @@
-import { Uniwind, useCSSVariable } from "uniwind"
+import { createContext, use } from "react"
+import { Uniwind } from "uniwind"
 
 import type { ThemeName } from "./theme"
 
@@ -11,7 +12,7 @@ interface Appearance {
   readonly textSize: TextSize
 }
 
-const TEXT_SCALES: Readonly<Record<TextSize, number>> = {
+export const TEXT_SCALES: Readonly<Record<TextSize, number>> = {
   standard: 1,
   large: 1.2,
   presentation: 1.45,
@@ -19,8 +20,6 @@ const TEXT_SCALES: Readonly<Record<TextSize, number>> = {
 
 /** Caps the system font scale, which reaches 3.6 on iOS and multiplies the text size setting. */
 export const MAX_SYSTEM_FONT_SCALE = 2
-
-const TEXT_SCALE_VARIABLE = "--type-scale"
 
 export const STANDARD_FONT_SIZES_PT = {
   "--text-xs": 12,
@@ -37,8 +36,7 @@ export function applyAppearance({ theme, textSize }: Appearance): void {
   const fontSizes = Object.entries(STANDARD_FONT_SIZES_PT).map(
     ([variable, sizePt]) => [variable, Math.round(sizePt * textScale)] as const,
   )
-  // The scale is a string because Uniwind treats a number as a length.
-  const variables = { ...Object.fromEntries(fontSizes), [TEXT_SCALE_VARIABLE]: String(textScale) }
+  const variables = Object.fromEntries(fontSizes)
 
   for (const themeName of Uniwind.themes) {
     Uniwind.updateCSSVariables(themeName, variables)
@@ -46,7 +44,9 @@ export function applyAppearance({ theme, textSize }: Appearance): void {
   Uniwind.setTheme(theme)
 }
 
+export const TextScaleContext = createContext(TEXT_SCALES.standard)
+
 /** Returns the multiplier of the text size setting: 1, 1.2 or 1.45. */
 export function useTextScale(): number {
-  return Number(useCSSVariable(TEXT_SCALE_VARIABLE))
+  return use(TextScaleContext)
 }

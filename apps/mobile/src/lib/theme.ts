@@ -1,4 +1,4 @@
-import { useUniwind } from "uniwind"
+import { createContext, use } from "react"
 
 export type ThemeName = "light" | "dark"
 
@@ -60,7 +60,9 @@ export const themesByName: Readonly<Record<ThemeName, Theme>> = {
   dark: { name: "dark", colors: darkColors },
 }
 
+export const ThemeContext = createContext(themesByName.light)
+
 /** Returns the active theme, for props that take a colour value instead of a class name. */
 export function useTheme(): Theme {
-  return themesByName[useUniwind().theme]
+  return use(ThemeContext)
 }

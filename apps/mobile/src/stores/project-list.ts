@@ -1,3 +1,4 @@
+import { isDeepEqual } from "@housewright/domain/collections"
 import { type ProjectDocument, summarizeProject } from "@housewright/domain/commands"
 import type { ProjectSummary } from "@housewright/domain/project"
 
@@ -29,11 +30,17 @@ export function removeListedProject(list: ProjectList, projectId: string): Proje
 /** Adds or replaces the project's row, and replaces the open document if it is that project. */
 export function putListedProject(list: ProjectList, document: ProjectDocument): ProjectList {
   const projectId = document.project.id
+  const summary = summarizeProject(document)
+  const openDocument = list.document?.project.id === projectId ? document : list.document
+  // Opening a project changes no row, so Home does not render again.
+  if (list.summaries.some((listedSummary) => isDeepEqual(listedSummary, summary))) {
+    return { ...list, document: openDocument }
+  }
   const { summaries, unavailableProjects } = removeListedProject(list, projectId)
   return {
-    summaries: sortSummaries([summarizeProject(document), ...summaries]),
+    summaries: sortSummaries([summary, ...summaries]),
     unavailableProjects,
-    document: list.document?.project.id === projectId ? document : list.document,
+    document: openDocument,
   }
 }
 

@@ -15,7 +15,6 @@ import { createProjectIndex } from "@/storage/project-index"
 import { createProjectRepository } from "@/storage/project-repository"
 import { createSaveQueue } from "@/storage/save-queue"
 import { createTaskQueue } from "@/storage/task-queue"
-import { refreshThumbnail } from "@/storage/thumbnail-cache"
 
 import {
   markProjectUnavailable,
@@ -143,10 +142,7 @@ export function createProjectsStore(
           enqueueTask(() => repository.removeProject(document.project.id)).catch(() => undefined)
           return false
         }
-        void enqueueTask(async () => {
-          await index.putSummary(summarizeProject(document))
-          refreshThumbnail(services.storage, document)
-        })
+        void enqueueTask(() => index.putSummary(summarizeProject(document)))
         setOpenDocument(document)
         return true
       },

@@ -1,6 +1,7 @@
 import { summarizeProject } from "@housewright/domain/commands"
 
 import { getProjectKey, INDEX_KEY } from "@/storage/storage-keys"
+import { refreshThumbnail } from "@/storage/thumbnail-cache"
 import { selectCurrentSummary } from "@/stores/projects-store"
 
 import { rejectWrites } from "../../dev/memory-storage"
@@ -213,6 +214,7 @@ test("the last 50 actions can be undone after a restart", async () => {
 test("deleting a project removes all of its keys", async () => {
   const app = await launchWithProjects()
   await app.getProjects().addProject(documentA)
+  refreshThumbnail(app.storage, documentA)
   app.getProjects().dispatch(placement)
   await app.getProjects().deleteProject(idA)
   await flushTasks()

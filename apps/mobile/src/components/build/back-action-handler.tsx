@@ -4,7 +4,7 @@ import { useActiveTool } from "@/components/canvas/use-active-tool"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useStores } from "@/hooks/use-stores"
 
-import { useCatalogPresentation } from "./catalog-layout"
+import { useCatalogPresentation } from "./use-catalog-presentation"
 
 /** Makes Android back close the drawer, the tool and the timeline before it leaves Build. */
 export function BackActionHandler(): null {

@@ -4,6 +4,7 @@ import { useActiveTool } from "@/components/canvas/use-active-tool"
 import { ChallengeBanner } from "@/components/challenge/challenge-banner"
 import { TimelinePanel } from "@/components/timeline/timeline-panel"
 import { TutorialBanner } from "@/components/tutorial/tutorial-banner"
+import { useDeferredUnderSheet } from "@/hooks/use-deferred-under-sheet"
 import { useDocument } from "@/hooks/use-document"
 import { useCanvasView } from "@/hooks/use-stores"
 
@@ -16,7 +17,7 @@ import { TracePanel } from "./trace-panel"
 /** One panel at a time: the tool's, else the timeline, else the project's banner. */
 export function BottomPanel(): ReactElement | null {
   const { project, components } = useDocument()
-  const tool = useActiveTool()
+  const tool = useDeferredUnderSheet(useActiveTool())
   const timelineStage = useCanvasView((view) => view.timelineStage)
 
   switch (tool.type) {

@@ -10,7 +10,7 @@ import { useDocument } from "@/hooks/use-document"
 import { useRunCommand } from "@/hooks/use-run-command"
 import { useCanvasView } from "@/hooks/use-stores"
 
-import { useCatalogPresentation } from "./catalog-layout"
+import { useCatalogPresentation } from "./use-catalog-presentation"
 
 const MAX_BADGE_COUNT = 99
 

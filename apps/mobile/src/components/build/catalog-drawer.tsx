@@ -80,12 +80,16 @@ function SlidingCatalog({ isOpen }: { readonly isOpen: boolean }): ReactElement 
   )
 }
 
-/** The catalog over the canvas. It stays mounted once opened, so it keeps its scroll position. */
-export function CatalogDrawer(): ReactElement | null {
+/** The catalog over the canvas. It stays mounted when closed, so it keeps its scroll position. */
+export function CatalogDrawer({
+  isPreloaded,
+}: {
+  readonly isPreloaded: boolean
+}): ReactElement | null {
   const isOpen = useCanvasView((view) => view.isCatalogOpen)
-  const [hasOpened, setHasOpened] = useState(isOpen)
-  if (isOpen && !hasOpened) setHasOpened(true)
-  return hasOpened ? <SlidingCatalog isOpen={isOpen} /> : null
+  const [isMounted, setIsMounted] = useState(false)
+  if ((isOpen || isPreloaded) && !isMounted) setIsMounted(true)
+  return isMounted ? <SlidingCatalog isOpen={isOpen} /> : null
 }
 
 const styles = StyleSheet.create({ closed: { pointerEvents: "none" } })

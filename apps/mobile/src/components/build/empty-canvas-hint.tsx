@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { Icon } from "@/components/ui/icon"
 
 import { CanvasPanel } from "./canvas-panel"
-import { useCatalogPresentation } from "./catalog-layout"
+import { useCatalogPresentation } from "./use-catalog-presentation"
 
 /** Points to the Catalog button, or to the catalog itself when it is docked. */
 export function EmptyCanvasHint(): ReactElement {

@@ -10,6 +10,7 @@ import { type ReactElement, useEffect, useEffectEvent } from "react"
 import { View } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 
+import { useDeferredUnderSheet } from "@/hooks/use-deferred-under-sheet"
 import { useCanvasView } from "@/hooks/use-stores"
 
 import { CameraControls } from "./camera-controls"
@@ -34,6 +35,12 @@ function describeView(view: SceneView): string {
   return `${viewName} showing ${shownCount} of ${view.components.length} components`
 }
 
+/** A separate hook, so that the result is memoized on `view` and on the value of `scale`. */
+function useScaledView(view: SceneView, scale: number): SceneView {
+  "use memo"
+  return { ...view, scale }
+}
+
 /** Changes when the drawing should cross-fade. An edit redraws at once. */
 function useContentKey(view: SceneView): string {
   const hiddenCount = useCanvasView((state) => state.hiddenComponentIds?.size ?? 0)
@@ -56,15 +63,17 @@ function usePendingFocus(view: SceneView, { focusBounds }: CameraController): vo
 
 /** The drawing with its camera and gestures. Mount one for each view mode. */
 export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElement {
-  const homeBounds = getViewBounds(useSceneView())
-  const cameraController = useCamera(homeBounds, viewport, insets)
+  const unscaledView = useSceneView()
+  const fittedBounds = getViewBounds(unscaledView)
+  const cameraController = useCamera(fittedBounds, viewport, insets)
   const { camera, fitView, zoomView } = cameraController
-  const view = useSceneView(quantizeScale(camera.scale))
+  const view = useScaledView(unscaledView, quantizeScale(camera.scale))
+  const drawnView = useScaledView(useDeferredUnderSheet(unscaledView), view.scale)
   const tool = useActiveTool()
   const { toolHandlers, dragPreview } = useCanvasTool(view, tool)
-  const panBounds = view.viewMode === "plan" ? getCanvasBounds(view.settings) : homeBounds
+  const panBounds = view.viewMode === "plan" ? getCanvasBounds(view.settings) : fittedBounds
   const gesture = useCanvasGesture({ cameraController, viewport, panBounds, toolHandlers })
-  const contentKey = useContentKey(view)
+  const contentKey = useContentKey(drawnView)
   usePendingFocus(view, cameraController)
 
   return (
@@ -73,7 +82,7 @@ export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElemen
         <View
           accessible
           role="img"
-          aria-label={describeView(view)}
+          aria-label={describeView(drawnView)}
           collapsable={false}
           className="absolute inset-0 overflow-hidden"
         >
@@ -82,7 +91,7 @@ export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElemen
               contentKey={contentKey}
               isDimmed={tool.type === "connecting" || tool.type === "tracing"}
             >
-              <HouseLayer view={view} camera={camera} viewport={viewport} />
+              <HouseLayer view={drawnView} camera={camera} viewport={viewport} />
             </CrossFade>
             <ToolLayer
               view={view}

@@ -16,21 +16,33 @@ interface SceneLabelsProps extends LayerProps {
 /** Each label is centred in a box of this size, which avoids measuring its text. */
 const LABEL_BOX = { width: 160, height: 40 }
 
+interface LabelTextProps extends Pick<SceneLabel, "x" | "y" | "isVertical"> {
+  readonly text: string
+}
+
+/** Its props are primitives, so a redraw renders only the labels that changed. */
+function LabelText({ x, y, isVertical, text }: LabelTextProps): ReactElement {
+  const position = { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 }
+  return (
+    <View
+      className="absolute items-center justify-center"
+      style={[LABEL_BOX, position, isVertical && { transform: [{ rotate: "-90deg" }] }]}
+    >
+      <Text variant="caption" allowFontScaling={false}>
+        {text}
+      </Text>
+    </View>
+  )
+}
+
 export function SceneLabels({ camera, viewport, labels }: SceneLabelsProps): ReactElement[] {
   const { units } = useDocument().project
-  return labels.map((label) => {
-    const { x, y } = convertToScreenPoint(camera, viewport, label)
-    const position = { left: x - LABEL_BOX.width / 2, top: y - LABEL_BOX.height / 2 }
-    return (
-      <View
-        key={label.key}
-        className="absolute items-center justify-center"
-        style={[LABEL_BOX, position, label.isVertical && { transform: [{ rotate: "-90deg" }] }]}
-      >
-        <Text variant="caption" allowFontScaling={false}>
-          {formatMessage(label.text, units)}
-        </Text>
-      </View>
-    )
-  })
+  return labels.map((label) => (
+    <LabelText
+      key={label.key}
+      text={formatMessage(label.text, units)}
+      isVertical={label.isVertical}
+      {...convertToScreenPoint(camera, viewport, label)}
+    />
+  ))
 }

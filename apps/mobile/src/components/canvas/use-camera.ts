@@ -32,17 +32,27 @@ export interface CameraController {
 
 const MAX_FOCUS_SCALE = 80
 
-/** The camera keeps `homeBounds` fitted until the learner moves it. */
+/** Memoized on the values of the bounds, which most changes of the view leave as they are. */
+function useFittedCamera(
+  { x, y, w, h }: Rectangle,
+  viewport: Viewport,
+  insets: ViewportInsets,
+): Camera {
+  "use memo"
+  return fitCamera({ x, y, w, h }, viewport, insets)
+}
+
+/** The camera keeps `fittedBounds` fitted until the learner moves it. */
 export function useCamera(
-  homeBounds: Rectangle,
+  fittedBounds: Rectangle,
   viewport: Viewport,
   insets: ViewportInsets,
 ): CameraController {
-  const homeCamera = fitCamera(homeBounds, viewport, insets)
-  const [camera, setCamera] = useState(homeCamera)
-  const liveCamera = useSharedValue(homeCamera)
+  const fittedCamera = useFittedCamera(fittedBounds, viewport, insets)
+  const [camera, setCamera] = useState(fittedCamera)
+  const liveCamera = useSharedValue(fittedCamera)
   const [customCamera, setCustomCamera] = useState<Camera | null>(null)
-  const targetCamera = customCamera ?? homeCamera
+  const targetCamera = customCamera ?? fittedCamera
 
   const animateCamera = useEffectEvent((nextCamera: Camera) => {
     cancelAnimation(liveCamera)

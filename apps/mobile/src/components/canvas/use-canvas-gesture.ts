@@ -7,7 +7,7 @@ import {
 } from "@housewright/domain/editing"
 import type { Point, Rectangle } from "@housewright/domain/geometry"
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler"
-import { useSharedValue } from "react-native-reanimated"
+import { type SharedValue, useSharedValue } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
 
 import type { CameraController } from "./use-camera"
@@ -29,6 +29,12 @@ interface CanvasGestureOptions {
   readonly toolHandlers: ToolHandlers
 }
 
+interface TouchState {
+  readonly isMultiTouch: SharedValue<boolean>
+  /** `null` unless the current touch belongs to the tool. */
+  readonly dragStartPoint: SharedValue<Point | null>
+}
+
 const TAP_SLOP_PT = 12
 const MAX_TAP_DURATION_MS = 3000
 
@@ -40,17 +46,15 @@ function isInRegion(regions: readonly Rectangle[], { x, y }: Point): boolean {
   )
 }
 
-/** Pan and pinch write `liveCamera` on the UI thread and call into React once, when they end. */
-export function useCanvasGesture({
-  cameraController: { liveCamera, commitCamera },
-  viewport,
-  panBounds,
-  toolHandlers: { dragRegions, onTap, onDragUpdate, onDragEnd, onDragCancel },
-}: CanvasGestureOptions): ComposedGesture {
-  const isMultiTouch = useSharedValue(false)
-  /** `null` unless the current touch belongs to the tool. */
-  const dragStartPoint = useSharedValue<Point | null>(null)
-
+function createCanvasGesture(
+  {
+    cameraController: { liveCamera, commitCamera },
+    viewport,
+    panBounds,
+    toolHandlers: { dragRegions, onTap, onDragUpdate, onDragEnd, onDragCancel },
+  }: CanvasGestureOptions,
+  { isMultiTouch, dragStartPoint }: TouchState,
+): ComposedGesture {
   const getScenePoint = ({ x, y }: Point): Point => {
     "worklet"
     return convertToScenePoint(liveCamera.get(), viewport, { x, y })
@@ -120,4 +124,12 @@ export function useCanvasGesture({
     })
 
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)
+}
+
+/** Pan and pinch write `liveCamera` on the UI thread and call into React once, when they end. */
+export function useCanvasGesture(options: CanvasGestureOptions): ComposedGesture {
+  const isMultiTouch = useSharedValue(false)
+  const dragStartPoint = useSharedValue<Point | null>(null)
+  // React Compiler memoizes this call. It does not memoize the same code inlined here.
+  return createCanvasGesture(options, { isMultiTouch, dragStartPoint })
 }

@@ -12,7 +12,8 @@ function useShownComponents(): readonly PlacedComponent[] {
   return hiddenIds ? components.filter(({ id }) => !hiddenIds.has(id)) : components
 }
 
-export function useSceneView(scale = 1): SceneView {
+/** What the canvas shows, at a `scale` of 1. */
+export function useSceneView(): SceneView {
   const { project } = useDocument()
   // Every command makes a new project record. Reading single fields keeps the view unchanged.
   const { widthM, depthM, storeys, climateZone } = project
@@ -37,7 +38,7 @@ export function useSceneView(scale = 1): SceneView {
     lastStage,
     hiddenDisciplineIds,
     activeDisciplineId,
-    scale,
+    scale: 1,
   }
   return viewMode === "plan"
     ? { ...options, viewMode, storey }

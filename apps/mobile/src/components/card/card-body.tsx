@@ -1,11 +1,12 @@
 import type { CatalogItem } from "@housewright/domain/catalog"
 import { isItemLocked } from "@housewright/domain/commands"
-import { type ReactElement, useDeferredValue } from "react"
+import { type ReactElement } from "react"
 import { View } from "react-native"
 
 import { CheckDiagram } from "@/components/check/check-diagram"
 import { ConnectionList } from "@/components/connection/connection-list"
 import { ItemPicture } from "@/components/scene/item-picture"
+import { DeferredMount } from "@/components/ui/deferred-mount"
 import { useDocument } from "@/hooks/use-document"
 
 import { CardFlags } from "./card-flags"
@@ -26,8 +27,7 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
   const document = useDocument()
   const { evaluation, unitSystem, hasChanges } = form
   const isPlaced = componentId !== undefined
-  // The sections below the first screen mount after the sheet is drawn, so that it opens sooner.
-  const showsLowerSections = useDeferredValue(true, false)
+
   const picture = (
     <View className="h-44 rounded-2xl bg-muted p-4">
       <ItemPicture itemId={item.id} className="size-full" />
@@ -61,24 +61,22 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
         )}
         <CardInputs item={item} form={form} isReadOnly={isReadOnly} />
       </View>
-      {showsLowerSections && (
-        <>
-          {isPlaced && <CardFlags componentId={componentId} />}
-          {/* A connection can open another sheet in place of the card, which would drop its changes. */}
-          {isPlaced && (
-            <ConnectionList componentId={componentId} isReadOnly={isReadOnly || hasChanges} />
-          )}
-          {isPlaced && hasChanges && item.connections.length > 0 && (
-            <CardNotice
-              icon="link"
-              message="To change a connection, first save your changes with Edit."
-            />
-          )}
-          <CardPosition form={form} componentId={componentId} isReadOnly={isReadOnly} />
-          {evaluation && picture}
-          <CardText card={item.card} />
-        </>
-      )}
+      <DeferredMount>
+        {isPlaced && <CardFlags componentId={componentId} />}
+        {/* A connection can open another sheet in place of the card, which would drop its changes. */}
+        {isPlaced && (
+          <ConnectionList componentId={componentId} isReadOnly={isReadOnly || hasChanges} />
+        )}
+        {isPlaced && hasChanges && item.connections.length > 0 && (
+          <CardNotice
+            icon="link"
+            message="To change a connection, first save your changes with Edit."
+          />
+        )}
+        <CardPosition form={form} componentId={componentId} isReadOnly={isReadOnly} />
+        {evaluation && picture}
+        <CardText card={item.card} />
+      </DeferredMount>
     </View>
   )
 }

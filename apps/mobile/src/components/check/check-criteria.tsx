@@ -1,5 +1,5 @@
 import type { CheckDescription } from "@housewright/domain/checks"
-import { createMessage, formatMessage, type UnitSystem } from "@housewright/domain/units"
+import { formatMessage, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
@@ -33,10 +33,7 @@ export function CheckCriteria({
             </View>
             <UtilizationBar utilization={utilization} outcome={outcome} />
             <Text variant="secondary" className="tabular-nums">
-              {formatMessage(
-                createMessage`${value} against a ${limitLabel} of ${limit}`,
-                unitSystem,
-              )}
+              {formatMessage([value, ` against a ${limitLabel} of `, limit], unitSystem)}
             </Text>
           </View>
         ),

@@ -5,6 +5,7 @@ import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
+import { DeferredMount } from "@/components/ui/deferred-mount"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
@@ -67,15 +68,17 @@ export function CheckWorking({
         unitSystem={unitSystem}
       />
       <CheckSteps formula={description.formula} steps={description.steps} unitSystem={unitSystem} />
-      <CheckCriteria
-        criteria={description.criteria}
-        governingCriterion={description.governingCriterion}
-        unitSystem={unitSystem}
-      />
-      <View className="gap-2">
-        <SectionLabel label="In real practice" />
-        <Text>{formatMessage(description.practice, unitSystem)}</Text>
-      </View>
+      <DeferredMount>
+        <CheckCriteria
+          criteria={description.criteria}
+          governingCriterion={description.governingCriterion}
+          unitSystem={unitSystem}
+        />
+        <View className="gap-2">
+          <SectionLabel label="In real practice" />
+          <Text>{formatMessage(description.practice, unitSystem)}</Text>
+        </View>
+      </DeferredMount>
     </View>
   )
 }

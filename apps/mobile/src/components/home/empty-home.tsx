@@ -1,10 +1,11 @@
 import type { HouseSettings } from "@housewright/domain/project"
-import { type ReactElement, useDeferredValue } from "react"
+import { type ReactElement } from "react"
 import { ScrollView, View } from "react-native"
 
 import { ChallengesRow } from "@/components/challenge/challenges-row"
 import { useCreateProject } from "@/components/project/use-create-project"
 import { Button } from "@/components/ui/button"
+import { DeferredMount } from "@/components/ui/deferred-mount"
 import { EmptyState } from "@/components/ui/empty-state"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useSettings } from "@/hooks/use-stores"
@@ -17,8 +18,6 @@ export function EmptyHome(): ReactElement {
   const navigation = useAppNavigation()
   const units = useSettings((state) => state.settings.units)
   const { isCreating, createProject } = useCreateProject(() => navigation.navigate("Build"))
-  // The picture generates a house, so it is rendered after the first paint.
-  const isPictureVisible = useDeferredValue(true, false)
 
   function createSampleHouse(): void {
     createProject({
@@ -37,7 +36,9 @@ export function EmptyHome(): ReactElement {
         message="Build a house one system at a time, and see the engineering behind every part."
         picture={
           <View className="mb-2 max-h-72 min-h-28 grow self-stretch">
-            {isPictureVisible && <FramedHousePicture />}
+            <DeferredMount>
+              <FramedHousePicture />
+            </DeferredMount>
           </View>
         }
       >

@@ -12,7 +12,7 @@ import { PillGroup } from "@/components/ui/pill-group"
 import type { Option } from "@/components/ui/single-choice"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
-import { useProjects } from "@/hooks/use-stores"
+import { useProjectsWhileFocused } from "@/hooks/use-projects-while-focused"
 
 import { ProjectRow } from "./project-row"
 import { UnavailableProjectRow } from "./unavailable-project-row"
@@ -35,8 +35,8 @@ function listFilterOptions(hasChallenges: boolean): Option<ProjectFilter>[] {
 
 export function ProjectList(): ReactElement {
   const navigation = useAppNavigation()
-  const summaries = useProjects((state) => state.summaries)
-  const unavailableProjects = useProjects((state) => state.unavailableProjects)
+  const summaries = useProjectsWhileFocused((state) => state.summaries)
+  const unavailableProjects = useProjectsWhileFocused((state) => state.unavailableProjects)
   const now = useCurrentTime()
   const [filter, setFilter] = useState<ProjectFilter>("all")
 

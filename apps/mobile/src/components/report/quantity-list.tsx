@@ -1,28 +1,17 @@
 import type { ProjectDocument } from "@housewright/domain/commands"
 import { computeQuantities } from "@housewright/domain/report"
-import { useIsFocused } from "@react-navigation/native"
-import { type ReactElement, useState } from "react"
+import { type ReactElement } from "react"
 import { ScrollView, SectionList } from "react-native"
 
 import { EmptyState } from "@/components/ui/empty-state"
 import { SectionLabel } from "@/components/ui/section-label"
-import { useDocument } from "@/hooks/use-document"
 
 import { MaterialTotals } from "./material-totals"
 import { MeasurementMethods } from "./measurement-methods"
 import { QuantityListRow } from "./quantity-list-row"
 
-/** The tab stays mounted under Build, where measuring the house would delay every edit. */
-function useLastFocusedDocument(): ProjectDocument {
-  const document = useDocument()
-  const isFocused = useIsFocused()
-  const [focusedDocument, setFocusedDocument] = useState(document)
-  if (isFocused && focusedDocument !== document) setFocusedDocument(document)
-  return focusedDocument
-}
-
-export function QuantityList(): ReactElement {
-  const { project, analysis } = useLastFocusedDocument()
+export function QuantityList({ document }: { readonly document: ProjectDocument }): ReactElement {
+  const { project, analysis } = document
   const { totals, sections, methods } = computeQuantities(analysis)
 
   if (sections.length === 0) {

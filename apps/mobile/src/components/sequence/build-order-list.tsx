@@ -1,7 +1,7 @@
 import { type Stage, STAGE_LABELS } from "@housewright/domain/catalog"
 import type { ProjectDocument } from "@housewright/domain/commands"
 import { groupByStage } from "@housewright/domain/sequence"
-import { type ReactElement, useDeferredValue, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { ScrollView, SectionList, View } from "react-native"
 
 import { PillGroup } from "@/components/ui/pill-group"
@@ -20,8 +20,7 @@ function getFrameCaption(storeyCount: number): string {
 }
 
 export function BuildOrderList({ document }: { readonly document: ProjectDocument }): ReactElement {
-  // The tab stays mounted under Build, where sorting must not delay the response to an edit.
-  const { project, components, resultsByComponentId } = useDeferredValue(document)
+  const { project, components, resultsByComponentId } = document
   const sections = groupByStage(components).map((group) => ({
     ...group,
     key: group.stage,

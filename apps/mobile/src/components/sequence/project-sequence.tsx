@@ -67,7 +67,7 @@ export function ProjectSequence({ document, ...headerProps }: ProjectSequencePro
           {view === "buildOrder" ? (
             <BuildOrderList key={document.project.id} document={document} />
           ) : (
-            <QuantityList />
+            <QuantityList document={document} />
           )}
         </>
       )}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from "react"
 import { formatTutorialStep } from "@/components/project/project-labels"
 import { ConfirmDialog } from "@/components/ui/confirm-dialog"
 import { ListRow } from "@/components/ui/list-row"
+import { useProjectsWhileFocused } from "@/hooks/use-projects-while-focused"
 import { useProjects, useSettings } from "@/hooks/use-stores"
 
 import { SettingsGroup } from "./settings-group"
@@ -18,7 +19,7 @@ function describeReset(projects: readonly Project[]): string {
 export function TutorialSettings(): ReactElement {
   const furthestStep = useSettings((state) => state.settings.furthestTutorialStep)
   const updateSettings = useSettings((state) => state.updateSettings)
-  const summaries = useProjects((state) => state.summaries)
+  const summaries = useProjectsWhileFocused((state) => state.summaries)
   const applyToProject = useProjects((state) => state.applyToProject)
   const [isConfirming, setIsConfirming] = useState(false)
   const tutorialProjects = summaries

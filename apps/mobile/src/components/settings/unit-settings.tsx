@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { UNIT_SYSTEM_OPTIONS } from "@/components/project/unit-system-options"
 import { SegmentedField } from "@/components/ui/segmented-field"
 import type { Option } from "@/components/ui/single-choice"
+import { useProjectsWhileFocused } from "@/hooks/use-projects-while-focused"
 import { useProjects, useSettings } from "@/hooks/use-stores"
 import { selectCurrentSummary } from "@/stores/projects-store"
 
@@ -19,7 +20,7 @@ function listUnitOptions(scope: string): Option<UnitSystem>[] {
 export function UnitSettings(): ReactElement {
   const defaultUnits = useSettings((state) => state.settings.units)
   const updateSettings = useSettings((state) => state.updateSettings)
-  const project = useProjects((state) => selectCurrentSummary(state)?.project)
+  const project = useProjectsWhileFocused((state) => selectCurrentSummary(state)?.project)
   const applyToProject = useProjects((state) => state.applyToProject)
 
   function setProjectUnits(projectId: string, units: UnitSystem): void {

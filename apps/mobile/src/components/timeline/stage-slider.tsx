@@ -24,6 +24,27 @@ const STOP_COUNT = stages.length
 const DRAG_ACTIVATION_PT = 6
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }]
 
+function StageStop({
+  stage,
+  isReached,
+  onChange,
+}: StageSliderProps & { readonly isReached: boolean }): ReactElement {
+  return (
+    <Pressable
+      accessibilityLabel={STAGE_LABELS[stage]}
+      className="h-11 flex-1 items-center justify-center"
+      onPress={() => onChange(stage)}
+    >
+      <View
+        className={mergeClassNames(
+          "size-2.5 rounded-full",
+          isReached ? "bg-primary" : "bg-muted-foreground",
+        )}
+      />
+    </Pressable>
+  )
+}
+
 /** Each stop is a button, a drag moves between them, and the thumb is an adjustable control. */
 export function StageSlider({ stage, onChange }: StageSliderProps): ReactElement {
   const stageIndex = getStageIndex(stage)
@@ -81,19 +102,12 @@ export function StageSlider({ stage, onChange }: StageSliderProps): ReactElement
             <Animated.View className="h-1 rounded-full bg-primary" style={fillStyle} />
           </Animated.View>
           {stages.map((stop, index) => (
-            <Pressable
+            <StageStop
               key={stop}
-              accessibilityLabel={STAGE_LABELS[stop]}
-              className="h-11 flex-1 items-center justify-center"
-              onPress={() => onChange(stop)}
-            >
-              <View
-                className={mergeClassNames(
-                  "size-2.5 rounded-full",
-                  index <= stageIndex ? "bg-primary" : "bg-muted-foreground",
-                )}
-              />
-            </Pressable>
+              stage={stop}
+              isReached={index <= stageIndex}
+              onChange={onChange}
+            />
           ))}
           <Animated.View
             accessible
