@@ -1,5 +1,5 @@
 const SPACE_BEFORE_UNIT_PATTERN =
-  /([\d⅛¼⅜½⅝¾⅞]) (?=(?:m|mm|in|ft|lb|kg|kN|kPa|MPa|Pa|psf|psi|fpm|gal|kW|kWh|AWG|CFM|VA|[ALVW]|°[CF])\b)/g
+  /([\d⅛¼⅜½⅝¾⅞]) (?=(?:m|mm|in|ft|lb|kg|kN|kPa|MPa|Pa|psf|psi|fpm|gal|kW|kWh|AWG|CFM|DFU|VA|[ALVW]|°[CF])\b)/g
 
 /** Makes the space between a number and its unit non-breaking. */
 export function joinUnits(text: string): string {

@@ -1,6 +1,7 @@
 import { listIssues } from "@housewright/domain/commands"
 import type { ReactElement } from "react"
 
+import { useCatalogPresentation } from "@/components/build/catalog-layout"
 import { describeIssueCounts } from "@/components/issues/describe-issue-counts"
 import { IssueList } from "@/components/issues/issue-list"
 import { EmptyState } from "@/components/ui/empty-state"
@@ -9,10 +10,12 @@ import { useDocument } from "@/hooks/use-document"
 
 export function IssuesScreen(): ReactElement {
   const document = useDocument()
+  // In a wide window, the controls beside the sheet would otherwise look usable.
+  const isDimmed = useCatalogPresentation() !== "drawer"
 
   if (document.project.challenge?.hidesIssues) {
     return (
-      <Sheet title="Issues">
+      <Sheet title="Issues" isDimmed={isDimmed}>
         <EmptyState
           icon="eye-off"
           title="Find them yourself"
@@ -26,6 +29,7 @@ export function IssuesScreen(): ReactElement {
   return (
     <Sheet
       title="Issues"
+      isDimmed={isDimmed}
       subtitle={describeIssueCounts(issues)}
 
       isScrollable={false}
