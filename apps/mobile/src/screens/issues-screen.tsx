@@ -1,7 +1,7 @@
 import { listIssues } from "@housewright/domain/commands"
 import type { ReactElement } from "react"
 
-import { useCatalogPresentation } from "@/components/build/catalog-layout"
+import { useCatalogPresentation } from "@/components/build/use-catalog-presentation"
 import { describeIssueCounts } from "@/components/issues/describe-issue-counts"
 import { IssueList } from "@/components/issues/issue-list"
 import { EmptyState } from "@/components/ui/empty-state"

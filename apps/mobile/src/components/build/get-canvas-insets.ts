@@ -9,7 +9,7 @@ const COMPACT_DRAWING_HEIGHT_PT = 300
 /** From this width, the controls in the top corners are beside the drawing. */
 const WIDE_CANVAS = { minWidthPt: 640, topInsetPt: 24 }
 /** How far the drawing's empty lower margin may lie under the bottom controls. */
-const BOTTOM_OVERLAP_PT = 14
+const BOTTOM_OVERLAP_PT = 4
 
 /**
  * The margins that "fit" leaves for the controls that float over the canvas. Up to `reservedHeight`

@@ -23,6 +23,7 @@ interface CardInputsProps {
 export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactElement {
   const { fields, evaluation, unitSystem } = form
   const { layers } = form.hostDraft ?? form.draft
+  const hasError = form.error !== null
   const listProps = {
     unitSystem,
     isReadOnly,
@@ -38,10 +39,13 @@ export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactEl
         trailing={
           evaluation && (
             <LiveRegion announcement={`Check: ${evaluation.outcome}`} className="max-w-full">
-              <OutcomeBadge
-                outcome={evaluation.outcome}
-                detail={`${formatPercentUsed(evaluation)} of limit`}
-              />
+              {/* The verdict is of the last valid values. It keeps its space, so that no field moves. */}
+              <View aria-hidden={hasError} className={hasError ? "opacity-0" : undefined}>
+                <OutcomeBadge
+                  outcome={evaluation.outcome}
+                  detail={`${formatPercentUsed(evaluation)} of limit`}
+                />
+              </View>
             </LiveRegion>
           )
         }

@@ -26,7 +26,13 @@ export function ScreenHeader({
   const titleClassName = "min-h-11 flex-1 justify-center"
   const titleBlock = (
     <>
-      <Text role="heading" variant="heading" numberOfLines={1} className="text-center">
+      <Text
+        role="heading"
+        aria-level={1}
+        variant="heading"
+        numberOfLines={1}
+        className="text-center"
+      >
         {title}
       </Text>
       {subtitle ? (
