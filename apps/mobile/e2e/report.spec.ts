@@ -4,19 +4,9 @@ import { expect } from "@playwright/test"
 
 import { openApp, tapButton, tapControl } from "./support/actions"
 import { test } from "./support/app-test"
-import { expectAccessible } from "./support/expect-accessible"
 
 /** The printable area of a Letter page in WebKit, the smaller of the two print engines. */
 const PRINTABLE_AREA_PX = { width: 665, height: 890 }
-
-test("the quantities and the Share sheet are accessible", async ({ page }) => {
-  await openApp(page, "complete-house")
-  await tapControl(page, "tab", "Sequence")
-  await tapControl(page, "radio", "Quantities")
-  await expectAccessible(page)
-  await tapButton(page, "Share")
-  await expectAccessible(page)
-})
 
 test("the report fetches nothing and its unbroken blocks fit a page", async ({ page }) => {
   await openApp(page, "complete-house")

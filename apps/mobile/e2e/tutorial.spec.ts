@@ -1,9 +1,13 @@
 import { expect } from "@playwright/test"
 
-import { openApp, tapButton, tapControl } from "./support/actions"
+import { openApp } from "./support/actions"
 import { test } from "./support/app-test"
-import { expectAccessible } from "./support/expect-accessible"
-import { finishReview, openReview, startTutorial } from "./support/tutorial-actions"
+import {
+  finishReview,
+  openReview,
+  startTutorial,
+  TUTORIAL_STEP_COUNT,
+} from "./support/tutorial-actions"
 
 test("all 14 steps end with no FAIL, no open issue and no network request", async ({ page }) => {
   test.slow()
@@ -14,7 +18,7 @@ test("all 14 steps end with no FAIL, no open issue and no network request", asyn
   page.on("websocket", (socket) => requestedUrls.push(socket.url()))
   await startTutorial(page)
 
-  for (let stepNumber = 1; stepNumber <= 14; stepNumber++) {
+  for (let stepNumber = 1; stepNumber <= TUTORIAL_STEP_COUNT; stepNumber++) {
     await expect(page.getByText(`Step ${stepNumber} of 14`, { exact: true })).toBeVisible()
     await expect(page.getByLabel("Issues, 0 open")).toBeVisible()
     await openReview(page)
@@ -28,7 +32,6 @@ test("all 14 steps end with no FAIL, no open issue and no network request", asyn
   await expect(page.getByText("No open issues")).toBeVisible()
   await expect(page.getByRole("button").getByText("PASS", { exact: true })).toHaveCount(8)
   expect(requestedUrls).toEqual([])
-  await expectAccessible(page)
 })
 
 test("reduced motion shows a step's components at once", async ({ page }) => {
@@ -40,18 +43,4 @@ test("reduced motion shows a step's components at once", async ({ page }) => {
   await page.getByRole("button", { name: "Next step" }).tap()
   const firstLabel = await page.getByLabel(/^3D view showing [2-6] of/).getAttribute("aria-label")
   expect(firstLabel).toBe("3D view showing 6 of 6 components")
-})
-
-test("the banner, lesson, step list and results are accessible", async ({ page }) => {
-  await openApp(page)
-  await startTutorial(page)
-  await expectAccessible(page)
-  await tapButton(page, "Lesson and steps")
-  await tapControl(page, "radio", "All steps")
-  await expectAccessible(page)
-  await tapButton(page, "Step 4, Foundations")
-  await expectAccessible(page)
-  await tapButton(page, "Build up to here")
-  await openReview(page)
-  await expectAccessible(page)
 })

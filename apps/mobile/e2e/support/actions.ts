@@ -18,3 +18,13 @@ export async function tapControl(page: Page, role: Role, name: string | RegExp) 
 export function tapButton(page: Page, name: string | RegExp) {
   return tapControl(page, "button", name)
 }
+
+export function getField(page: Page, name: string) {
+  return page.getByRole("textbox", { name, exact: true })
+}
+
+/** Creates a free build with the default settings from the empty Home screen. */
+export async function createFreeBuild(page: Page) {
+  await tapButton(page, "New free build")
+  await tapButton(page, "Create project")
+}

@@ -2,10 +2,12 @@ import type { Page } from "@playwright/test"
 
 import { tapButton } from "./actions"
 
+export const TUTORIAL_STEP_COUNT = 14
+
 /** Creates a tutorial with the default settings from the empty Home screen. */
 export async function startTutorial(page: Page) {
   await tapButton(page, "Start tutorial")
-  await tapButton(page, /^Create/)
+  await tapButton(page, "Create project")
 }
 
 /** Places the current step and waits for its review. */
