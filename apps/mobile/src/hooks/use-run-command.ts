@@ -1,6 +1,7 @@
 import type { Command, CommandOutcome, ProjectDocument } from "@housewright/domain/commands"
 
-import { type FeedbackAction, getCommandFeedback } from "@/lib/get-command-feedback"
+import { getCommandFeedback } from "@/lib/command-feedback/get-command-feedback"
+import type { FeedbackAction } from "@/lib/command-feedback/types"
 
 import { useHaptics } from "./use-haptics"
 import { useSheetNavigation } from "./use-sheet-navigation"

@@ -12,7 +12,7 @@ import { useProjects, useSettings } from "./use-stores"
 /** Loads the fonts, settings and project list behind the splash screen. True once they are ready. */
 export function useStartup(): boolean {
   const [areFontsLoaded, fontError] = useFonts(fontSourcesByFamily)
-  const [isDataLoaded, setDataLoaded] = useState(false)
+  const [isDataLoaded, setIsDataLoaded] = useState(false)
   const loadSettings = useSettings((state) => state.loadSettings)
   const loadList = useProjects((state) => state.loadList)
   const theme = useSettings((state) => state.settings.theme)
@@ -21,7 +21,7 @@ export function useStartup(): boolean {
   const isReady = isDataLoaded && (areFontsLoaded || fontError !== null)
 
   useEffect(() => {
-    void Promise.all([loadSettings(), loadList()]).then(() => setDataLoaded(true))
+    void Promise.all([loadSettings(), loadList()]).then(() => setIsDataLoaded(true))
   }, [loadSettings, loadList])
 
   useLayoutEffect(() => applyAppearance({ theme, textSize }), [theme, textSize])

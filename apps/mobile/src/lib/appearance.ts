@@ -1,4 +1,5 @@
 import { createContext, use } from "react"
+import { useWindowDimensions } from "react-native"
 import { Uniwind } from "uniwind"
 
 import type { ThemeName } from "./theme"
@@ -49,4 +50,9 @@ export const TextScaleContext = createContext(TEXT_SCALES.standard)
 /** Returns the multiplier of the text size setting: 1, 1.2 or 1.45. */
 export function useTextScale(): number {
   return use(TextScaleContext)
+}
+
+/** The text size setting times the system font scale. */
+export function useTotalTextScale(): number {
+  return useTextScale() * useWindowDimensions().fontScale
 }

@@ -12,10 +12,12 @@ import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useCanvasView } from "@/hooks/use-stores"
 import { capitalizeText } from "@/lib/capitalize-text"
+import { findVisibleResult } from "@/lib/find-visible-result"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser">): ReactElement {
-  const { project, analysis, resultsByComponentId } = useDocument()
+  const document = useDocument()
+  const { project, analysis } = document
   const selectComponent = useCanvasView((view) => view.selectComponent)
   const closeRoute = useCloseRoute()
   const components = route.params.componentIds.flatMap(
@@ -40,9 +42,7 @@ export function ComponentChooserScreen({ route }: ScreenProps<"ComponentChooser"
         {components.map((component, index) => {
           const { name, disciplineId } = getCatalogItem(component.itemId)
           const description = formatMessage(describeComponent(component, project), project.units)
-          const result = project.challenge?.hidesIssues
-            ? undefined
-            : resultsByComponentId.get(component.id)
+          const result = findVisibleResult(document, component.id)
           return (
             <ListRow
               key={component.id}

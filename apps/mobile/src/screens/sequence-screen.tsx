@@ -3,11 +3,11 @@ import { ActivityIndicator } from "react-native"
 
 import { EmptySequence } from "@/components/sequence/empty-sequence"
 import { ProjectSequence } from "@/components/sequence/project-sequence"
+import { useCurrentDocument } from "@/components/sequence/use-current-document"
 import { Button } from "@/components/ui/button"
 import { Screen } from "@/components/ui/screen"
 import { ScreenHeader } from "@/components/ui/screen-header"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
-import { useCurrentDocument } from "@/hooks/use-current-document"
 import { useProjects } from "@/hooks/use-stores"
 import { useTheme } from "@/lib/theme"
 

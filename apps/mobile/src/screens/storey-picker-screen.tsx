@@ -1,21 +1,13 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { formatStorey } from "@/components/build/view-switcher"
+import { describeStorey, formatStorey, type StoreyChoice } from "@/components/build/storey-labels"
 import { useSceneView } from "@/components/canvas/use-scene-view"
 import { Icon } from "@/components/ui/icon"
 import { ListRow } from "@/components/ui/list-row"
 import { Sheet } from "@/components/ui/sheet"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { useCanvasView } from "@/hooks/use-stores"
-
-type StoreyChoice = number | "all"
-
-function describeStorey(storey: StoreyChoice, storeyCount: number): string {
-  if (storey === "all") return "The whole house"
-  if (storey === 1) return "Ground floor, site and foundation"
-  return storey === storeyCount ? "Top floor" : "Middle floor"
-}
 
 export function StoreyPickerScreen(): ReactElement {
   const { viewMode, storey, settings } = useSceneView()

@@ -154,7 +154,8 @@ export function createProjectsStore(
       },
       dispatch: (command) => {
         const { document } = get()
-        if (!document) throw new Error(`command "${command.type}" requires an open document`)
+        if (!document)
+          throw new Error(`command "${command.type}" requires an open document, received null`)
         return applyAndSave(document, command)
       },
       applyToProject: async (projectId, createCommand) => {

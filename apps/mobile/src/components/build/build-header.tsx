@@ -9,7 +9,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
 import { useProjects } from "@/hooks/use-stores"
 
-function describeProject(project: Project): string {
+function describeSettings(project: Project): string {
   const { widthM, depthM, units, climateZone } = project
   const kindLabel = PROJECT_KIND_LABELS[getProjectKind(project)]
   return `${kindLabel} · ${formatFootprint(widthM, depthM, units)} · Zone ${climateZone}`
@@ -28,7 +28,7 @@ export function BuildHeader(): ReactElement {
   return (
     <ScreenHeader
       title={project.name}
-      subtitle={isSaving ? "Saving…" : describeProject(project)}
+      subtitle={isSaving ? "Saving…" : describeSettings(project)}
       onBack={leaveBuild}
       action={
         <IconButton

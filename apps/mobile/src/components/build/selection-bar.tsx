@@ -20,6 +20,7 @@ import { useIsNarrowWindow } from "@/hooks/use-is-narrow-window"
 import { useRunCommand } from "@/hooks/use-run-command"
 import { useCanvasView } from "@/hooks/use-stores"
 import { capitalizeText } from "@/lib/capitalize-text"
+import { findVisibleResult } from "@/lib/find-visible-result"
 
 import { CanvasPanel } from "./canvas-panel"
 
@@ -62,13 +63,12 @@ export function SelectionBar({ component }: { readonly component: PlacedComponen
   const navigation = useAppNavigation()
   const runCommand = useRunCommand()
   const document = useDocument()
-  const { project, analysis, resultsByComponentId } = document
+  const { project, analysis } = document
   const setTool = useCanvasView((view) => view.setTool)
   const selectComponent = useCanvasView((view) => view.selectComponent)
   const componentId = component.id
   const { name, disciplineId, connections } = getCatalogItem(component.itemId)
-  // While a challenge hides its issues, the learner has to open a card to see a verdict.
-  const result = project.challenge?.hidesIssues ? undefined : resultsByComponentId.get(componentId)
+  const result = findVisibleResult(document, componentId)
 
   function duplicateComponent(): void {
     const outcome = runCommand({ type: "duplicate", componentId })

@@ -13,15 +13,12 @@ import { useCanvasView } from "@/hooks/use-stores"
 import type { ViewOptions } from "@/stores/canvas-view-store"
 
 import { FloatingRegion } from "./floating-region"
+import { formatStorey } from "./storey-labels"
 
 const VIEW_MODE_OPTIONS: readonly Option<ViewOptions["viewMode"]>[] = [
   { value: "plan", label: "Plan" },
   { value: "isometric", label: "3D" },
 ]
-
-export function formatStorey(storey: number | "all"): string {
-  return storey === "all" ? "All storeys" : `Storey ${storey}`
-}
 
 /** The storey pill and the Plan/3D switch. */
 export function ViewSwitcher(): ReactElement {

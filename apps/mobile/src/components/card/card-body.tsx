@@ -7,11 +7,11 @@ import { CheckDiagram } from "@/components/check/check-diagram"
 import { ConnectionList } from "@/components/connection/connection-list"
 import { ItemPicture } from "@/components/scene/item-picture"
 import { DeferredMount } from "@/components/ui/deferred-mount"
+import { Notice } from "@/components/ui/notice"
 import { useDocument } from "@/hooks/use-document"
 
 import { CardFlags } from "./card-flags"
 import { CardInputs } from "./card-inputs"
-import { CardNotice } from "./card-notice"
 import { CardPosition } from "./card-position"
 import { CardText, TextSection } from "./card-text"
 import type { CardForm } from "./use-card-form"
@@ -38,13 +38,13 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
     <View className="gap-6">
       <View className="gap-3.5">
         {isReadOnly && (
-          <CardNotice
+          <Notice
             icon="eye-off"
             message="The timeline hides this component, so it cannot be edited."
           />
         )}
         {!isPlaced && isItemLocked(document, item.id) && (
-          <CardNotice
+          <Notice
             icon="lock"
             message={`Locked. It belongs to step ${item.tutorialStep} of the tutorial.`}
           />
@@ -68,7 +68,7 @@ export function CardBody({ item, componentId, form, isReadOnly }: CardBodyProps)
           <ConnectionList componentId={componentId} isReadOnly={isReadOnly || hasChanges} />
         )}
         {isPlaced && hasChanges && item.connections.length > 0 && (
-          <CardNotice
+          <Notice
             icon="link"
             message="To change a connection, first save your changes with Edit."
           />

@@ -3,8 +3,9 @@ import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { BADGES_BY_SEVERITY } from "@/components/issues/severity-badges"
 import { Badge } from "@/components/ui/badge"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
 
@@ -16,19 +17,14 @@ export function CardFlags({ componentId }: { readonly componentId: string }): Re
   if (flags.length === 0 || challenge?.hidesIssues) return null
 
   return (
-    <View className="gap-2">
-      <SectionLabel label="Open issues" />
+    <Section label="Open issues">
       {flags.map(({ id, severity, message, remedy }) => (
         <View key={id} className="items-start gap-1 rounded-2xl border border-border p-3">
-          {severity === "error" ? (
-            <Badge tone="fail" icon="x-circle" label="Error" />
-          ) : (
-            <Badge tone="warning" icon="alert-triangle" label="Warning" />
-          )}
+          <Badge {...BADGES_BY_SEVERITY[severity]} />
           <Text>{formatMessage(message, units)}</Text>
           <Text variant="secondary">{formatMessage(remedy, units)}</Text>
         </View>
       ))}
-    </View>
+    </Section>
   )
 }

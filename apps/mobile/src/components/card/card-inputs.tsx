@@ -4,11 +4,11 @@ import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { LiveRegion } from "@/components/ui/live-region"
+import { Notice } from "@/components/ui/notice"
 import { OutcomeBadge } from "@/components/ui/outcome-badge"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
 
-import { CardNotice } from "./card-notice"
 import { FieldList } from "./field-list"
 import { LayerEditor } from "./layer-editor"
 import { UnitToggle } from "./unit-toggle"
@@ -71,7 +71,7 @@ export function CardInputs({ item, form, isReadOnly }: CardInputsProps): ReactEl
       )}
       <Text>{item.card.inputs}</Text>
       {item.assembly && !layers && (
-        <CardNotice
+        <Notice
           icon="layers"
           message={`Place it in a ${item.assembly} assembly to edit that assembly’s layers here.`}
         />

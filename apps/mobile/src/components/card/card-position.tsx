@@ -1,9 +1,8 @@
 import { hasExtent } from "@housewright/domain/editing"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
@@ -43,8 +42,7 @@ export function CardPosition({ form, componentId, isReadOnly }: CardPositionProp
   const { draft, fields, unitSystem, hasPosition } = form
   const listProps = { unitSystem, isReadOnly, onValidityChange: form.setFieldValidity }
   return (
-    <View className="gap-3">
-      <SectionLabel label={hasExtent(draft) ? "Size and position" : "Position"} />
+    <Section label={hasExtent(draft) ? "Size and position" : "Position"} className="gap-3">
       <FieldList fields={fields.layout} onChange={form.changeDraft} {...listProps} />
       <FieldList fields={fields.coordinates} onChange={form.changePosition} {...listProps} />
       {isPlaced && !form.hasChanges && <ShowInHouseButton componentId={componentId} />}
@@ -65,6 +63,6 @@ export function CardPosition({ form, componentId, isReadOnly }: CardPositionProp
           onPress={form.clearPosition}
         />
       )}
-    </View>
+    </Section>
   )
 }

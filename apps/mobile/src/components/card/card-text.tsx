@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { Icon, type IconName } from "@/components/ui/icon"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useTextScale } from "@/lib/appearance"
 
@@ -15,12 +15,7 @@ interface TextSectionProps {
 }
 
 export function TextSection({ label, text }: TextSectionProps): ReactElement {
-  return (
-    <View className="gap-1.5">
-      <SectionLabel label={label} />
-      <Text>{text}</Text>
-    </View>
-  )
+  return <Section label={label} text={text} className="gap-1.5" />
 }
 
 /** `text` holds one point per line. */
@@ -31,8 +26,7 @@ function PointsSection({
 }: TextSectionProps & { readonly icon: IconName }): ReactElement {
   const bulletSize = BULLET_SIZE_PT * useTextScale()
   return (
-    <View className="gap-1.5">
-      <SectionLabel label={label} />
+    <Section label={label} className="gap-1.5">
       {text.split("\n").map((point) => (
         <View key={point} className="flex-row gap-2.5">
           <View className="pt-0.75">
@@ -41,7 +35,7 @@ function PointsSection({
           <Text className="flex-1">{point}</Text>
         </View>
       ))}
-    </View>
+    </Section>
   )
 }
 

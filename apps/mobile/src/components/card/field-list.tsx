@@ -2,10 +2,10 @@ import type { CardField, ChoiceField, NumericField } from "@housewright/domain/c
 import type { ComponentDraft } from "@housewright/domain/project"
 import { formatMessage, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 
 import { Picker } from "@/components/ui/picker"
-import { PillGroup } from "@/components/ui/pill-group"
+import { PillRow } from "@/components/ui/pill-row"
 import { QuantityField } from "@/components/ui/quantity-field"
 import { SegmentedField } from "@/components/ui/segmented-field"
 import { useTextScale } from "@/lib/appearance"
@@ -65,20 +65,14 @@ function NumericControl(props: ControlProps<NumericField>): ReactElement {
         onValidityChange={(isValid) => onValidityChange(id, isValid)}
       />
       {presets && !disabled && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
+        <PillRow
           className="-mx-5"
-        >
-          <PillGroup
-            className="flex-nowrap px-5"
-            accessibilityLabel={`${label} presets`}
-            options={presets}
-            value={value}
-            onChange={changeValue}
-          />
-        </ScrollView>
+          contentClassName="px-5"
+          accessibilityLabel={`${label} presets`}
+          options={presets}
+          value={value}
+          onChange={changeValue}
+        />
       )}
     </View>
   )

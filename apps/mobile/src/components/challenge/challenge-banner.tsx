@@ -2,20 +2,20 @@ import { evaluateChallenge } from "@housewright/domain/challenges"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { CanvasBanner } from "@/components/build/canvas-banner"
 import { Icon } from "@/components/ui/icon"
 import { LiveRegion } from "@/components/ui/live-region"
-import { Pressable } from "@/components/ui/pressable"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
+import { useIsTallWindow } from "@/hooks/use-is-tall-window"
 import { useTheme } from "@/lib/theme"
 
 import { formatGoalCount } from "./challenge-labels"
 import { GoalRow } from "./goal-row"
 import { InspectionButton } from "./inspection-button"
 import { selectBannerGoals } from "./select-banner-goals"
-import { useIsTallWindow } from "./use-is-tall-window"
 
 const MAX_GOAL_COUNT = 3
 
@@ -29,15 +29,11 @@ export function ChallengeBanner(): ReactElement | null {
   const { challenge, goals, metCount, isSolved } = evaluation
 
   return (
-    <View className="gap-2.5 overflow-hidden rounded-3xl border border-border bg-card px-4 py-3.5">
-      {/* Behind the content rather than around it, because one button cannot contain another. */}
-      <Pressable
-        isRow
-        ignoresDoubleTap
-        accessibilityLabel={isSolved ? "Explanation" : "Brief and hints"}
-        className="absolute inset-0 rounded-3xl active:bg-muted"
-        onPress={() => navigation.navigate("Challenge", { challengeId: challenge.id })}
-      />
+    <CanvasBanner
+      accessibilityLabel={isSolved ? "Explanation" : "Brief and hints"}
+      className="gap-2.5"
+      onPress={() => navigation.navigate("Challenge", { challengeId: challenge.id })}
+    >
       <LiveRegion
         announcement={formatGoalCount(evaluation)}
         className="pointer-events-none gap-1.5"
@@ -74,6 +70,6 @@ export function ChallengeBanner(): ReactElement | null {
       {document.project.challenge?.hidesIssues && (
         <InspectionButton isReady={metCount === goals.length - 1} />
       )}
-    </View>
+    </CanvasBanner>
   )
 }

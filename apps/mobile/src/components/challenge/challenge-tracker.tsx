@@ -9,11 +9,11 @@ import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
+import { useIsTallWindow } from "@/hooks/use-is-tall-window"
 import { useStores } from "@/hooks/use-stores"
 
 import { formatGoalCount } from "./challenge-labels"
 import { showStartingView } from "./show-starting-view"
-import { useIsTallWindow } from "./use-is-tall-window"
 import { useSolvedSheet } from "./use-solved-sheet"
 
 /** Stays mounted in Build. It marks the challenge, and shows the next goal while a tool hides the banner. */

@@ -1,9 +1,8 @@
 import type { EvaluatedGoal } from "@housewright/domain/challenges"
 import type { UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 
 import { GoalRow } from "./goal-row"
 
@@ -14,11 +13,10 @@ interface GoalListProps {
 
 export function GoalList({ goals, units }: GoalListProps): ReactElement {
   return (
-    <View className="gap-2.5">
-      <SectionLabel label="Goals" />
+    <Section label="Goals" className="gap-2.5">
       {goals.map((goal) => (
         <GoalRow key={goal.id} goal={goal} units={units} />
       ))}
-    </View>
+    </Section>
   )
 }

@@ -1,10 +1,9 @@
 import { formatMessage, type Message, type UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
-import { View } from "react-native"
 
 import { Button } from "@/components/ui/button"
 import { LiveRegion } from "@/components/ui/live-region"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 
 const HINT_TITLES = ["Where to look", "The idea", "The answer"]
@@ -19,8 +18,7 @@ interface HintListProps {
 export function HintList({ hints, revealedCount, units, onReveal }: HintListProps): ReactElement {
   const hiddenCount = hints.length - revealedCount
   return (
-    <View className="gap-2.5">
-      <SectionLabel label="Hints" />
+    <Section label="Hints" className="gap-2.5">
       {hints.slice(0, revealedCount).map((hint, index) => (
         <LiveRegion
           key={HINT_TITLES[index]}
@@ -45,6 +43,6 @@ export function HintList({ hints, revealedCount, units, onReveal }: HintListProp
           onPress={onReveal}
         />
       )}
-    </View>
+    </Section>
   )
 }

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 
 import { Icon } from "@/components/ui/icon"
 import { ProgressBar } from "@/components/ui/progress-bar"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { PRESS_SPRING } from "@/lib/springs"
 import { useTheme } from "@/lib/theme"
@@ -56,10 +56,11 @@ export function SolvedSummary({ challenge, hintCount, units }: SolvedSummaryProp
           {formatSolvedCount(solvedCount)}
         </Text>
       </View>
-      <View className="gap-1.5">
-        <SectionLabel label="Why it works" />
-        <Text>{formatMessage(challenge.explanation, units)}</Text>
-      </View>
+      <Section
+        label="Why it works"
+        text={formatMessage(challenge.explanation, units)}
+        className="gap-1.5"
+      />
     </>
   )
 }

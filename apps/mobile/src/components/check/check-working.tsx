@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { DeferredMount } from "@/components/ui/deferred-mount"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
 
@@ -74,10 +74,7 @@ export function CheckWorking({
           governingCriterion={description.governingCriterion}
           unitSystem={unitSystem}
         />
-        <View className="gap-2">
-          <SectionLabel label="In real practice" />
-          <Text>{formatMessage(description.practice, unitSystem)}</Text>
-        </View>
+        <Section label="In real practice" text={formatMessage(description.practice, unitSystem)} />
       </DeferredMount>
     </View>
   )

@@ -28,13 +28,13 @@ export function ConflictOptions({
 
   return (
     <>
-      <PlanRow
+      <ResolutionRow
         icon="corner-down-right"
         title="Reroute"
         plan={details.reroute}
         onPress={() => resolveConflict("reroute")}
       />
-      <PlanRow
+      <ResolutionRow
         icon="minimize-2"
         title="Resize"
         plan={details.resize}
@@ -66,14 +66,14 @@ export function ConflictOptions({
   )
 }
 
-interface PlanRowProps {
+interface ResolutionRowProps {
   readonly icon: IconName
   readonly title: string
   readonly plan: ResolutionPlan
   readonly onPress: () => void
 }
 
-function PlanRow({ plan, ...rowProps }: PlanRowProps): ReactElement {
+function ResolutionRow({ plan, ...rowProps }: ResolutionRowProps): ReactElement {
   const { units } = useDocument().project
   if (!plan.isAvailable) {
     // The reason must stay readable, so the row is muted instead of faded.

@@ -5,7 +5,7 @@ import { View } from "react-native"
 
 import { Badge } from "@/components/ui/badge"
 import { ListRow } from "@/components/ui/list-row"
-import { SectionLabel } from "@/components/ui/section-label"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
@@ -33,8 +33,7 @@ export function ConnectionList({
   if (!component || connections.length === 0) return null
 
   return (
-    <View className="gap-3">
-      <SectionLabel label="Connections" />
+    <Section label="Connections" className="gap-3">
       {connections.map((connection) => (
         <ConnectionGroup
           key={connection.definition.kind}
@@ -43,7 +42,7 @@ export function ConnectionList({
           isReadOnly={isReadOnly}
         />
       ))}
-    </View>
+    </Section>
   )
 }
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react"
-import { FlatList, ScrollView, View } from "react-native"
+import { FlatList, View } from "react-native"
 
 import { ChallengesRow } from "@/components/challenge/challenges-row"
 import {
@@ -8,7 +8,7 @@ import {
   type ProjectKind,
 } from "@/components/project/project-labels"
 import { FloatingActionButton } from "@/components/ui/floating-action-button"
-import { PillGroup } from "@/components/ui/pill-group"
+import { PillRow } from "@/components/ui/pill-row"
 import type { Option } from "@/components/ui/single-choice"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
@@ -55,17 +55,14 @@ export function ProjectList(): ReactElement {
 
   return (
     <>
-      <View>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <PillGroup
-            accessibilityLabel="Show projects"
-            options={listFilterOptions(hasChallenges)}
-            value={filter}
-            className="flex-nowrap px-4 pb-1"
-            onChange={setFilter}
-          />
-        </ScrollView>
-      </View>
+      <PillRow
+        accessibilityLabel="Show projects"
+        options={listFilterOptions(hasChallenges)}
+        value={filter}
+        contentClassName="px-4 pb-1"
+        onChange={setFilter}
+      />
+
       <FlatList
         data={visibleSummaries}
         keyExtractor={({ project }) => project.id}

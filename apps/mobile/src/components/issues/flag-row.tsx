@@ -1,5 +1,4 @@
 import { getCatalogItem } from "@housewright/domain/catalog"
-import type { RuleFlag } from "@housewright/domain/project"
 import { describeComponent } from "@housewright/domain/sequence"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
@@ -11,11 +10,7 @@ import { useCanvasView } from "@/hooks/use-stores"
 import { FlagActionButton } from "./flag-action-button"
 import type { ListedFlag } from "./group-flags"
 import { IssueRow, type IssueStatus } from "./issue-row"
-
-const STATUSES_BY_SEVERITY: Readonly<Record<RuleFlag["severity"], IssueStatus>> = {
-  error: { label: "Error", icon: "x-circle", tone: "fail" },
-  warning: { label: "Warning", icon: "alert-triangle", tone: "warning" },
-}
+import { BADGES_BY_SEVERITY } from "./severity-badges"
 
 interface FlagRowProps {
   readonly flag: ListedFlag
@@ -32,7 +27,7 @@ export function FlagRow({ flag, isUpcoming }: FlagRowProps): ReactElement | null
 
   const status: IssueStatus = isUpcoming
     ? { label: `Step ${flag.dueStep}`, icon: "clock", tone: "mutedForeground" }
-    : STATUSES_BY_SEVERITY[flag.severity]
+    : BADGES_BY_SEVERITY[flag.severity]
   return (
     <IssueRow
       status={status}

@@ -6,8 +6,8 @@ import { SectionList, useWindowDimensions } from "react-native"
 import { SectionLabel } from "@/components/ui/section-label"
 import { useDocument } from "@/hooks/use-document"
 
-import { AllClear } from "./all-clear"
 import { ConflictRow } from "./conflict-row"
+import { EmptyIssues } from "./empty-issues"
 import { FlagRow } from "./flag-row"
 import { groupFlags, type ListedFlag } from "./group-flags"
 
@@ -38,7 +38,7 @@ export function IssueList({ issues }: { readonly issues: ProjectIssues }): React
       sections={sections.filter((section) => section.data.length > 0)}
       keyExtractor={(issue) => issue.id}
       stickySectionHeadersEnabled={false}
-      ListHeaderComponent={issues.issueCount === 0 ? <AllClear /> : null}
+      ListHeaderComponent={issues.issueCount === 0 ? <EmptyIssues /> : null}
       renderSectionHeader={({ section: { label } }) =>
         label ? <SectionLabel label={label} className="pt-5" /> : null
       }

@@ -3,7 +3,8 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { ScenePicture } from "@/components/scene/scene-picture"
-import { useProjectThumbnail } from "@/hooks/use-project-thumbnail"
+
+import { useProjectThumbnail } from "./use-project-thumbnail"
 
 interface ProjectThumbnailProps {
   readonly summary: ProjectSummary

@@ -5,6 +5,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useAsyncAction } from "@/hooks/use-async-action"
 import { useServices } from "@/hooks/use-services"
 import { useProjects } from "@/hooks/use-stores"
+import { waitForFrame } from "@/lib/wait-for-frame"
 
 interface NewProjectOptions extends NewDocumentOptions {
   readonly isCompleteHouse: boolean
@@ -24,8 +25,7 @@ export function useCreateProject(onCreated: () => void): ProjectCreation {
 
   function createProject({ isCompleteHouse, ...options }: NewProjectOptions): void {
     runAction(async () => {
-      // Generation blocks the JavaScript thread, so the pending state is painted first.
-      if (isCompleteHouse) await new Promise((resolve) => requestAnimationFrame(resolve))
+      if (isCompleteHouse) await waitForFrame()
       const components = isCompleteHouse ? generateHouse(options, services) : []
       const isStored = await addProject(createDocument({ ...options, components }, services))
       if (isStored && navigation.isFocused()) onCreated()

@@ -1,12 +1,11 @@
 import type { DisciplineId } from "@housewright/domain/catalog"
 import { describeQuantityRow, formatAmount, type QuantityRow } from "@housewright/domain/report"
-import { getDisciplineColor } from "@housewright/domain/scene"
 import type { UnitSystem } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { DisciplineStripe } from "@/components/ui/discipline-stripe"
 import { Text } from "@/components/ui/text"
-import { useTheme } from "@/lib/theme"
 
 interface QuantityListRowProps {
   readonly row: QuantityRow
@@ -19,17 +18,13 @@ export function QuantityListRow({
   disciplineId,
   unitSystem,
 }: QuantityListRowProps): ReactElement {
-  const theme = useTheme()
   const description = describeQuantityRow(row, unitSystem)
   return (
     <View
       accessible
       className="min-h-12 flex-row items-center gap-2.5 border-b border-border py-2.5"
     >
-      <View
-        className="my-0.5 w-1 self-stretch rounded-full"
-        style={{ backgroundColor: getDisciplineColor(disciplineId, theme.name, "line") }}
-      />
+      <DisciplineStripe disciplineId={disciplineId} />
       <View className="flex-1">
         <Text variant="label">{row.name}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}

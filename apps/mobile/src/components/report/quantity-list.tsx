@@ -1,9 +1,9 @@
 import type { ProjectDocument } from "@housewright/domain/commands"
 import { computeQuantities } from "@housewright/domain/report"
 import { type ReactElement } from "react"
-import { ScrollView, SectionList } from "react-native"
+import { SectionList } from "react-native"
 
-import { EmptyState } from "@/components/ui/empty-state"
+import { ScrollableEmptyState } from "@/components/ui/scrollable-empty-state"
 import { SectionLabel } from "@/components/ui/section-label"
 
 import { MaterialTotals } from "./material-totals"
@@ -16,13 +16,11 @@ export function QuantityList({ document }: { readonly document: ProjectDocument 
 
   if (sections.length === 0) {
     return (
-      <ScrollView contentContainerClassName="grow px-4">
-        <EmptyState
-          icon="package"
-          title="No materials yet"
-          message="Place a footing, a wall or a pipe to see how much of it the house needs."
-        />
-      </ScrollView>
+      <ScrollableEmptyState
+        icon="package"
+        title="No materials yet"
+        message="Place a footing, a wall or a pipe to see how much of it the house needs."
+      />
     )
   }
   return (

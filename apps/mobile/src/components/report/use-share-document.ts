@@ -3,6 +3,7 @@ import { useState } from "react"
 
 import { useAsyncAction } from "@/hooks/use-async-action"
 import { useServices } from "@/hooks/use-services"
+import { waitForFrame } from "@/lib/wait-for-frame"
 
 import type { ShareFormat } from "./share-formats"
 
@@ -11,10 +12,6 @@ interface DocumentSharing {
   readonly pendingFormat: ShareFormat | null
   readonly failedFormat: ShareFormat | null
   readonly startSharing: (format: ShareFormat) => void
-}
-
-function waitForFrame(): Promise<number> {
-  return new Promise((resolve) => requestAnimationFrame(resolve))
 }
 
 export function useShareDocument(document: ProjectDocument): DocumentSharing {
@@ -26,7 +23,6 @@ export function useShareDocument(document: ProjectDocument): DocumentSharing {
   async function shareFormat(format: ShareFormat): Promise<void> {
     setLastFormat(format)
     setHasFailed(false)
-    // Building a file blocks the JavaScript thread, so the busy state must render first.
     await waitForFrame()
     await format.shareDocument(document, services)
   }

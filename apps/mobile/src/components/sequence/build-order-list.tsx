@@ -2,11 +2,12 @@ import { type Stage, STAGE_LABELS } from "@housewright/domain/catalog"
 import type { ProjectDocument } from "@housewright/domain/commands"
 import { groupByStage } from "@housewright/domain/sequence"
 import { type ReactElement, useState } from "react"
-import { ScrollView, SectionList, View } from "react-native"
+import { SectionList, View } from "react-native"
 
-import { PillGroup } from "@/components/ui/pill-group"
+import { PillRow } from "@/components/ui/pill-row"
 import { SectionLabel } from "@/components/ui/section-label"
 import { Text } from "@/components/ui/text"
+import { findVisibleResult } from "@/lib/find-visible-result"
 
 import { SequenceRow } from "./sequence-row"
 
@@ -20,7 +21,7 @@ function getFrameCaption(storeyCount: number): string {
 }
 
 export function BuildOrderList({ document }: { readonly document: ProjectDocument }): ReactElement {
-  const { project, components, resultsByComponentId } = document
+  const { project, components } = document
   const sections = groupByStage(components).map((group) => ({
     ...group,
     key: group.stage,
@@ -29,25 +30,20 @@ export function BuildOrderList({ document }: { readonly document: ProjectDocumen
   const [selectedStage, setSelectedStage] = useState<Stage | "all">("all")
   const hasFilter = components.length > MAX_UNFILTERED_ROW_COUNT
   const selectedSection = sections.find(({ stage }) => hasFilter && stage === selectedStage)
-  const hidesOutcomes = project.challenge?.hidesIssues ?? false
 
   return (
     <>
       {hasFilter && (
-        <View>
-          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <PillGroup<Stage | "all">
-              accessibilityLabel="Stage"
-              options={[
-                { value: "all", label: "All stages" },
-                ...sections.map(({ stage }) => ({ value: stage, label: STAGE_LABELS[stage] })),
-              ]}
-              value={selectedSection?.stage ?? "all"}
-              className="flex-nowrap px-4 pt-1"
-              onChange={setSelectedStage}
-            />
-          </ScrollView>
-        </View>
+        <PillRow<Stage | "all">
+          accessibilityLabel="Stage"
+          options={[
+            { value: "all", label: "All stages" },
+            ...sections.map(({ stage }) => ({ value: stage, label: STAGE_LABELS[stage] })),
+          ]}
+          value={selectedSection?.stage ?? "all"}
+          contentClassName="px-4 pt-1"
+          onChange={setSelectedStage}
+        />
       )}
       <SectionList
         key={selectedSection?.stage}
@@ -76,7 +72,7 @@ export function BuildOrderList({ document }: { readonly document: ProjectDocumen
           <SequenceRow
             sequenceNumber={section.startIndex + index + 1}
             component={item}
-            outcome={hidesOutcomes ? undefined : resultsByComponentId.get(item.id)?.outcome}
+            outcome={findVisibleResult(document, item.id)?.outcome}
             project={project}
           />
         )}

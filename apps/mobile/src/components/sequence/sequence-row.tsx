@@ -1,18 +1,17 @@
 import { getCatalogItem, getDiscipline } from "@housewright/domain/catalog"
 import type { CheckResult, PlacedComponent, Project } from "@housewright/domain/project"
-import { getDisciplineColor } from "@housewright/domain/scene"
 import { describeComponent } from "@housewright/domain/sequence"
 import { formatMessage } from "@housewright/domain/units"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { DisciplineStripe } from "@/components/ui/discipline-stripe"
 import { Icon } from "@/components/ui/icon"
 import { OutcomeBadge } from "@/components/ui/outcome-badge"
 import { Pressable } from "@/components/ui/pressable"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useTextScale } from "@/lib/appearance"
-import { useTheme } from "@/lib/theme"
 
 /** The badge moves under the text when less than this width remains at the standard text size. */
 const MIN_TEXT_WIDTH_PT = 130
@@ -31,7 +30,6 @@ export function SequenceRow({
   project,
 }: SequenceRowProps): ReactElement {
   const navigation = useAppNavigation()
-  const theme = useTheme()
   const textScale = useTextScale()
   const { name, disciplineId } = getCatalogItem(component.itemId)
   const description = formatMessage(describeComponent(component, project), project.units)
@@ -49,10 +47,7 @@ export function SequenceRow({
       <Text variant="caption" className="min-w-6 tabular-nums">
         {sequenceNumber}
       </Text>
-      <View
-        className="my-0.5 w-1 self-stretch rounded-full"
-        style={{ backgroundColor: getDisciplineColor(disciplineId, theme.name, "line") }}
-      />
+      <DisciplineStripe disciplineId={disciplineId} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="grow" style={{ width: MIN_TEXT_WIDTH_PT * textScale }}>
           <Text variant="label">{name}</Text>

@@ -6,6 +6,7 @@ import {
   stages,
 } from "@housewright/domain/catalog"
 import { type ProjectDocument, summarizeProject } from "@housewright/domain/commands"
+import { formatCount } from "@housewright/domain/units"
 import { type ReactElement, useEffect } from "react"
 
 import { CanvasPanel } from "@/components/build/canvas-panel"
@@ -33,7 +34,7 @@ function describeStage(stage: Stage, document: ProjectDocument, isIsometric: boo
     ({ itemId }) => getCatalogItem(itemId).stage === stage,
   ).length
   if (addedCount === 0) return "nothing added"
-  return `adds ${addedCount} ${addedCount === 1 ? "component" : "components"}`
+  return `adds ${formatCount(addedCount, "component")}`
 }
 
 export function TimelinePanel({ stage }: { readonly stage: Stage }): ReactElement {

@@ -2,15 +2,14 @@ import type { TutorialStep } from "@housewright/domain/tutorial"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDisciplineTint } from "@/components/ui/use-discipline-tint"
-
-import { LessonSection } from "./lesson-section"
 
 export function InspectionPoints({ step }: { readonly step: TutorialStep }): ReactElement {
   const { color, backgroundColor } = useDisciplineTint(step.disciplineId)
   return (
-    <LessonSection label="What the inspector looks at">
+    <Section label="What the inspector looks at">
       {step.inspectionPoints.map((point, index) => (
         <View key={point} className="mt-0.5 flex-row items-start gap-3">
           <View
@@ -24,6 +23,6 @@ export function InspectionPoints({ step }: { readonly step: TutorialStep }): Rea
           <Text className="flex-1">{point}</Text>
         </View>
       ))}
-    </LessonSection>
+    </Section>
   )
 }

@@ -8,15 +8,15 @@ import {
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { CardNotice } from "@/components/card/card-notice"
 import { Button } from "@/components/ui/button"
 import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
+import { Notice } from "@/components/ui/notice"
+import { Section } from "@/components/ui/section"
 import { Sheet } from "@/components/ui/sheet"
 import { useDocument } from "@/hooks/use-document"
 
 import { CheckSummary } from "./check-summary"
 import { InspectionPoints } from "./inspection-points"
-import { LessonSection } from "./lesson-section"
 import { StepItemTiles } from "./step-item-tiles"
 import { useAdvanceStep } from "./use-advance-step"
 
@@ -47,18 +47,18 @@ export function InspectionSheet({ step }: { readonly step: TutorialStep }): Reac
     >
       <View className="gap-5 pt-2">
         {unreviewedSteps.length > 0 && (
-          <CardNotice
+          <Notice
             icon="info"
             message={`The house is built. To complete the tutorial, review ${formatStepList(unreviewedSteps)}.`}
           />
         )}
         {!isLastStep && (
-          <LessonSection label="Added in this step">
+          <Section label="Added in this step">
             <StepItemTiles step={step} />
-          </LessonSection>
+          </Section>
         )}
         <InspectionPoints step={step} />
-        {isLastStep ? <CheckSummary /> : <LessonSection label="Why now" text={step.whyNow} />}
+        {isLastStep ? <CheckSummary /> : <Section label="Why now" text={step.whyNow} />}
       </View>
     </Sheet>
   )

@@ -10,10 +10,10 @@ import { formatMessage } from "@housewright/domain/units"
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { ScrollView, View } from "react-native"
 
-import { CardNotice } from "@/components/card/card-notice"
 import { CheckResultView } from "@/components/check/check-result-view"
 import { Button } from "@/components/ui/button"
 import { CompactSheetHeader } from "@/components/ui/compact-sheet-header"
+import { Notice } from "@/components/ui/notice"
 import { Sheet } from "@/components/ui/sheet"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
@@ -48,7 +48,7 @@ function ResultPage({ group }: { readonly group: ResultGroup }): ReactElement {
           <Text variant="secondary">{formatMessage(governingCase, project.units)}</Text>
         )}
       </View>
-      {panelNote ? <CardNotice icon="info" message={panelNote} /> : null}
+      {panelNote ? <Notice icon="info" message={panelNote} /> : null}
       <CheckResultView keepsSheetOpen result={result} component={governingComponent} />
     </ScrollView>
   )

@@ -7,8 +7,8 @@ import {
 } from "@housewright/domain/tutorial"
 import type { ReactElement } from "react"
 
-import { CardNotice } from "@/components/card/card-notice"
 import { Button } from "@/components/ui/button"
+import { Notice } from "@/components/ui/notice"
 import { useCloseRoute } from "@/hooks/use-close-route"
 import { useDocument } from "@/hooks/use-document"
 import { useRunCommand } from "@/hooks/use-run-command"
@@ -31,7 +31,7 @@ export function StepJumpButtons({ stepNumber }: { readonly stepNumber: number })
   return (
     <>
       {isBlocked && (
-        <CardNotice
+        <Notice
           icon="lock"
           message={`View the results of step ${project.tutorialStep} first. “Next step” opens them.`}
         />

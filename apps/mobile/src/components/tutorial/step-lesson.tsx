@@ -2,12 +2,12 @@ import { describePanelCount, type TutorialStep } from "@housewright/domain/tutor
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { CardNotice } from "@/components/card/card-notice"
+import { Notice } from "@/components/ui/notice"
+import { Section } from "@/components/ui/section"
 import { Text } from "@/components/ui/text"
 import { useDocument } from "@/hooks/use-document"
 
 import { InspectionPoints } from "./inspection-points"
-import { LessonSection } from "./lesson-section"
 import { StepItemTiles } from "./step-item-tiles"
 
 export function StepLesson({ step }: { readonly step: TutorialStep }): ReactElement {
@@ -16,8 +16,8 @@ export function StepLesson({ step }: { readonly step: TutorialStep }): ReactElem
   return (
     <View className="gap-6 pt-2">
       <Text className="font-medium text-lg">{step.summary}</Text>
-      <LessonSection label="What is built" text={step.whatIsBuilt}>
-        {panelNote ? <CardNotice icon="info" message={panelNote} /> : null}
+      <Section label="What is built" text={step.whatIsBuilt}>
+        {panelNote ? <Notice icon="info" message={panelNote} /> : null}
         <StepItemTiles step={step} />
         {step.number === project.tutorialStep && (
           <Text variant="caption">
@@ -25,9 +25,9 @@ export function StepLesson({ step }: { readonly step: TutorialStep }): ReactElem
             and adds the rest.
           </Text>
         )}
-      </LessonSection>
-      <LessonSection label="Why now" text={step.whyNow} />
-      <LessonSection label="Who does it" text={step.whoDoesIt} />
+      </Section>
+      <Section label="Why now" text={step.whyNow} />
+      <Section label="Who does it" text={step.whoDoesIt} />
       <InspectionPoints step={step} />
     </View>
   )

@@ -9,16 +9,16 @@ import {
 import type { ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 
+import { CanvasBanner } from "@/components/build/canvas-banner"
 import { FloatingRegion } from "@/components/build/floating-region"
 import { Button } from "@/components/ui/button"
 import { Icon } from "@/components/ui/icon"
 import { LiveRegion } from "@/components/ui/live-region"
-import { Pressable } from "@/components/ui/pressable"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useAppNavigation } from "@/hooks/use-app-navigation"
 import { useDocument } from "@/hooks/use-document"
-import { useTextScale } from "@/lib/appearance"
+import { useTotalTextScale } from "@/lib/appearance"
 import { useTheme } from "@/lib/theme"
 
 import { NextStepButton } from "./next-step-button"
@@ -35,8 +35,8 @@ export function TutorialBanner(): ReactElement {
   const navigation = useAppNavigation()
   const theme = useTheme()
   const document = useDocument()
-  const { width, fontScale } = useWindowDimensions()
-  const scaledWidth = Math.min(width, MAX_BANNER_WIDTH_PT) / (useTextScale() * fontScale)
+  const { width } = useWindowDimensions()
+  const scaledWidth = Math.min(width, MAX_BANNER_WIDTH_PT) / useTotalTextScale()
   const isTitleInline = scaledWidth >= MIN_INLINE_TITLE_WIDTH_PT
   const step = getTutorialStep(document.project.tutorialStep)
   const title = (
@@ -46,15 +46,11 @@ export function TutorialBanner(): ReactElement {
   )
 
   return (
-    <View className="gap-1.5 overflow-hidden rounded-3xl border border-border bg-card px-4 py-3.5">
-      {/* Behind the content rather than around it, because one button cannot contain another. */}
-      <Pressable
-        isRow
-        ignoresDoubleTap
-        accessibilityLabel="Lesson and steps"
-        className="absolute inset-0 rounded-3xl active:bg-muted"
-        onPress={() => navigation.navigate("TutorialLesson")}
-      />
+    <CanvasBanner
+      accessibilityLabel="Lesson and steps"
+      className="gap-1.5"
+      onPress={() => navigation.navigate("TutorialLesson")}
+    >
       <ProgressBar
         accessibilityLabel="Tutorial progress"
         value={step.number}
@@ -97,7 +93,7 @@ export function TutorialBanner(): ReactElement {
           {describeCurrentStep(document)}
         </Text>
       </View>
-    </View>
+    </CanvasBanner>
   )
 }
 

@@ -4,7 +4,7 @@ import { View } from "react-native"
 import { Icon, type IconName } from "./icon"
 import { Text, type Tone } from "./text"
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   readonly title: string
   readonly message: string
   readonly icon?: IconName

@@ -8,9 +8,9 @@ import {
   type UnitSystem,
 } from "@housewright/domain/units"
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 
-import { useTextScale } from "@/lib/appearance"
+import { useTotalTextScale } from "@/lib/appearance"
 import { mergeClassNames } from "@/lib/merge-class-names"
 
 import { FieldError } from "./field-error"
@@ -71,7 +71,7 @@ export function QuantityField({
   hint,
   disabled = false,
 }: QuantityFieldProps): ReactElement {
-  const textScale = useTextScale() * useWindowDimensions().fontScale
+  const textScale = useTotalTextScale()
   const [isFocused, setIsFocused] = useState(false)
   const [entry, setEntry] = useState<TypedEntry | null>(null)
   const isEntryStale =

@@ -3,16 +3,12 @@ import { type ReactElement, type ReactNode, use } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 
-import { mergeClassNames } from "@/lib/merge-class-names"
-
 interface ScreenProps {
   readonly header?: ReactNode
-  /** Lifts the maximum content width that keeps lists readable on a tablet. */
-  readonly isFullWidth?: boolean
   readonly children: ReactNode
 }
 
-export function Screen({ header, isFullWidth = false, children }: ScreenProps): ReactElement {
+export function Screen({ header, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined
   return (
@@ -26,7 +22,7 @@ export function Screen({ header, isFullWidth = false, children }: ScreenProps): 
         paddingBottom: isAboveTabBar ? 0 : insets.bottom,
       }}
     >
-      <View className={mergeClassNames("w-full flex-1 self-center", !isFullWidth && "max-w-2xl")}>
+      <View className="w-full max-w-2xl flex-1 self-center">
         {header}
         {children}
       </View>

@@ -3,6 +3,7 @@ import {
   BREAKER_LOAD_FACTOR,
   getCriterion,
 } from "@housewright/domain/checks"
+import { sumValues } from "@housewright/domain/collections"
 import { WIRE_GAUGES_AWG } from "@housewright/domain/reference"
 import { formatQuantity } from "@housewright/domain/units"
 import type { ReactElement } from "react"
@@ -116,7 +117,7 @@ export function BranchCircuitDiagram({
   const widthPerVa = Math.min(RATING_WIDTH / ratingVa, CONTENT_WIDTH / loadVa)
   const loads = listCircuitLoads(evaluation, derivedInputs?.connectedLoadVa, palette)
   const legend = loads.map(({ name, color, valuesVa }) => {
-    const totalVa = valuesVa.reduce((sumVa, valueVa) => sumVa + valueVa, 0)
+    const totalVa = sumValues(valuesVa, (valueVa) => valueVa)
     return { color, label: `${name} ${formatQuantity(totalVa, "apparentPower", unitSystem)}` }
   })
   const segments = loads.flatMap(({ color, valuesVa }) =>

@@ -4,6 +4,7 @@ import {
   type RValueEvaluation,
   type ThermalLayer,
 } from "@housewright/domain/checks"
+import { sumValues } from "@housewright/domain/collections"
 import { getClimateZone, getLayerMaterial, type LayerCategory } from "@housewright/domain/reference"
 import { formatPolyline } from "@housewright/domain/scene"
 import { formatQuantity } from "@housewright/domain/units"
@@ -46,7 +47,7 @@ function layOutLayers(
   layers: readonly ThermalLayer[],
 ): { category: LayerCategory; x: number; width: number }[] {
   const getThickness = (layer: ThermalLayer): number => layer.thicknessM ?? 1
-  const totalThickness = layers.reduce((total, layer) => total + getThickness(layer), 0)
+  const totalThickness = sumValues(layers, getThickness)
   const bands = layers.map((layer) => {
     const share =
       EQUAL_WIDTH_SHARE / layers.length +

@@ -2,10 +2,9 @@ import type { ProjectDocument } from "@housewright/domain/commands"
 import { useIsFocused } from "@react-navigation/native"
 import { useEffect } from "react"
 
+import { useProjectsWhileFocused } from "@/hooks/use-projects-while-focused"
+import { useProjects } from "@/hooks/use-stores"
 import { selectCurrentSummary } from "@/stores/projects-store"
-
-import { useProjectsWhileFocused } from "./use-projects-while-focused"
-import { useProjects } from "./use-stores"
 
 /** Opens the current project once the screen is focused. Null while it loads or when there is none. */
 export function useCurrentDocument(): ProjectDocument | null {

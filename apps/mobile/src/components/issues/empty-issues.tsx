@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state"
 import { useDocument } from "@/hooks/use-document"
 
 /** No issues does not mean a finished house, so it names the disciplines that are still empty. */
-export function AllClear(): ReactElement {
+export function EmptyIssues(): ReactElement {
   const emptyDisciplines = listEmptyDisciplines(useDocument())
   const hasEmptyDiscipline = emptyDisciplines.length > 0
   return (

@@ -1,43 +1,10 @@
 import { getItemNoun } from "@housewright/domain/catalog"
-import {
-  type Command,
-  type CommandOutcome,
-  type Connection,
-  listIssues,
-  type ProjectDocument,
-} from "@housewright/domain/commands"
+import { type Connection, listIssues, type ProjectDocument } from "@housewright/domain/commands"
 import type { CheckResult } from "@housewright/domain/project"
-import { formatCount, formatMessage } from "@housewright/domain/units"
+import { formatCount } from "@housewright/domain/units"
 
-import type { SheetRoute } from "@/hooks/use-sheet-navigation"
-import type { HapticPattern } from "@/services/haptics"
-
-export type FeedbackAction =
-  | { readonly label: "Undo" }
-  | { readonly label: "Change" | "View"; readonly sheet: SheetRoute }
-
-interface FeedbackToast {
-  readonly message: string
-  readonly action?: FeedbackAction
-}
-
-interface CommandFeedback {
-  readonly sheet?: SheetRoute
-  readonly toast?: FeedbackToast
-  readonly haptic?: HapticPattern
-}
-
-interface CommandRun<Outcome extends CommandOutcome = CommandOutcome> {
-  readonly command: Command
-  readonly outcome: Outcome
-  readonly previousDocument: ProjectDocument
-  /** The document after the command. */
-  readonly document: ProjectDocument
-  /** An edit from a sheet changes inputs. One from the canvas is a drag. */
-  readonly isFromSheet: boolean
-}
-
-type AppliedRun = CommandRun<Extract<CommandOutcome, { status: "applied" }>>
+import { createResultSheet, findWorstResult } from "./results"
+import type { AppliedRun, FeedbackToast } from "./types"
 
 function getComponentNoun(document: ProjectDocument, componentId: string): string {
   const component = document.analysis.index.componentsById.get(componentId)
@@ -45,7 +12,7 @@ function getComponentNoun(document: ProjectDocument, componentId: string): strin
 }
 
 /** "2 strip footings", or a count of `mixedNoun` when the components are of several items. */
-function countComponents(
+function formatComponentCount(
   document: ProjectDocument,
   componentIds: readonly string[],
   mixedNoun: string,
@@ -54,14 +21,6 @@ function countComponents(
     componentIds.map((id) => getComponentNoun(document, id)),
   )
   return formatCount(componentIds.length, otherNoun ? mixedNoun : noun)
-}
-
-function findWorstResult(results: readonly CheckResult[]): CheckResult | undefined {
-  return results.find((result) => result.outcome === "fail") ?? results[0]
-}
-
-function createResultSheet({ componentId }: CheckResult): SheetRoute {
-  return { name: "CheckResult", params: { componentId } }
 }
 
 function createConnectionToast({ outcome, document }: AppliedRun): FeedbackToast | undefined {
@@ -92,7 +51,7 @@ function createOutcomeToast(
   return {
     message:
       likeIds.length > 1
-        ? `${countComponents(document, likeIds, "check")} now ${result.outcome}`
+        ? `${formatComponentCount(document, likeIds, "check")} now ${result.outcome}`
         : `The ${getComponentNoun(document, result.componentId)} now ${verb}`,
     action: { label: "View", sheet: createResultSheet(result) },
   }
@@ -139,12 +98,12 @@ function createHistoryToast({ command, previousDocument, document }: AppliedRun)
   const [firstId, secondId] = componentIds
   if (!firstId) return { message: command.type === "undo" ? "Change undone" : "Change redone" }
   const subject = secondId
-    ? countComponents(source, componentIds, "component")
+    ? formatComponentCount(source, componentIds, "component")
     : `the ${getComponentNoun(source, firstId)}`
   return { message: `${name} ${verb} ${subject}` }
 }
 
-function createToast(
+export function createToast(
   run: AppliedRun,
   flippedResults: readonly CheckResult[],
 ): FeedbackToast | undefined {
@@ -155,62 +114,4 @@ function createToast(
     createOutcomeToast(document, flippedResults) ??
     (isHistoryMove ? createHistoryToast(run) : createConnectionToast(run))
   )
-}
-
-/** The result that a placement or an input edit shows. */
-function findSubjectResult(run: AppliedRun): CheckResult | undefined {
-  const { command, outcome, document, isFromSheet } = run
-  const showsResult = command.type === "place" || (command.type === "edit" && isFromSheet)
-  if (!showsResult) return undefined
-  return findWorstResult(
-    outcome.componentIds.flatMap((id) => document.resultsByComponentId.get(id) ?? []),
-  )
-}
-
-function getHapticPattern(
-  command: Command,
-  result: CheckResult | undefined,
-): HapticPattern | undefined {
-  if (result) return result.outcome === "pass" ? "success" : "error"
-  return command.type === "markResultsViewed" ? undefined : "light"
-}
-
-function getAppliedFeedback(run: AppliedRun): CommandFeedback {
-  const { command, outcome } = run
-  const subjectResult = findSubjectResult(run)
-  const flippedResults = outcome.flippedResults.filter(
-    ({ componentId }) => !subjectResult || !outcome.componentIds.includes(componentId),
-  )
-  const toast = createToast(run, flippedResults)
-
-  if (outcome.openedConflictIds.length > 0) {
-    const params = { conflictIds: outcome.openedConflictIds }
-    return { sheet: { name: "Conflict", params }, toast, haptic: "error" }
-  }
-  return {
-    sheet: subjectResult && createResultSheet(subjectResult),
-    toast,
-    haptic: getHapticPattern(command, subjectResult ?? findWorstResult(flippedResults)),
-  }
-}
-
-/** What the learner sees and feels after a command: at most one sheet, toast and haptic. */
-export function getCommandFeedback(run: CommandRun): CommandFeedback {
-  const { outcome, document } = run
-  switch (outcome.status) {
-    case "unchanged":
-      return {}
-    case "blocked":
-      return {
-        sheet: { name: "BlockedMove", params: { itemId: outcome.blockedMove.itemId } },
-        haptic: "error",
-      }
-    case "rejected":
-      return {
-        toast: { message: formatMessage(outcome.message, document.project.units) },
-        haptic: "error",
-      }
-    case "applied":
-      return getAppliedFeedback({ ...run, outcome })
-  }
 }

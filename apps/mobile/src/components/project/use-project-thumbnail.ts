@@ -3,10 +3,9 @@ import type { Scene } from "@housewright/domain/scene"
 import { useIsFocused } from "@react-navigation/native"
 import { useEffect, useState } from "react"
 
+import { useServices } from "@/hooks/use-services"
+import { useProjects } from "@/hooks/use-stores"
 import { readThumbnail, refreshThumbnail } from "@/storage/thumbnail-cache"
-
-import { useServices } from "./use-services"
-import { useProjects } from "./use-stores"
 
 interface Thumbnail {
   readonly revision: number
