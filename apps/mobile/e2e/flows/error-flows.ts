@@ -1,11 +1,12 @@
 import { createFreeBuild, tapButton, tapControl } from "../support/actions"
+import { INJECTED_ERROR_MESSAGE } from "../support/app-test"
 import { placeAtCenter } from "../support/catalog-actions"
 import type { Flow } from "../support/run-flow"
 
 /** Runs in the page. Breaks a method of `localStorage`, which backs AsyncStorage in a browser. */
 function injectStorageError(methodName: "key" | "setItem") {
   Storage.prototype[methodName] = () => {
-    throw new Error(`injected error in Storage.${methodName}`)
+    throw new Error(`Storage.${methodName} is unavailable`)
   }
 }
 
@@ -45,11 +46,10 @@ export const slowSaveFlow: Flow = {
   },
 }
 
-/** Runs in the page. Makes the next render of an SVG element throw, and mutes React's log of it. */
-function injectRenderError() {
-  console.error = () => {}
+/** Runs in the page. Makes the next render of an SVG element throw. */
+function injectRenderError(message: string) {
   document.createElementNS = () => {
-    throw new Error("injected render error")
+    throw new Error(message)
   }
 }
 
@@ -57,7 +57,7 @@ export const recoveryFlow: Flow = {
   title: "a render error and unreadable storage",
   async visitScreens(page, inspectScreen) {
     await createFreeBuild(page)
-    await page.evaluate(injectRenderError)
+    await page.evaluate(injectRenderError, INJECTED_ERROR_MESSAGE)
     await tapControl(page, "radio", "3D")
     await page.getByRole("button", { name: "Back to Home" }).waitFor()
     await inspectScreen("Build", "render-error")
