@@ -28,7 +28,7 @@ function createProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/(@react-native/babel-preset|react-native-worklets/plugin)/",
     ],
-    setupFilesAfterEnv: ["<rootDir>/test/setup.ts", "<rootDir>/test/worklets/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts", "<rootDir>/test/worklets/setup.ts"],
   }
 }
 

@@ -7,11 +7,10 @@ import { generateHouse } from "@housewright/domain/generator"
 import type { HouseSettings } from "@housewright/domain/project"
 
 import type { Services } from "@/services/services"
-import { getDirtyKey, getProjectKey } from "@/storage/storage-keys"
 import { refreshThumbnail } from "@/storage/thumbnail-cache"
 
 import { createWriteDelay, type MemoryStorage, rejectWrites } from "./memory-storage"
-import { seedProjects } from "./seed-projects"
+import { rewriteStoredProject, seedProjects } from "./seed-projects"
 
 type ScenarioServices = Services & { readonly storage: MemoryStorage }
 type Scenario = (services: ScenarioServices) => Promise<void>
@@ -40,16 +39,6 @@ async function seedWithThumbnails(
 ): Promise<void> {
   await seedProjects(services, documents)
   for (const document of documents) refreshThumbnail(services.storage, document)
-}
-
-function rewriteStoredProject(
-  { valuesByKey }: MemoryStorage,
-  { project }: ProjectDocument,
-  rewriteText: (text: string) => string,
-): void {
-  const key = getProjectKey(project.id)
-  valuesByKey.set(key, rewriteText(valuesByKey.get(key) ?? ""))
-  valuesByKey.set(getDirtyKey(project.id), "1")
 }
 
 export const scenariosByName: Readonly<Record<string, Scenario>> = {

@@ -3,6 +3,9 @@ import { type ProjectDocument, summarizeProject } from "@housewright/domain/comm
 import type { Services } from "@/services/services"
 import { createProjectIndex } from "@/storage/project-index"
 import { createProjectRepository } from "@/storage/project-repository"
+import { getDirtyKey, getProjectKey } from "@/storage/storage-keys"
+
+import type { MemoryStorage } from "./memory-storage"
 
 /** Stores documents as the app would. The last one becomes the last opened project. */
 export async function seedProjects(
@@ -16,4 +19,15 @@ export async function seedProjects(
     await index.putSummary(summarizeProject(document))
     await index.setLastOpened(document.project.id)
   }
+}
+
+/** Replaces the stored text of a project, and makes the next launch read it. */
+export function rewriteStoredProject(
+  { valuesByKey }: MemoryStorage,
+  { project }: ProjectDocument,
+  rewriteText: (text: string) => string,
+): void {
+  const key = getProjectKey(project.id)
+  valuesByKey.set(key, rewriteText(valuesByKey.get(key) ?? ""))
+  valuesByKey.set(getDirtyKey(project.id), "1")
 }

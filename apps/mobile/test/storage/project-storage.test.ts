@@ -5,23 +5,22 @@ import { refreshThumbnail } from "@/storage/thumbnail-cache"
 import { selectCurrentSummary } from "@/stores/projects-store"
 
 import { rejectWrites } from "../../dev/memory-storage"
-import { createTestDocument } from "../create-test-document"
-import { createRestartedServices } from "../fakes/create-fake-services"
+import { createRestartedServices } from "../support/create-fake-services"
 import {
-  createPlacement,
+  createPlaceCommand,
   flushTasks,
   launchStores,
   launchWithProjects,
   stallWrites,
-} from "./launch-stores"
-
-const SAVE_FAILURE = "Could not save — try again"
+} from "../support/launch-stores"
+import { SAVE_FAILURE_MESSAGE } from "../support/messages"
+import { createTestDocument } from "../support/test-documents"
 
 const documentA = createTestDocument({ name: "A" })
 const documentB = createTestDocument({ name: "B" })
 const idA = documentA.project.id
 const idB = documentB.project.id
-const placement = createPlacement(documentA)
+const placement = createPlaceCommand(documentA)
 
 describe("slow writes", () => {
   test("a project keeps its edit when another is opened before the write ends", async () => {
@@ -31,8 +30,8 @@ describe("slow writes", () => {
     await app.getProjects().openProject(idB)
     await resumeWrites()
 
-    const restarted = await app.restartStores()
-    expect((await restarted.getProjects().loadProject(idA))?.components).toHaveLength(1)
+    const restartedApp = await app.restartStores()
+    expect((await restartedApp.getProjects().loadProject(idA))?.components).toHaveLength(1)
   })
 
   test("reopening a project shows an edit that is still being written", async () => {
@@ -73,7 +72,7 @@ describe("full storage", () => {
 
     expect(app.getProjects().document).toBe(savedDocument)
     expect(app.getProjects().summaries[0]?.componentCount).toBe(0)
-    expect(app.getToastMessage()).toBe(SAVE_FAILURE)
+    expect(app.getToastMessage()).toBe(SAVE_FAILURE_MESSAGE)
   })
 
   test("a new project is not listed", async () => {
@@ -90,8 +89,8 @@ describe("full storage", () => {
     await app.getProjects().deleteProject(idA)
     await flushTasks()
 
-    const restarted = await app.restartStores()
-    expect(restarted.getProjects().summaries.map(({ project }) => project.name)).toEqual(["B"])
+    const restartedApp = await app.restartStores()
+    expect(restartedApp.getProjects().summaries.map(({ project }) => project.name)).toEqual(["B"])
     expect(app.getToastMessage()).toBeUndefined()
   })
 
@@ -158,18 +157,18 @@ describe.each([
     "newer",
     (text: string) => text.replace(/"schemaVersion":1/, '"schemaVersion":2'),
   ],
-])("a project that is %s", (_description, reason, damageText) => {
-  async function launchWithDamagedProject() {
+])("a project that is %s", (_description, reason, corruptText) => {
+  async function launchWithCorruptProject() {
     const app = await launchWithProjects(documentB, documentA)
-    const damagedText = damageText(app.storage.valuesByKey.get(getProjectKey(idA))!)
-    app.storage.valuesByKey.set(getProjectKey(idA), damagedText)
+    const corruptedText = corruptText(app.storage.valuesByKey.get(getProjectKey(idA))!)
+    app.storage.valuesByKey.set(getProjectKey(idA), corruptedText)
     await app.getProjects().openProject(idA)
     await flushTasks()
-    return { app, damagedText }
+    return { app, corruptedText }
   }
 
   test("stays listed with its reason after a restart", async () => {
-    const { app } = await launchWithDamagedProject()
+    const { app } = await launchWithCorruptProject()
 
     expect((await app.restartStores()).getProjects().unavailableProjects).toEqual([
       { projectId: idA, reason, name: "A" },
@@ -177,12 +176,12 @@ describe.each([
   })
 
   test("is untouched while another project is edited", async () => {
-    const { app, damagedText } = await launchWithDamagedProject()
+    const { app, corruptedText } = await launchWithCorruptProject()
     app.getProjects().dispatch(placement)
     await flushTasks()
 
     expect(app.getProjects().document?.project.id).toBe(idB)
-    expect(app.storage.valuesByKey.get(getProjectKey(idA))).toBe(damagedText)
+    expect(app.storage.valuesByKey.get(getProjectKey(idA))).toBe(corruptedText)
   })
 })
 

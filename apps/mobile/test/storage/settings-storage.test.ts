@@ -1,6 +1,7 @@
 import { rejectWrites } from "../../dev/memory-storage"
-import { createRestartedServices } from "../fakes/create-fake-services"
-import { flushTasks, launchStores, launchWithProjects } from "./launch-stores"
+import { createRestartedServices } from "../support/create-fake-services"
+import { flushTasks, launchStores, launchWithProjects } from "../support/launch-stores"
+import { SAVE_FAILURE_MESSAGE } from "../support/messages"
 
 test("a setting is kept across a restart", async () => {
   const app = await launchWithProjects()
@@ -17,7 +18,7 @@ test("a setting that cannot be written rolls back", async () => {
   await flushTasks()
 
   expect(app.getSettings().settings.theme).toBe("system")
-  expect(app.getToastMessage()).toBe("Could not save — try again")
+  expect(app.getToastMessage()).toBe(SAVE_FAILURE_MESSAGE)
 })
 
 test("a failed read at launch does not let defaults overwrite stored progress", async () => {
@@ -27,11 +28,11 @@ test("a failed read at launch does not let defaults overwrite stored progress", 
   const services = createRestartedServices(app.services)
   jest.spyOn(services.storage, "getItem").mockRejectedValueOnce(new Error("read failed"))
 
-  const secondLaunch = await launchStores(services)
-  secondLaunch.getSettings().updateSettings({ theme: "dark" })
+  const restartedApp = await launchStores(services)
+  restartedApp.getSettings().updateSettings({ theme: "dark" })
   await flushTasks()
 
-  expect((await secondLaunch.restartStores()).getSettings().settings).toMatchObject({
+  expect((await restartedApp.restartStores()).getSettings().settings).toMatchObject({
     theme: "dark",
     solvedChallengeIds: ["soft-ground"],
   })

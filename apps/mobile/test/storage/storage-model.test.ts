@@ -1,8 +1,8 @@
 import { type Command, type ProjectDocument, summarizeProject } from "@housewright/domain/commands"
 import fc from "fast-check"
 
-import { createTestDocument } from "../create-test-document"
-import { createPlacement, flushTasks, launchWithProjects } from "./launch-stores"
+import { createPlaceCommand, flushTasks, launchWithProjects } from "../support/launch-stores"
+import { createTestDocument } from "../support/test-documents"
 
 const initialDocuments = ["A", "B"].map((name) => createTestDocument({ name }))
 const projectIds = initialDocuments.map(({ project }) => project.id)
@@ -10,9 +10,9 @@ const projectIds = initialDocuments.map(({ project }) => project.id)
 type CreateCommand = (document: ProjectDocument) => Command
 
 const commandArbitrary = fc.constantFrom<CreateCommand>(
-  (document) => createPlacement(document, "strip-footing"),
-  (document) => createPlacement(document, "beam"),
-  (document) => createPlacement(document, "supply-trunk-duct"),
+  (document) => createPlaceCommand(document, "strip-footing"),
+  (document) => createPlaceCommand(document, "beam"),
+  (document) => createPlaceCommand(document, "supply-trunk-duct"),
   ({ components }) => ({ type: "delete", componentId: components[0]?.id ?? "" }),
   ({ project }) => ({
     type: "updateProject",

@@ -1,0 +1,1 @@
+export const SAVE_FAILURE_MESSAGE = "Could not save — try again"
