@@ -73,7 +73,7 @@ export function HouseCanvas({ viewport, insets }: HouseCanvasProps): ReactElemen
   const { toolHandlers, dragPreview } = useCanvasTool(view, tool)
   const panBounds = view.viewMode === "plan" ? getCanvasBounds(view.settings) : fittedBounds
   const gesture = useCanvasGesture({ cameraController, viewport, panBounds, toolHandlers })
-  const contentKey = useContentKey(drawnView)
+  const contentKey = useDeferredUnderSheet(useContentKey(view))
   usePendingFocus(view, cameraController)
 
   return (
