@@ -5,6 +5,9 @@ import type { StackParams, TabParams } from "@/navigation/routes"
 import { openApp, tapControl } from "./actions"
 import { VIEWPORTS } from "./viewports"
 
+/** Chromium starts no idle period while a finger is down. */
+const IDLE_TIMEOUT_MS = 300
+
 export type RouteName = Exclude<keyof StackParams, "Tabs"> | keyof TabParams
 
 /** Called while `routeName` is on screen. `stateName` distinguishes the states of one route. */
@@ -25,9 +28,9 @@ export interface Variant {
 }
 
 /** Runs in the page. Resolves once the CSS animations and the deferred renders have finished. */
-async function waitUntilIdle() {
+async function waitUntilIdle(timeout: number) {
   await Promise.allSettled(document.getAnimations().map((animation) => animation.finished))
-  await new Promise((resolve) => requestIdleCallback(resolve))
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout }))
 }
 
 export async function runFlow(
@@ -45,7 +48,7 @@ export async function runFlow(
     await tapControl(page, "tab", "Home")
   }
   await flow.visitScreens(page, async (routeName, stateName) => {
-    await page.evaluate(waitUntilIdle)
+    await page.evaluate(waitUntilIdle, IDLE_TIMEOUT_MS)
     await inspectScreen(routeName, stateName)
   })
 }

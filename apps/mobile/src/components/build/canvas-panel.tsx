@@ -38,7 +38,7 @@ export function CanvasPanel({
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={isInline ? 3 : 2}
               className={isInline ? undefined : "text-base"}
             >
               {title}
