@@ -45,8 +45,17 @@ export async function createTouchscreen(page: Page) {
   }
 }
 
+/**
+ * Runs in the page. A browser follows a tap with a synthetic click, which would press a control on
+ * the sheet that the tap opened. A phone sends no such click.
+ */
+function preventSyntheticClick() {
+  addEventListener("touchend", (event) => event.preventDefault(), { once: true, capture: true })
+}
+
 export async function tapPlan(page: Page, planPoint: Point) {
   const { x, y } = await getPagePoint(page, planPoint)
+  await page.evaluate(preventSyntheticClick)
   await page.touchscreen.tap(x, y)
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS)
 }
