@@ -18,6 +18,7 @@ const components = [createTestComponent("toilet"), createTestComponent("partitio
 
 // On the real clock, the machine's load decides whether such an update is counted as a redraw.
 jest.useFakeTimers({ advanceTimers: 1, doNotFake: ["queueMicrotask", "setImmediate"] })
+afterAll(() => jest.useRealTimers())
 
 describe.each([
   ["canvas-pan", { changeX: -2, changeY: 0, numberOfPointers: 1 }],
