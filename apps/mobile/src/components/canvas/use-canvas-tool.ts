@@ -13,7 +13,6 @@ import { findComponentsAt, isInView, type SceneView } from "@housewright/domain/
 import { useRef, useState } from "react"
 
 import { useAppNavigation } from "@/hooks/use-app-navigation"
-import { useDocument } from "@/hooks/use-document"
 import { useHaptics } from "@/hooks/use-haptics"
 import { useRunCommand } from "@/hooks/use-run-command"
 import { useCanvasView } from "@/hooks/use-stores"
@@ -66,19 +65,12 @@ export function useCanvasTool(
   tool: ActiveTool,
 ): { toolHandlers: ToolHandlers; dragPreview: DragPreview | null } {
   const navigation = useAppNavigation()
-  const { project } = useDocument()
   const selectComponent = useCanvasView((state) => state.selectComponent)
   const runCommand = useRunCommand()
   const placeDrafts = usePlaceDrafts()
   const playHaptic = useHaptics()
   const [dragPreview, setDragPreview] = useState<DragPreview | null>(null)
   const previewBoundsKey = useRef<string | null>(null)
-
-  function placeDraft(draft: ComponentDraft): void {
-    const [componentId] = placeDrafts([draft])
-    // The selection bar would replace the banner that leads through a tutorial or a challenge.
-    if (componentId && project.mode === "free" && !project.challenge) selectComponent(componentId)
-  }
 
   function selectAt(point: Point): void {
     const components = findComponentsAt(view, point)
@@ -97,7 +89,7 @@ export function useCanvasTool(
   function handleTap(point: Point): void {
     if (!navigation.isFocused()) return
     if (tool.type === "placing") {
-      placeDraft(createTapDraft(tool.draft, point, createEditingContext(view, tool.draft)))
+      placeDrafts([createTapDraft(tool.draft, point, createEditingContext(view, tool.draft))])
     } else if (tool.type === "connecting") {
       const [target] = findComponentsAt(
         { ...view, components: tool.targets, activeDisciplineId: null },
@@ -130,7 +122,7 @@ export function useCanvasTool(
     clearDragPreview()
     const draft = applyDrag(view, tool, startPoint, endPoint)
     if (!draft) return
-    if (tool.type !== "editing") placeDraft(draft)
+    if (tool.type !== "editing") placeDrafts([draft])
     else runCommand({ type: "edit", edits: [{ componentId: tool.component.id, draft }] })
   }
 
