@@ -67,6 +67,6 @@ test("tapping an issue zooms to its component", async ({ page }) => {
   const fittedScale = await getScale(page)
   await placeAtCenter(page, "Toilet")
   await tapButton(page, /^Issues/)
-  await page.getByText(/no sanitary connection/).tap()
+  await tapButton(page, /no sanitary connection/)
   await expect.poll(() => getScale(page)).toBeGreaterThan(fittedScale * 2)
 })
