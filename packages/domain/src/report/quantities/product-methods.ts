@@ -1,6 +1,6 @@
 import type { HouseAnalysis } from "../../analysis"
 import { getCatalogItem, hasTrait, type ItemShape } from "../../catalog"
-import { resolveInputs } from "../../evaluation"
+import { getResolvedValue, resolveInputs } from "../../evaluation"
 import { getSelectedOption, getStoredInput, type PlacedComponent } from "../../project"
 import { countSolarModules, getDuctSize, SOLAR_MODULE_KW } from "../../reference"
 import { findSolarGroups } from "../../systems"
@@ -17,14 +17,14 @@ const MATERIALS_BY_SHAPE: Readonly<Partial<Record<ItemShape, MaterialName>>> = {
 /** Design inputs that size something other than the product itself. */
 const UNRELATED_INPUT_NAMES: readonly string[] = ["breakerRatingA", "arrayKwDc"]
 
-function getResolvedValue(
+function resolveInputValue(
   component: PlacedComponent,
   name: string,
   analysis: HouseAnalysis,
 ): number {
   const derivedInputs = analysis.getDerivedInputs(component.id)
   const inputsByName = resolveInputs(component, derivedInputs, analysis.model.settings)
-  return inputsByName[name]?.value ?? getStoredInput(component, name)
+  return getResolvedValue(inputsByName, name)
 }
 
 /** The sizes that the learner chooses, such as "12 AWG" or "1.20 m × 1.20 m". */
@@ -34,7 +34,7 @@ function describeSize(component: PlacedComponent, analysis: HouseAnalysis): Mess
     return [getDuctSize(getSelectedOption(component, "ductSize")).name]
   return inputSchema
     .filter(({ name, role }) => role === "design" && !UNRELATED_INPUT_NAMES.includes(name))
-    .map(({ name, unit }) => createQuantity(getResolvedValue(component, name, analysis), unit))
+    .map(({ name, unit }) => createQuantity(resolveInputValue(component, name, analysis), unit))
     .flatMap((quantity, index) => (index === 0 ? [quantity] : [" × ", quantity]))
 }
 
@@ -45,7 +45,7 @@ function getOwnArraySizeKw(array: PlacedComponent, analysis: HouseAnalysis): num
   )
   return sharesInverter
     ? getStoredInput(array, "arrayKwDc")
-    : getResolvedValue(array, "arrayKwDc", analysis)
+    : resolveInputValue(array, "arrayKwDc", analysis)
 }
 
 export const lengthMethod: MeasurementMethod = {
